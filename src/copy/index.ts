@@ -1,0 +1,297 @@
+const count = (n: number, noun: string): string => `${n} ${noun}${n === 1 ? '' : 's'}`;
+
+const weekdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+export const copy = {
+  appName: 'Skincare Routine Journal',
+  back: 'Back',
+  save: 'Save',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  tryAgain: 'Try again',
+  openSettings: 'Open settings',
+  siteSettings: "Open this site's settings from your browser's address bar.",
+  saveFailed: "Couldn't save that. Nothing was changed. Please try again.",
+  loadFailed: "Couldn't load this. Nothing is lost.",
+  edit: (name: string): string => `Edit ${name}`,
+  weekday: (day: number): string => weekdays[day - 1] ?? '',
+  weekdayShort: (day: number): string => weekdays[day - 1]?.slice(0, 3) ?? '',
+  tabs: { Today: 'Today', Routines: 'Routines', Progress: 'Progress', Settings: 'Settings' },
+
+  start: {
+    broken: {
+      title: "Your journal won't open",
+      body: 'Nothing has been erased. Check that the device has free space, then try again.',
+    },
+    newer: {
+      title: 'This journal needs a newer app',
+      body: 'It was saved by a later version. Update the app to open it. Nothing has been changed.',
+    },
+    elsewhere: {
+      title: 'Open in another tab',
+      body: 'Your journal works in one tab at a time. Close the other tab, then try again.',
+    },
+    crashed: {
+      title: 'Something went wrong',
+      body: 'Everything that you saved is still on this device.',
+    },
+  },
+
+  onboarding: {
+    headline: 'A quiet place for your daily routine.',
+    intro: 'Tick off morning and evening, and look back when you like. No scores.',
+    preview: 'An example checklist: Cleanse and Moisturize are done, and Sunscreen is next.',
+    privacy: 'No account. Everything stays on this phone.',
+    begin: 'Get started',
+    next: 'Continue',
+    finish: 'Finish',
+    progress: (page: number, pages: number): string => `Step ${page} of ${pages}`,
+    question: { AM: 'How does your morning start?', PM: 'How does your evening end?' },
+    questionHint: 'Pick a starting point. You can change every step later.',
+    reminders: 'Would a reminder help?',
+    remindersHint: 'Optional, and easy to change in Settings.',
+    chosen: (starter: string, steps: number): string =>
+      `${starter} · ${steps ? count(steps, 'step') : 'no steps yet'}`,
+  },
+
+  starter: {
+    blankNext: 'You begin with no steps. Add yours in Routines, or pick a starter there any time.',
+    blankChange: 'The starter steps go, and the steps that you added stay.',
+    change: 'Change starter',
+    changeHint: (slot: string): string =>
+      `For your ${slot} routine, from today. Earlier days stay as they are.`,
+    use: 'Use this starter',
+    kept: 'Kept',
+    added: 'Added',
+    removed: 'Removed',
+    nothing: 'Nothing',
+    removedHint: 'Removed steps keep their history, and come back with a starter that has them.',
+    beganFrom: (starter: string): string => `Began from the ${starter} starter`,
+    startWith: (starter: string): string => `Start with ${starter}`,
+  },
+
+  checklist: {
+    routine: (slot: string): string => `${slot} routine`,
+    tally: (done: number, total: number): string => `${done} of ${total} done`,
+    noSteps: 'No steps yet',
+    nothingScheduled: 'Nothing scheduled',
+    toRoutines: 'Go to Routines',
+    addedLater: 'Added later',
+    dropped: 'No longer scheduled',
+    tooOld: 'Read-only. Only today and the 6 days before it can be changed.',
+    future: "Read-only. This day hasn't come yet.",
+    tickFailed: "Couldn't save that tick. Please try again.",
+  },
+
+  today: {
+    title: 'Today',
+    yesterday: 'Yesterday',
+    previous: 'Previous day',
+    next: 'Next day',
+    earlierDay: 'You are looking at an earlier day.',
+    backToToday: 'Back to today',
+    lastNight: "Finish last night's routine",
+  },
+
+  routines: {
+    addStep: 'Add step',
+    emptyHint: 'Begin with a starter, or add steps of your own.',
+    ownStep: 'A step of your own.',
+    moveUp: (name: string): string => `Move up, ${name}`,
+    moveDown: (name: string): string => `Move down, ${name}`,
+  },
+
+  step: {
+    newTitle: 'New step',
+    editTitle: 'Edit step',
+    name: 'Step name',
+    days: 'Days',
+    products: 'Products',
+    moreProducts: (n: number): string => `Search to find ${n} more.`,
+    deleteTitle: (name: string): string => `Delete ${name}?`,
+    deleteBody: 'It leaves your routine. Days on which you ticked it will still show it.',
+    deleteConfirm: 'Delete step',
+  },
+
+  products: {
+    library: 'Product library',
+    search: 'Search products',
+    emptyTitle: 'Add your first product',
+    emptyBody: 'Keep a list of what you use, and attach it to your steps.',
+    noMatch: 'No product matches. Try another word, or add a new one.',
+    newTitle: 'New product',
+    editTitle: 'Edit product',
+    name: 'Product name',
+    brand: 'Brand',
+    type: 'Type',
+    opened: 'Opened on',
+    addOpened: 'Add opened date',
+    clearOpened: 'Remove date',
+    notes: 'Notes',
+    deleteTitle: (name: string): string => `Delete ${name}?`,
+    deleteBody: (steps: string[]): string =>
+      steps.length ? `It will be detached from ${steps.join(', ')}.` : 'No step uses it.',
+    deleteConfirm: 'Delete product',
+    types: {
+      cleanser: 'Cleanser',
+      toner: 'Toner',
+      serum: 'Serum',
+      treatment: 'Treatment',
+      moisturizer: 'Moisturizer',
+      sunscreen: 'Sunscreen',
+      oil: 'Oil',
+      mask: 'Mask',
+      other: 'Other',
+    },
+  },
+
+  calendar: {
+    previous: 'Previous month',
+    next: 'Next month',
+    fullDays: (n: number): string => `Days with every step done this month: ${n}`,
+    legend: { full: 'All done', partial: 'Some', none: 'None', unscheduled: 'Not scheduled' },
+    spoken: {
+      full: 'all steps done',
+      partial: 'some steps done',
+      none: 'no steps done',
+      unscheduled: 'not scheduled',
+    },
+  },
+
+  journal: {
+    title: 'Journal',
+    addNote: 'Add note',
+    addPhoto: 'Add photo',
+    filters: { all: 'All', notes: 'Notes', photos: 'Photos' },
+    empty: {
+      all: 'Your journal is empty. Add a photo or note when you like.',
+      notes: 'No notes yet. Add one when you like.',
+      photos: 'No photos yet. Add one when you like.',
+    },
+    emptyDay: 'No notes or photos on this day.',
+  },
+
+  note: {
+    newTitle: 'New note',
+    editTitle: 'Edit note',
+    body: 'Note',
+    date: 'Date',
+    mood: 'Mood (optional)',
+    saved: 'Note saved to your journal',
+    deleteTitle: 'Delete this note?',
+    deleteBody: "This can't be undone.",
+    deleteConfirm: 'Delete note',
+    moods: {
+      calm: 'Calm',
+      irritated: 'Irritated',
+      dry: 'Dry',
+      oily: 'Oily',
+      breakout: 'Breakout',
+      good: 'Good',
+    },
+  },
+
+  photo: {
+    title: 'Photo',
+    newTitle: 'New photo',
+    privacy: 'Photos stay inside this app. They are not added to your gallery.',
+    camera: 'Camera',
+    library: 'Library',
+    shutter: 'Take photo',
+    flip: 'Flip camera',
+    closeCamera: 'Close camera',
+    retake: 'Retake',
+    preparing: 'Preparing your photo',
+    caption: 'Caption',
+    editCaption: 'Edit caption',
+    area: 'Area',
+    areas: { face: 'Face', left: 'Left', right: 'Right', other: 'Other' },
+    saved: 'Photo saved to your journal',
+    failed: "Couldn't save photo",
+    causes: {
+      tooLarge: 'That file is over 100 MB. Choose a smaller one.',
+      unreadable: "That file isn't a picture that this device can open.",
+      storage: 'The device may be out of space. Free some, then try again.',
+      camera: "The camera isn't available. Try again, or choose from your library.",
+    },
+    cameraDenied:
+      'Camera access is off for this app. Allow it in system settings, or choose from your library.',
+    missing: 'Photo file is missing',
+    from: (date: string): string => `Photo, ${date}`,
+    zoomHint: 'Pinch or double-tap to zoom.',
+    compare: 'Compare',
+    compareHint: 'Choose a photo to see beside this one.',
+    compareAlone: 'Add a second photo to compare it with this one.',
+    deleteTitle: 'Delete this photo?',
+    deleteBody: "It is removed from this device. This can't be undone.",
+    deleteConfirm: 'Delete photo',
+    filesRemain: "Couldn't remove the photo's file. The app will try again at its next start.",
+  },
+
+  editor: {
+    discardTitle: 'Discard your changes?',
+    discardBody: "What you entered hasn't been saved.",
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+
+  invalid: {
+    tooLong: (max: number, over: number): string =>
+      `This is ${count(over, 'character')} over the limit of ${max}.`,
+    noStepName: 'Give the step a name.',
+    stepExists: (name: string): string => `This routine already has a step called ${name}.`,
+    noWeekday: 'Choose at least one day.',
+    noProductName: 'Give the product a name.',
+    productExists: 'You already have a product with this name and brand.',
+    noNote: 'Write something before saving.',
+    futureDate: 'Choose today or an earlier date.',
+    noPhoto: 'Take or choose a photo first.',
+  },
+
+  reminders: {
+    title: 'Reminders',
+    toggle: (slot: string): string => `${slot} reminder`,
+    time: (slot: string): string => `${slot} time`,
+    denied: 'Notifications are off for this app. To get reminders, allow them in system settings.',
+    failed: "Reminders couldn't be set. Please try again.",
+    needsPhone: "Reminders couldn't be set. They need the phone app.",
+    exactHint: 'Android may deliver reminders up to an hour late unless exact alarms are allowed.',
+    exact: 'Open Alarms & reminders',
+    notification: {
+      AM: { title: 'Good morning', body: 'Your AM routine is ready when you are.' },
+      PM: { title: 'Good evening', body: 'Your PM routine is ready when you are.' },
+    },
+  },
+
+  lock: {
+    toggle: 'App lock',
+    hint: "Hides Progress, notes and photos behind your device's biometrics or passcode.",
+    title: 'Your journal is locked',
+    body: 'Unlock to see your history, notes and photos.',
+    unlock: 'Unlock',
+    prompt: 'Unlock your journal',
+    needsPasscode: 'Set a passcode on this device first.',
+    needsPhone: 'App lock needs the phone app.',
+    passcodeGone: 'This device has no passcode now, so your journal is open. Set one to lock it.',
+    notConfirmed: 'Not unlocked, so nothing was changed.',
+  },
+
+  settings: {
+    privacy: 'Privacy',
+    theme: 'Theme',
+    themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    about: 'About',
+    aboutTitle: 'Your data stays on this device',
+    aboutBody:
+      'There is no account, and the app sends nothing anywhere. Your routines, notes and photos are in no cloud backup, so they are lost if you lose this phone or remove the app.',
+  },
+
+  erase: {
+    title: 'Erase all data',
+    body: "This removes your routines, history, products, notes, photos and reminders from this device. There is no backup, so it can't be undone.",
+    word: 'ERASE',
+    field: 'Type ERASE to confirm',
+    confirm: 'Erase everything',
+    unfinished: "Some files couldn't be removed yet. The app will finish at its next start.",
+  },
+};

@@ -1,0 +1,48 @@
+import type { Day, Tick } from '@/domain/records';
+import type { Sql, Stored } from './sql';
+
+export type TicksByDay = Partial<Record<Day, readonly Tick[]>>;
+
+export async function readTicks(sql: Sql, first: Day, last: Day): Promise<TicksByDay> {
+  const rows = await sql.getAllAsync<Stored<Omit<Tick, 'done'>>>(
+    `SELECT c.stepId, c.date, c.slot, s.kind, c.stepNameSnapshot AS name, c.addedLater
+     FROM completions c JOIN steps s ON s.id = c.stepId WHERE c.date BETWEEN ? AND ?`,
+    [first, last],
+  );
+  const ticks: Record<Day, Tick[]> = {};
+  for (const row of rows) {
+    (ticks[row.date] ??= []).push({ ...row, addedLater: !!row.addedLater, done: true });
+  }
+  return ticks;
+}
+
+export async function readFirstTickDay(sql: Sql): Promise<Day | null> {
+  const [row] = await sql.getAllAsync<{ day: Day | null }>(
+    'SELECT min(date) AS day FROM completions',
+    [],
+  );
+  return row?.day ?? null;
+}
+
+export async function wasEverTicked(sql: Sql, stepId: string): Promise<boolean> {
+  const rows = await sql.getAllAsync('SELECT 1 FROM completions WHERE stepId = ? LIMIT 1', [
+    stepId,
+  ]);
+  return rows.length > 0;
+}
+
+/** Sets the step on that date to `tick.done`. Repeating it changes nothing. */
+export async function writeTick(sql: Sql, tick: Tick, id: string, now: string): Promise<void> {
+  if (tick.done) {
+    await sql.runAsync(
+      `INSERT INTO completions (id, stepId, stepNameSnapshot, slot, date, completedAt, addedLater)
+       VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (stepId, date) DO NOTHING`,
+      [id, tick.stepId, tick.name, tick.slot, tick.date, now, Number(tick.addedLater)],
+    );
+  } else {
+    await sql.runAsync('DELETE FROM completions WHERE stepId = ? AND date = ?', [
+      tick.stepId,
+      tick.date,
+    ]);
+  }
+}

@@ -1,0 +1,49 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
+import { migrate } from './migrations';
+import type { Sql } from './sql';
+
+/**
+ * With a rollback journal and secure_delete, deleted text is gone from the files at commit.
+ * A write-ahead log would keep it.
+ */
+const PRAGMAS = `
+  PRAGMA journal_mode = DELETE;
+  PRAGMA synchronous = FULL;
+  PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA foreign_keys = ON;`;
+
+/** Everything passes through one queue: overlapping transactions on a connection would merge. */
+const inTurn = pLimit(1);
+let database: SQLiteDatabase | undefined;
+
+export function openDatabase(): Promise<void> {
+  return inTurn(async () => {
+    const previous = database;
+    database = undefined;
+    await previous?.closeAsync();
+    database = await openDatabaseAsync('journal.db');
+    await database.execAsync(PRAGMAS);
+    await migrate(database);
+  });
+}
+
+/** Runs a task with the connection to itself, outside any transaction. */
+export function read<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
+  return inTurn(() => {
+    if (!database) throw new Error('The database is not open');
+    return task(database);
+  });
+}
+
+/** Runs a task in a transaction: all of it is saved, or none. */
+export function write<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
+  return read(async (sql) => {
+    let result!: T;
+    await sql.withTransactionAsync(async () => {
+      result = await task(sql);
+    });
+    return result;
+  });
+}

@@ -1,0 +1,23 @@
+import type { Day, Settings, ThemeChoice } from '@/domain/records';
+import type { Sql, Stored } from './sql';
+
+export async function readSettings(sql: Sql): Promise<Settings> {
+  const [row] = await sql.getAllAsync<Stored<Settings>>(
+    'SELECT onboardedOn, lockEnabled, theme, erasePending FROM settings',
+    [],
+  );
+  if (!row) throw new Error('The settings row is missing');
+  return { ...row, lockEnabled: !!row.lockEnabled, erasePending: !!row.erasePending };
+}
+
+export async function writeOnboardedOn(sql: Sql, day: Day): Promise<void> {
+  await sql.runAsync('UPDATE settings SET onboardedOn = ?', [day]);
+}
+
+export async function writeTheme(sql: Sql, theme: ThemeChoice): Promise<void> {
+  await sql.runAsync('UPDATE settings SET theme = ?', [theme]);
+}
+
+export async function writeLockEnabled(sql: Sql, enabled: boolean): Promise<void> {
+  await sql.runAsync('UPDATE settings SET lockEnabled = ?', [Number(enabled)]);
+}

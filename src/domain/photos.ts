@@ -1,0 +1,38 @@
+export const PHOTO_SIDE = 2048;
+export const THUMBNAIL_SIDE = 400;
+export const JPEG_QUALITY = 0.85;
+export const MAX_IMAGE_BYTES = 100_000_000;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A picture as the camera or the library hands it over. */
+export interface SourceImage extends Size {
+  uri: string;
+  fileSize?: number;
+}
+
+/** A photo that is ready to save. It lives in memory only, as base64 JPEGs. */
+export interface PreparedPhoto extends Size {
+  full: string;
+  thumbnail: string;
+}
+
+/** The size with its long side at most `side`. Never larger than it was. */
+export function fitWithin({ width, height }: Size, side: number): Size {
+  const scale = Math.min(1, side / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+export function thumbnailName(fileName: string): string {
+  return `thumb-${fileName}`;
+}
+
+export function filesOf(fileName: string): string[] {
+  return [fileName, thumbnailName(fileName)];
+}

@@ -1,0 +1,134 @@
+/** A local calendar date, `YYYY-MM-DD`. */
+export type Day = string;
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+/** A time of day, `HH:mm`. */
+export type Time = string;
+
+export const SLOTS = ['AM', 'PM'] as const;
+export type Slot = (typeof SLOTS)[number];
+
+/** ISO weekdays: 1 is Monday. */
+export const WEEKDAYS: readonly number[] = [1, 2, 3, 4, 5, 6, 7];
+
+export const STARTER_KEYS = ['basic', 'hydrating', 'blank'] as const;
+export type StarterKey = (typeof STARTER_KEYS)[number];
+
+export const PRODUCT_TYPES = [
+  'cleanser',
+  'toner',
+  'serum',
+  'treatment',
+  'moisturizer',
+  'sunscreen',
+  'oil',
+  'mask',
+  'other',
+] as const;
+export type ProductType = (typeof PRODUCT_TYPES)[number];
+
+/** The product type that a starter step takes. The user's own steps have no kind. */
+export type StepKind = Extract<ProductType, 'cleanser' | 'serum' | 'moisturizer' | 'sunscreen'>;
+
+export const MOODS = ['calm', 'irritated', 'dry', 'oily', 'breakout', 'good'] as const;
+export type Mood = (typeof MOODS)[number];
+
+export const AREAS = ['face', 'left', 'right', 'other'] as const;
+export type Area = (typeof AREAS)[number];
+
+export const THEMES = ['system', 'light', 'dark'] as const;
+export type ThemeChoice = (typeof THEMES)[number];
+
+export const JOURNAL_FILTERS = ['all', 'notes', 'photos'] as const;
+export type JournalFilter = (typeof JOURNAL_FILTERS)[number];
+
+export type Source = 'today' | 'progress';
+
+export interface Product {
+  id: string;
+  name: string;
+  brand: string | null;
+  type: ProductType;
+  openedOn: Day | null;
+  notes: string | null;
+  createdAt: string;
+}
+
+export type ProductLabel = Pick<Product, 'id' | 'name'>;
+
+export interface Step {
+  id: string;
+  slot: Slot;
+  name: string;
+  kind: StepKind | null;
+  position: number;
+  activeDays: readonly number[];
+  archived: boolean;
+  products: readonly ProductLabel[];
+}
+
+/** How a step stood from `fromDate` until its next row. */
+export interface ScheduleRow extends Omit<Step, 'products'> {
+  fromDate: Day;
+}
+
+export interface Tick {
+  stepId: string;
+  date: Day;
+  slot: Slot;
+  kind: StepKind | null;
+  /** The step's name when it was ticked. */
+  name: string;
+  /** The step joined the routine after this date, so the tick is what puts it on the day. */
+  addedLater: boolean;
+  /** False only in memory: an unticked step stays listed, so that a slip can be undone. */
+  done: boolean;
+}
+
+export interface Note {
+  id: string;
+  date: Day;
+  body: string;
+  mood: Mood | null;
+  source: Source;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export interface Photo {
+  id: string;
+  date: Day;
+  fileName: string;
+  width: number;
+  height: number;
+  caption: string | null;
+  area: Area;
+  source: Source;
+  createdAt: string;
+}
+
+export type JournalEntry = Note | Photo;
+
+export function isPhoto(entry: JournalEntry): entry is Photo {
+  return 'fileName' in entry;
+}
+
+export interface Reminder {
+  enabled: boolean;
+  time: Time;
+  notificationId: string | null;
+}
+
+export const DEFAULT_REMINDERS: Record<Slot, Reminder> = {
+  AM: { enabled: false, time: '07:30', notificationId: null },
+  PM: { enabled: false, time: '21:30', notificationId: null },
+};
+
+export interface Settings {
+  /** The local date of onboarding, or null before it. */
+  onboardedOn: Day | null;
+  lockEnabled: boolean;
+  theme: ThemeChoice;
+  /** The tables are cleared, but files and notifications may still be there. */
+  erasePending: boolean;
+}
