@@ -1,0 +1,26 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import { copy } from '@/copy';
+
+export type Proof = 'confirmed' | 'refused' | 'noPasscode';
+
+/** Asks for biometrics or the passcode. `isEnrolledAsync` would turn away people with only a PIN. */
+export async function askForProof(): Promise<Proof> {
+  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noPasscode';
+  const { success } = await authenticateAsync({ promptMessage: copy.lock.prompt });
+  return success ? 'confirmed' : 'refused';
+}
+
+/** Android can hide the app switcher's snapshot only by blocking screenshots too. */
+export function coverAppSwitcher(covered: boolean): Promise<void> {
+  if (Platform.OS === 'ios') {
+    return covered ? enableAppSwitcherProtectionAsync(1) : disableAppSwitcherProtectionAsync();
+  }
+  return covered ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+}

@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+let open = 0;
+
+/** Marks an editor as holding unsaved work, which nothing may close. */
+export function useHoldDraft(dirty: boolean): void {
+  useEffect(() => {
+    if (!dirty) return;
+    open += 1;
+    return () => {
+      open -= 1;
+    };
+  }, [dirty]);
+}
+
+export function hasDraft(): boolean {
+  return open > 0;
+}

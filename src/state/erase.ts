@@ -1,0 +1,29 @@
+import { copy } from '@/copy';
+import { read, write } from '@/db/connection';
+import { clearTables, compact, markErased } from '@/db/erase';
+import { attempt } from './attempt';
+import { confirmOwner } from './lock';
+import { sweepPhotos } from './photos';
+import { cancelAllReminders } from './reminders';
+import { resetStores } from './store';
+import { notify } from './toast';
+
+/**
+ * The part of an erase that lies outside the tables. It is safe to repeat, also after the user has
+ * begun again: photos with a record stay, and Today schedules the saved reminders afresh.
+ */
+export async function finishErase(): Promise<boolean> {
+  const parts = await Promise.allSettled([cancelAllReminders(), sweepPhotos(), read(compact)]);
+  if (parts.some((part) => part.status === 'rejected')) return false;
+  return write(markErased).then(
+    () => true,
+    () => false,
+  );
+}
+
+export async function eraseEverything(): Promise<void> {
+  if (!(await confirmOwner()) || !(await attempt(() => write(clearTables))).ok) return;
+  const finished = await finishErase();
+  resetStores();
+  if (!finished) notify(copy.erase.unfinished);
+}

@@ -1,0 +1,125 @@
+import pLimit from 'p-limit';
+import { copy } from '@/copy';
+import { read } from '@/db/connection';
+import { readPhotoFileNames, removePhoto, writePhoto } from '@/db/photos';
+import { timestamp } from '@/device/clock';
+import { UnreadableImage } from '@/device/errors';
+import { newId } from '@/device/ids';
+import { encodePhoto } from '@/device/photoEncoder';
+import {
+  clearPhotoCopies,
+  listPhotoFiles,
+  removePhotoFile,
+  removePhotoFolder,
+  writePhotoFile,
+} from '@/device/photoFiles';
+import {
+  filesOf,
+  MAX_IMAGE_BYTES,
+  thumbnailName,
+  type PreparedPhoto,
+  type SourceImage,
+} from '@/domain/photos';
+import type { Area, Photo, Source } from '@/domain/records';
+import { InvalidInput, validCaption } from '@/domain/validation';
+import { attempt, type Outcome } from './attempt';
+import { syncClock } from './checklist';
+import { editJournal } from './journal';
+import { notify } from './toast';
+
+export interface PhotoDraft {
+  image: PreparedPhoto | null;
+  caption: string;
+  area: Area;
+}
+
+/** File work takes turns, so that a sweep never meets a photo that is half saved. */
+const inTurn = pLimit(1);
+
+/** For clean-up that the next start's sweep repeats. */
+const leaveToSweep = (): void => {};
+
+/** Gets a picture and encodes it in memory. Whatever happens, its cached copies are cleared. */
+export function preparePhoto(
+  getSource: () => Promise<SourceImage | undefined>,
+): Promise<PreparedPhoto | undefined> {
+  const { failed, causes } = copy.photo;
+  return inTurn(async () => {
+    let source: SourceImage | undefined;
+    try {
+      source = await getSource();
+      if (source && (source.fileSize ?? 0) <= MAX_IMAGE_BYTES) return await encodePhoto(source);
+      if (source) notify(failed, causes.tooLarge);
+    } catch (error) {
+      if (error instanceof UnreadableImage) notify(failed, causes.unreadable);
+      else notify(failed, source ? causes.storage : causes.camera);
+    } finally {
+      await clearPhotoCopies().catch(leaveToSweep);
+    }
+    return undefined;
+  });
+}
+
+async function removeFiles(fileName: string): Promise<void> {
+  await Promise.all(filesOf(fileName).map(removePhotoFile));
+}
+
+/** Writes the files before the row, so that a record never lacks its picture. */
+export function addPhoto({ image, caption, area }: PhotoDraft, source: Source): Promise<Outcome> {
+  const save = async (): Promise<void> => {
+    if (!image) throw new InvalidInput({ image: copy.invalid.noPhoto });
+    const id = newId();
+    const photo: Photo = {
+      id,
+      date: syncClock(),
+      fileName: `${id}.jpg`,
+      width: image.width,
+      height: image.height,
+      caption: validCaption(caption),
+      area,
+      source,
+      createdAt: timestamp(),
+    };
+    try {
+      await writePhotoFile(photo.fileName, image.full);
+      await writePhotoFile(thumbnailName(photo.fileName), image.thumbnail);
+      await editJournal((sql) => writePhoto(sql, photo));
+    } catch (error) {
+      await removeFiles(photo.fileName).catch(leaveToSweep);
+      throw error;
+    }
+    if (source === 'today') notify(copy.photo.saved);
+  };
+  return attempt(() => inTurn(save), {
+    text: copy.photo.failed,
+    detail: copy.photo.causes.storage,
+  });
+}
+
+export function changeCaption(photo: Photo, caption: string): Promise<Outcome> {
+  return attempt(() =>
+    editJournal((sql) => writePhoto(sql, { ...photo, caption: validCaption(caption) })),
+  );
+}
+
+export function deletePhoto(photo: Photo): Promise<Outcome> {
+  return attempt(() =>
+    inTurn(async () => {
+      await editJournal((sql) => removePhoto(sql, photo.id));
+      await removeFiles(photo.fileName)
+        .then(clearPhotoCopies)
+        .catch(() => notify(copy.photo.filesRemain));
+    }),
+  );
+}
+
+/** Removes the files that have no record, and every cached copy. */
+export function sweepPhotos(): Promise<void> {
+  return inTurn(async () => {
+    const wanted = new Set((await read(readPhotoFileNames)).flatMap(filesOf));
+    if (wanted.size === 0) await removePhotoFolder();
+    else
+      for (const name of await listPhotoFiles()) if (!wanted.has(name)) await removePhotoFile(name);
+    await clearPhotoCopies();
+  });
+}

@@ -1,0 +1,90 @@
+import pLimit from 'p-limit';
+import { copy } from '@/copy';
+import { write } from '@/db/connection';
+import { writeReminder } from '@/db/reminders';
+import { NeedsPhone } from '@/device/errors';
+import { scheduler } from '@/device/reminders';
+import { DEFAULT_REMINDERS, SLOTS, type Reminder, type Slot } from '@/domain/records';
+import { attempt } from './attempt';
+import { createStore } from './store';
+import { notify } from './toast';
+
+export const useReminders = createStore<Record<Slot, Reminder> & { denied: boolean }>(() => ({
+  ...DEFAULT_REMINDERS,
+  denied: false,
+}));
+
+const inTurn = pLimit(1);
+
+function reportFailure(error: unknown): void {
+  notify(error instanceof NeedsPhone ? copy.reminders.needsPhone : copy.reminders.failed);
+}
+
+/** Asks for permission. A refusal shows the banner. */
+export async function mayRemind(): Promise<boolean> {
+  try {
+    const granted = await scheduler.requestPermission();
+    useReminders.setState({ denied: !granted });
+    return granted;
+  } catch (error) {
+    reportFailure(error);
+    return false;
+  }
+}
+
+/** Tries to make the system match `wanted`, and returns what the system has afterwards. */
+async function arm(slot: Slot, wanted: Reminder, armed: Reminder): Promise<Reminder> {
+  try {
+    await scheduler.cancel(slot);
+    armed = { ...wanted, enabled: false, notificationId: null };
+    if (wanted.enabled) {
+      armed = { ...wanted, notificationId: await scheduler.schedule(slot, wanted.time) };
+    }
+  } catch (error) {
+    reportFailure(error);
+  }
+  return armed;
+}
+
+async function apply(slot: Slot, change: Partial<Reminder>): Promise<void> {
+  const before = useReminders.getState()[slot];
+  const after = await arm(slot, { ...before, ...change }, before);
+  const fields = ['enabled', 'time', 'notificationId'] as const;
+  if (fields.every((field) => after[field] === before[field])) return;
+  const { ok } = await attempt(() => write((sql) => writeReminder(sql, slot, after)));
+  useReminders.setState({ [slot]: ok ? after : await arm(slot, before, after) });
+}
+
+export function changeReminder(slot: Slot, change: Partial<Reminder>): Promise<void> {
+  return inTurn(async () => {
+    if (!change.enabled || (await mayRemind())) await apply(slot, change);
+  });
+}
+
+/** Switches reminders off if permission was withdrawn, and clears the banner once it is back. */
+export function checkReminderPermission(): Promise<void> {
+  return inTurn(async () => {
+    const state = useReminders.getState();
+    const enabled = SLOTS.filter((slot) => state[slot].enabled);
+    if (enabled.length === 0 && !state.denied) return;
+    const denied = !(await scheduler.hasPermission());
+    useReminders.setState({ denied });
+    if (denied) for (const slot of enabled) await apply(slot, { enabled: false });
+  }).catch(reportFailure);
+}
+
+/** Makes the system's reminders match the saved ones. Android's do not follow a zone change. */
+export async function rescheduleReminders(): Promise<void> {
+  await checkReminderPermission();
+  await inTurn(async () => {
+    for (const slot of SLOTS) await apply(slot, {});
+  });
+}
+
+export function cancelAllReminders(): Promise<void> {
+  return inTurn(() => scheduler.cancelAll());
+}
+
+export function onReminderTap(listener: (slot: Slot) => void): () => void {
+  return scheduler.onTap(listener);
+}

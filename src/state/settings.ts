@@ -1,0 +1,18 @@
+import { write } from '@/db/connection';
+import { writeTheme } from '@/db/settings';
+import type { Settings, ThemeChoice } from '@/domain/records';
+import { attempt, type Outcome } from './attempt';
+import { createStore } from './store';
+
+export const useSettings = createStore<Omit<Settings, 'erasePending'>>(() => ({
+  onboardedOn: null,
+  lockEnabled: false,
+  theme: 'system',
+}));
+
+export function chooseTheme(theme: ThemeChoice): Promise<Outcome> {
+  return attempt(async () => {
+    await write((sql) => writeTheme(sql, theme));
+    useSettings.setState({ theme });
+  });
+}
