@@ -1,0 +1,61 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { StyleSheet, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ReduceMotionContext, useSystemReduceMotion } from '@/components/motion';
+import { applySystemTheme, startOver } from '@/device/system';
+import { Navigation } from '@/navigation/Navigation';
+import { Trouble } from '@/screens/start/Trouble';
+import { useSettings } from '@/state/settings';
+import { openApp, usePhase } from '@/state/start';
+import { palettes, SchemeContext } from '@/theme/colors';
+import { size } from '@/theme/measures';
+import { fonts } from '@/theme/type';
+
+function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return <Trouble cause="crashed" onRetry={resetErrorBoundary} />;
+}
+
+export function App(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const phase = usePhase();
+  const reduceMotion = useSystemReduceMotion();
+  const choice = useSettings((state) => state.theme);
+  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = choice === 'system' ? system : choice;
+  const { page } = palettes[scheme];
+  const waiting = phase === 'opening' || !(fontsLoaded || fontError);
+
+  useEffect(() => {
+    if (waiting) return;
+    applySystemTheme(choice, page);
+    hideSplash();
+  }, [waiting, choice, page]);
+
+  if (waiting) return null;
+  return (
+    <SchemeContext value={scheme}>
+      <ReduceMotionContext value={reduceMotion}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: page }}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <View style={styles.column}>
+            <ErrorBoundary FallbackComponent={Crashed}>
+              {phase === 'ready' ? (
+                <Navigation />
+              ) : (
+                <Trouble cause={phase} onRetry={() => startOver(openApp)} />
+              )}
+            </ErrorBoundary>
+          </View>
+        </SafeAreaProvider>
+      </ReduceMotionContext>
+    </SchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: size.page },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { haptics } from '@/device/haptics';
+import { themed } from '@/theme/colors';
+import { radius, size, space } from '@/theme/measures';
+import { Labelled } from './Field';
+import { Row } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props<T> {
+  label: string;
+  role: 'radio' | 'checkbox';
+  options: readonly T[];
+  selected: readonly (T | null)[];
+  nameOf: (option: T) => string;
+  /** What the chip shows, if shorter than its name. */
+  textOf?: (option: T) => string;
+  onPress: (option: T) => void;
+  problem?: string;
+}
+
+export function Chips<T extends string | number>(props: Props<T>): ReactElement {
+  const { label, role, options, selected, nameOf, textOf = nameOf, onPress, problem } = props;
+  const styles = useStyles();
+  return (
+    <Labelled label={label} problem={problem}>
+      <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
+        {options.map((option) => {
+          const on = selected.includes(option);
+          return (
+            <Tappable
+              key={option}
+              role={role}
+              aria-label={nameOf(option)}
+              aria-checked={on}
+              style={[styles.chip, on && styles.on]}
+              onPress={() => {
+                haptics.chose();
+                onPress(option);
+              }}
+            >
+              <Text variant="control" tone={on ? 'onAccent' : 'secondary'}>
+                {textOf(option)}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </Row>
+    </Labelled>
+  );
+}
+
+/** The list without the item if it was there, else with it at the end. */
+export function toggled<T>(list: readonly T[], item: T): T[] {
+  return list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+}
+
+const useStyles = themed((colors) => ({
+  chip: {
+    minWidth: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.block,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+  },
+  on: { borderColor: colors.accent, backgroundColor: colors.accent },
+}));

@@ -1,0 +1,66 @@
+import { useEffect, type ReactElement } from 'react';
+import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '@/theme/colors';
+import { radius, space } from '@/theme/measures';
+import { Button } from './Button';
+import { fixed } from './layout';
+import { useSpring } from './motion';
+import { Text } from './Text';
+
+export interface Question {
+  title: string;
+  body: string;
+  confirm: string;
+}
+
+interface Props extends Question {
+  dismiss: string;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+/** Drawn inside its screen, not as a native modal, so that both can close at the same moment. */
+export function ConfirmSheet(props: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const translateY = useSpring(0, 80);
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <View role="dialog" aria-modal aria-label={props.title} style={styles.scrim}>
+      <Pressable aria-hidden tabIndex={-1} style={fixed.fill} onPress={props.onDismiss} />
+      <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
+        <ScrollView
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.wide }]}
+        >
+          <View style={styles.handle} />
+          <Text variant="sheet" heading={1}>
+            {props.title}
+          </Text>
+          <Text tone="secondary">{props.body}</Text>
+          <Button kind="destructive" label={props.confirm} onPress={props.onConfirm} />
+          <Button label={props.dismiss} onPress={props.onDismiss} />
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: { ...StyleSheet.absoluteFill, overflow: 'hidden', backgroundColor: colors.scrim },
+  sheet: {
+    maxHeight: '88%',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: space.md, padding: space.gutter, paddingTop: space.md },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { copy } from '@/copy';
+import { openSystemSettings } from '@/device/system';
+import { notify } from '@/state/toast';
+import { themed } from '@/theme/colors';
+import { radius, space } from '@/theme/measures';
+import { Button } from './Button';
+import { fixed, Stack } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  text: string;
+  /** Information rather than a caution. */
+  calm?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Notice({ text, calm, action }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack
+      gap="xs"
+      aria-live="polite"
+      style={[styles.box, calm && styles.calm, action && styles.tight]}
+    >
+      <Text tone={calm ? 'onWash' : 'notice'}>{text}</Text>
+      {action && <Button kind="quiet" style={styles.action} {...action} />}
+    </Stack>
+  );
+}
+
+/** Explains a refused permission, with a link to where it can be allowed. */
+export function PermissionNotice({ text }: { text: string }): ReactElement {
+  const onPress = (): void => {
+    if (!openSystemSettings()) notify(copy.siteSettings);
+  };
+  return <Notice text={text} action={{ label: copy.openSettings, onPress }} />;
+}
+
+export function LoadFailed({ retry }: { retry: () => void }): ReactElement {
+  return <Notice text={copy.loadFailed} action={{ label: copy.tryAgain, onPress: retry }} />;
+}
+
+interface EmptyProps {
+  title: string;
+  body?: string;
+  /** Set where the empty state is the whole screen. */
+  heading?: 1;
+  children?: ReactNode;
+}
+
+export function EmptyState({ title, body, heading, children }: EmptyProps): ReactElement {
+  return (
+    <Stack gap="md" style={useStyles().empty}>
+      <Text variant="sheet" heading={heading} style={fixed.centerText}>
+        {title}
+      </Text>
+      {body && (
+        <Text tone="secondary" style={fixed.centerText}>
+          {body}
+        </Text>
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  box: {
+    paddingHorizontal: space.block,
+    paddingVertical: space.md,
+    borderRadius: radius.choice,
+    backgroundColor: colors.noticeWash,
+  },
+  calm: { backgroundColor: colors.wash },
+  tight: { gap: 0, paddingBottom: 0 },
+  action: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.gutter },
+}));

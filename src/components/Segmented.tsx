@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { haptics } from '@/device/haptics';
+import { themed } from '@/theme/colors';
+import { radius, size, space } from '@/theme/measures';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props<T extends string> {
+  options: readonly T[];
+  value: T;
+  names?: Record<T, string>;
+  onChange: (option: T) => void;
+  /** Makes it a setting with this name, rather than a switch between views. */
+  setting?: string;
+}
+
+export function Segmented<T extends string>(props: Props<T>): ReactElement {
+  const { options, value, names, onChange, setting } = props;
+  const styles = useStyles();
+  return (
+    <View role={setting ? 'radiogroup' : 'tablist'} aria-label={setting} style={styles.track}>
+      {options.map((option) => {
+        const on = option === value;
+        return (
+          <Tappable
+            key={option}
+            {...(setting
+              ? { role: 'radio', 'aria-checked': on }
+              : { role: 'tab', 'aria-selected': on })}
+            style={[styles.segment, on && styles.on]}
+            onPress={() => {
+              haptics.chose();
+              onChange(option);
+            }}
+          >
+            <Text variant="control" tone={on ? 'onWash' : 'secondary'}>
+              {names?.[option] ?? option}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    minHeight: size.segmented,
+    padding: 1,
+    borderRadius: size.segmented / 2,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: '33%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
+  on: { backgroundColor: colors.wash },
+}));

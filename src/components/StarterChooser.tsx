@@ -1,0 +1,107 @@
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
+import { starterNames, starterSteps, starterSummaries } from '@/copy/starters';
+import { haptics } from '@/device/haptics';
+import { STARTER_KEYS, type Slot, type StarterKey, type StepKind } from '@/domain/records';
+import { STARTERS } from '@/domain/starters';
+import { themed } from '@/theme/colors';
+import { radius, space } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
+import { fixed, Row, Stack } from './layout';
+import { useSpring } from './motion';
+import { StepRail, StepTile, TickCircle } from './stepParts';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props {
+  slot: Slot;
+  value: StarterKey;
+  onChange: (starter: StarterKey) => void;
+  /** What happens next with Blank. */
+  blankNote: string;
+}
+
+/** "Cleanse, moisturize, sunscreen" */
+function contents(kinds: readonly StepKind[]): string {
+  const list = kinds.map((kind) => starterSteps[kind].name).join(', ');
+  return list.charAt(0) + list.slice(1).toLowerCase();
+}
+
+function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactElement {
+  const styles = useStyles();
+  const cramped = useCramped();
+  const translateY = useSpring(0, -space.md);
+  const kinds = STARTERS[value][slot];
+  return (
+    <Animated.View style={{ transform: [{ translateY }] }}>
+      {kinds.length === 0 && <Text tone="onWash">{blankNote}</Text>}
+      {kinds.map((kind, index) => (
+        <Row key={kind} gap="md">
+          <StepRail index={index} last={index === kinds.length - 1} />
+          {!cramped && <StepTile bare kind={kind} />}
+          <View style={styles.step}>
+            <Text variant="control">{starterSteps[kind].name}</Text>
+            <Text variant="small" tone="secondary">
+              {starterSteps[kind][slot].purpose}
+            </Text>
+          </View>
+        </Row>
+      ))}
+    </Animated.View>
+  );
+}
+
+/** The three starters as cards. The selected one opens to show its steps. */
+export function StarterChooser({ slot, value, onChange, blankNote }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stack gap="md" role="radiogroup" aria-label={slot}>
+      {STARTER_KEYS.map((starter) => {
+        const on = starter === value;
+        const kinds = STARTERS[starter][slot];
+        const summary = on || kinds.length === 0 ? starterSummaries[starter] : contents(kinds);
+        const inside = kinds.length
+          ? kinds.map((kind) => `${starterSteps[kind].name}: ${starterSteps[kind][slot].purpose}`)
+          : [blankNote];
+        return (
+          <Tappable
+            key={starter}
+            role="radio"
+            aria-checked={on}
+            aria-label={[`${starterNames[starter]}. ${summary}.`, ...(on ? inside : [])].join(' ')}
+            style={[styles.card, on && styles.selected]}
+            onPress={() => {
+              haptics.chose();
+              onChange(starter);
+            }}
+          >
+            <Row gap="md">
+              <View style={fixed.fill}>
+                <Text variant="strong">{starterNames[starter]}</Text>
+                <Text variant="small" tone="secondary">
+                  {summary}
+                </Text>
+              </View>
+              <TickCircle on={on} />
+            </Row>
+            {on && <Opened slot={slot} value={starter} blankNote={blankNote} />}
+          </Tappable>
+        );
+      })}
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  card: {
+    gap: space.sm,
+    paddingHorizontal: space.block,
+    paddingVertical: 14,
+    borderRadius: radius.choice,
+    borderWidth: 1.5,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.wash },
+  step: { flex: 1, paddingVertical: 7 },
+}));

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StepKind } from '@/domain/records';
+import { size, space } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
+import { StepRail, StepTile, TickCircle } from '../stepParts';
+import { Text } from '../Text';
+
+interface Props {
+  index: number;
+  last: boolean;
+  kind: StepKind | null;
+  name: string;
+  details?: readonly string[];
+  done: boolean;
+  readOnly?: boolean;
+}
+
+/** How one step of a checklist looks. */
+export function StepLine(props: Props): ReactElement {
+  const { index, last, kind, name, details = [], done, readOnly } = props;
+  const cramped = useCramped();
+  return (
+    <View style={styles.row}>
+      {!cramped && <StepRail index={index} last={last} done={done} />}
+      {!cramped && <StepTile kind={kind} />}
+      <View style={styles.words}>
+        <Text variant="strong" tone={done ? 'secondary' : 'text'}>
+          {name}
+        </Text>
+        {details.map((detail, position) => (
+          <Text key={position} variant="small" tone="secondary">
+            {detail}
+          </Text>
+        ))}
+      </View>
+      <View style={readOnly && styles.faded}>
+        <TickCircle on={done} />
+      </View>
+    </View>
+  );
+}
+
+export const listCard = { gap: 0, paddingVertical: space.xs, paddingHorizontal: 14 } as const;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.stepRow },
+  words: { flex: 1, gap: 1, paddingVertical: space.sm },
+  faded: { opacity: 0.45 },
+});

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import type { Problems } from '@/domain/validation';
+
+export interface Form<Draft> {
+  draft: Draft;
+  dirty: boolean;
+  problems: Problems;
+  change: (values: Partial<Draft>) => void;
+  showProblems: (problems: Problems) => void;
+}
+
+const sameItems = (a: unknown, b: unknown): boolean =>
+  Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((x) => b.includes(x));
+
+/** An editor's draft. Any change clears the last save's problems, since it may have mended them. */
+export function useForm<Draft extends object>(saved: Draft, start?: Partial<Draft>): Form<Draft> {
+  const [initial] = useState(saved);
+  const [draft, setDraft] = useState({ ...saved, ...start });
+  const [problems, showProblems] = useState<Problems>({});
+  const fields = Object.keys(initial) as (keyof Draft)[];
+  return {
+    draft,
+    dirty: fields.some(
+      (key) => draft[key] !== initial[key] && !sameItems(draft[key], initial[key]),
+    ),
+    problems,
+    showProblems,
+    change: (values) => {
+      setDraft((current) => ({ ...current, ...values }));
+      showProblems({});
+    },
+  };
+}

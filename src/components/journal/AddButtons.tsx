@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { copy } from '@/copy';
+import type { Source } from '@/domain/records';
+import { Button } from '../Button';
+import { fixed, Row } from '../layout';
+
+export function AddButtons({ source }: { source: Source }): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <Row wrap gap="md">
+      <Button
+        icon="create-outline"
+        label={copy.journal.addNote}
+        style={fixed.grow}
+        onPress={() => navigate('NoteEditor', { source })}
+      />
+      <Button
+        icon="camera-outline"
+        label={copy.journal.addPhoto}
+        style={fixed.grow}
+        onPress={() => navigate('PhotoEditor', { source })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { themed } from '@/theme/colors';
+import { cardShadow, radius, space } from '@/theme/measures';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Stack({ gap = 'block', style, ...rest }: Props): ReactElement {
+  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+}
+
+/** Side by side. `spread` pushes the ends apart, and `wrap` makes room for large text. */
+export function Row({
+  gap = 'sm',
+  spread,
+  wrap,
+  style,
+  ...rest
+}: Props & { spread?: boolean; wrap?: boolean }): ReactElement {
+  const look = [fixed.row, spread && fixed.spread, wrap && fixed.wrap, { gap: space[gap] }, style];
+  return <View style={look} {...rest} />;
+}
+
+export function Card({ gap = 'md', style, ...rest }: Props): ReactElement {
+  return <Stack gap={gap} style={[useSurface().card, style]} {...rest} />;
+}
+
+export const fixed = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  start: { alignSelf: 'flex-start' },
+  centerText: { textAlign: 'center' },
+});
+
+export const useSurface = themed((colors) => ({
+  card: {
+    padding: space.block,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: cardShadow(colors.shadow),
+  },
+  divider: { height: 1, backgroundColor: colors.hairline },
+}));

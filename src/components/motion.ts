@@ -1,0 +1,38 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Platform } from 'react-native';
+import { motion } from '@/theme/measures';
+
+export const ReduceMotionContext = createContext(false);
+
+export function useReduceMotion(): boolean {
+  return useContext(ReduceMotionContext);
+}
+
+/** Follows the system's setting. The app's root passes it down. */
+export function useSystemReduceMotion(): boolean {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => subscription.remove();
+  }, []);
+  return reduced;
+}
+
+/** A value that springs to `target`, or jumps there under Reduce Motion. */
+export function useSpring(target: number, from = target): Animated.Value {
+  const reduced = useReduceMotion();
+  const [value] = useState(() => new Animated.Value(reduced ? target : from));
+  useEffect(() => {
+    if (reduced) return value.setValue(target);
+    const useNativeDriver = Platform.OS !== 'web';
+    const animation = Animated.spring(value, {
+      toValue: target,
+      useNativeDriver,
+      ...motion.spring,
+    });
+    animation.start();
+    return () => animation.stop();
+  }, [reduced, target, value]);
+  return value;
+}

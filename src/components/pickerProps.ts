@@ -1,0 +1,9 @@
+import type { Day, Time } from '@/domain/records';
+
+export interface PickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  value: Day | Time;
+  latest?: Day;
+  onChange: (value: Day | Time) => void;
+}

@@ -1,0 +1,72 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext, useEffect, useMemo, type ReactElement } from 'react';
+import { useReduceMotion } from '@/components/motion';
+import { NoteEditor } from '@/screens/journal/NoteEditor';
+import { StarterScreen } from '@/screens/onboarding/StarterScreen';
+import { SummaryScreen } from '@/screens/onboarding/SummaryScreen';
+import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { CaptionEditor } from '@/screens/photos/CaptionEditor';
+import { CompareScreen } from '@/screens/photos/CompareScreen';
+import { PhotoEditor } from '@/screens/photos/PhotoEditor';
+import { PhotoViewer } from '@/screens/photos/PhotoViewer';
+import { ProductEditor } from '@/screens/products/ProductEditor';
+import { ProductLibrary } from '@/screens/products/ProductLibrary';
+import { DayDetail } from '@/screens/progress/DayDetail';
+import { ChangeStarter } from '@/screens/routines/ChangeStarter';
+import { StepEditor } from '@/screens/routines/StepEditor';
+import { EraseScreen } from '@/screens/settings/EraseScreen';
+import { TodayOverDraft } from '@/screens/today/TodayScreen';
+import { watchDevice } from '@/state/lifecycle';
+import { useSettings } from '@/state/settings';
+import { palettes, SchemeContext } from '@/theme/colors';
+import type { Routes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** With Metro's inline requires, `getComponent` loads a screen and its libraries when first opened. */
+export function Navigation(): ReactElement {
+  const onboarded = useSettings((state) => state.onboardedOn !== null);
+  const scheme = useContext(SchemeContext);
+  const animation = useReduceMotion() ? 'none' : 'default';
+  const theme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palettes[scheme].page } };
+  }, [scheme]);
+
+  useEffect(watchDevice, []);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+            <Stack.Screen name="DayDetail" getComponent={() => DayDetail} />
+            <Stack.Screen name="ProductLibrary" getComponent={() => ProductLibrary} />
+            <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewer} />
+            <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+            <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
+            <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+              <Stack.Screen name="ChangeStarter" getComponent={() => ChangeStarter} />
+              <Stack.Screen name="StepEditor" getComponent={() => StepEditor} />
+              <Stack.Screen name="ProductEditor" getComponent={() => ProductEditor} />
+              <Stack.Screen name="NoteEditor" getComponent={() => NoteEditor} />
+              <Stack.Screen name="PhotoEditor" getComponent={() => PhotoEditor} />
+              <Stack.Screen name="CaptionEditor" getComponent={() => CaptionEditor} />
+              <Stack.Screen name="TodayOverDraft" getComponent={() => TodayOverDraft} />
+            </Stack.Group>
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Stack.Screen name="StarterAM" getComponent={() => StarterScreen} />
+            <Stack.Screen name="StarterPM" getComponent={() => StarterScreen} />
+            <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { RoutinesScreen } from '@/screens/routines/RoutinesScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+import { pickDay } from '@/state/today';
+import type { ScreenProps, TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { useArrivals } from './useArrivals';
+
+// Off by default in the browser, where the tabs out of view would then stay in the focus order.
+enableScreens();
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const backToToday = { blur: () => pickDay(null), tabPress: () => pickDay(null) };
+
+export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
+  useArrivals(navigation);
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} listeners={backToToday} />
+      <Tab.Screen name="Routines" getComponent={() => RoutinesScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

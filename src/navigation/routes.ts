@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PreparedPhoto } from '@/domain/photos';
+import type { Day, Note, Photo, Product, ProductType, Slot, Source, Step } from '@/domain/records';
+
+export type TabRoutes = {
+  Today: undefined;
+  Routines: { slot: Slot } | undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Welcome: undefined;
+  StarterAM: undefined;
+  StarterPM: undefined;
+  Summary: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  TodayOverDraft: undefined;
+  DayDetail: { day: Day };
+  ChangeStarter: { slot: Slot };
+  /** `attach` is a product that the product editor has just made for this step. */
+  StepEditor: { slot: Slot; step?: Step; attach?: string };
+  ProductLibrary: undefined;
+  ProductEditor: { product?: Product; forStep?: { slot: Slot; type: ProductType | null } };
+  NoteEditor: { source: Source; note?: undefined } | { note: Note };
+  PhotoEditor: { source: Source; image?: PreparedPhoto };
+  PhotoViewer: { id: string };
+  CaptionEditor: { photo: Photo };
+  Compare: { photo: Photo };
+  Erase: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's type
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card, useSurface } from '@/components/layout';
+import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
+import { SlotHeading } from '@/components/stepParts';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { starterNames, starterSteps } from '@/copy/starters';
+import { SLOTS } from '@/domain/records';
+import { STARTERS } from '@/domain/starters';
+import { chooseReminder, finishOnboarding, useOnboarding } from '@/state/onboarding';
+import { QuestionPage } from './QuestionPage';
+
+export function SummaryScreen(): ReactElement {
+  const { starters, reminders } = useOnboarding();
+  const surface = useSurface();
+  return (
+    <QuestionPage
+      page={3}
+      question={copy.onboarding.reminders}
+      hint={copy.onboarding.remindersHint}
+      action={copy.onboarding.finish}
+      onAction={finishOnboarding}
+    >
+      {SLOTS.map((slot) => {
+        const kinds = STARTERS[starters[slot]][slot];
+        return (
+          <Card key={slot}>
+            <SlotHeading slot={slot}>
+              <Text variant="small" tone="secondary">
+                {copy.onboarding.chosen(starterNames[starters[slot]], kinds.length)}
+              </Text>
+            </SlotHeading>
+            {kinds.length > 0 && (
+              <Text tone="secondary">
+                {kinds.map((kind) => starterSteps[kind].name).join(', ')}
+              </Text>
+            )}
+            <View style={surface.divider} />
+            <ReminderRow slot={slot} reminder={reminders[slot]} onChange={chooseReminder} />
+          </Card>
+        );
+      })}
+      <ReminderBanner />
+    </QuestionPage>
+  );
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Chips } from '@/components/Chips';
+import { EditorFrame } from '@/components/editor/EditorFrame';
+import { useForm } from '@/components/editor/useForm';
+import { Field, Labelled } from '@/components/Field';
+import { Row } from '@/components/layout';
+import { Picker } from '@/components/Picker';
+import { copy } from '@/copy';
+import { PRODUCT_TYPES, type Day } from '@/domain/records';
+import { TEXT_RULES, type ProductDraft } from '@/domain/validation';
+import type { ScreenProps } from '@/navigation/routes';
+import { useChecklist } from '@/state/checklist';
+import { deleteProduct, saveProduct } from '@/state/products';
+
+interface OpenedProps {
+  value: Day | null;
+  onChange: (day: Day | null) => void;
+}
+
+function OpenedOn({ value, onChange }: OpenedProps): ReactElement {
+  const today = useChecklist((state) => state.today);
+  const { opened, addOpened, clearOpened } = copy.products;
+  return (
+    <Labelled label={opened}>
+      {value ? (
+        <Row wrap gap="md">
+          <Picker mode="date" label={opened} value={value} onChange={onChange} />
+          <Button kind="quiet" label={clearOpened} onPress={() => onChange(null)} />
+        </Row>
+      ) : (
+        <Row>
+          <Button icon="calendar-outline" label={addOpened} onPress={() => onChange(today)} />
+        </Row>
+      )}
+    </Labelled>
+  );
+}
+
+export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'>): ReactElement {
+  const { product, forStep } = route.params;
+  const form = useForm<ProductDraft>({
+    name: product?.name ?? '',
+    brand: product?.brand ?? '',
+    type: product?.type ?? forStep?.type ?? 'other',
+    openedOn: product?.openedOn ?? null,
+    notes: product?.notes ?? '',
+  });
+  const { draft, change, problems } = form;
+  const usedBy = useChecklist((state) => state.steps)
+    .filter((step) => step.products.some(({ id }) => id === product?.id))
+    .map((step) => `${step.name} (${step.slot})`);
+
+  return (
+    <EditorFrame
+      title={product ? copy.products.editTitle : copy.products.newTitle}
+      form={form}
+      save={(values) => saveProduct(values, product)}
+      onSaved={
+        forStep &&
+        ((attach) =>
+          navigation.popTo('StepEditor', { slot: forStep.slot, attach }, { merge: true }))
+      }
+      removal={
+        product && {
+          title: copy.products.deleteTitle(product.name),
+          body: copy.products.deleteBody(usedBy),
+          confirm: copy.products.deleteConfirm,
+          run: () => deleteProduct(product.id),
+        }
+      }
+    >
+      <Field
+        label={copy.products.name}
+        rule={TEXT_RULES.productName}
+        autoFocus={!product}
+        autoCapitalize="words"
+        value={draft.name}
+        problem={problems.name}
+        onChangeText={(name) => change({ name })}
+      />
+      <Field
+        label={copy.products.brand}
+        rule={TEXT_RULES.brand}
+        autoCapitalize="words"
+        autoCorrect={false}
+        value={draft.brand}
+        problem={problems.brand}
+        onChangeText={(brand) => change({ brand })}
+      />
+      <Chips
+        role="radio"
+        label={copy.products.type}
+        options={PRODUCT_TYPES}
+        selected={[draft.type]}
+        nameOf={(type) => copy.products.types[type]}
+        onPress={(type) => change({ type })}
+      />
+      <OpenedOn value={draft.openedOn} onChange={(openedOn) => change({ openedOn })} />
+      <Field
+        multiline
+        label={copy.products.notes}
+        rule={TEXT_RULES.productNotes}
+        value={draft.notes}
+        problem={problems.notes}
+        onChangeText={(notes) => change({ notes })}
+      />
+    </EditorFrame>
+  );
+}

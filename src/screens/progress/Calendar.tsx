@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { IconButton } from '@/components/Button';
+import { Card, fixed, Row, Stack } from '@/components/layout';
+import { LoadFailed } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { format } from '@/copy/format';
+import { asUtc, monthOf, shiftMonth, weeksOf } from '@/domain/dates';
+import { WEEKDAYS, type Day, type Month } from '@/domain/records';
+import { selectMarkers, useChecklist, useMonth } from '@/state/checklist';
+import { space } from '@/theme/measures';
+import { CalendarDay } from './CalendarDay';
+import { Marker } from './Marker';
+
+const STATUSES = ['full', 'partial', 'none', 'unscheduled'] as const;
+
+function Legend(): ReactElement {
+  return (
+    <Row wrap gap="md" style={styles.legend}>
+      {STATUSES.map((status) => (
+        <Row key={status} gap="xs">
+          <Marker status={status} />
+          <Text variant="small" tone="secondary">
+            {copy.calendar.legend[status]}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+interface Props {
+  /** Null follows the current month. */
+  shown: Month | null;
+  onShow: (month: Month | null) => void;
+}
+
+export function Calendar({ shown, onShow }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const today = useChecklist((state) => state.today);
+  const month = shown ?? monthOf(today);
+  const { ready, failed, retry } = useMonth(month);
+  const markers = useChecklist(useShallow((state) => selectMarkers(state, month)));
+  const open = useCallback((day: Day) => navigate('DayDetail', { day }), [navigate]);
+
+  const page = (by: number): void => {
+    const next = shiftMonth(month, by);
+    onShow(next < monthOf(today) ? next : null);
+  };
+
+  return (
+    <Stack>
+      <Card gap="sm" style={styles.card}>
+        <Row style={styles.title}>
+          <Text variant="strong" heading={2} aria-live="polite" style={fixed.fill}>
+            {format.month(asUtc(`${month}-01`))}
+          </Text>
+          <IconButton icon="chevron-back" label={copy.calendar.previous} onPress={() => page(-1)} />
+          <IconButton
+            icon="chevron-forward"
+            label={copy.calendar.next}
+            disabled={!shown}
+            onPress={() => page(1)}
+          />
+        </Row>
+        <View aria-hidden style={styles.week}>
+          {WEEKDAYS.map((weekday) => (
+            <Text key={weekday} variant="tiny" tone="secondary" style={styles.weekday}>
+              {copy.weekday(weekday).charAt(0)}
+            </Text>
+          ))}
+        </View>
+        <View>
+          {weeksOf(month).map((week, row) => (
+            <View key={row} style={styles.week}>
+              {week.map((day, column) =>
+                day ? (
+                  <CalendarDay
+                    key={column}
+                    day={day}
+                    today={today}
+                    status={markers[Number(day.slice(8)) - 1] ?? null}
+                    onOpen={open}
+                  />
+                ) : (
+                  <View key={column} style={fixed.fill} />
+                ),
+              )}
+            </View>
+          ))}
+        </View>
+        <Legend />
+      </Card>
+      {failed ? (
+        <LoadFailed retry={retry} />
+      ) : (
+        <Text>
+          {ready ? copy.calendar.fullDays(markers.filter((m) => m === 'full').length) : '\u00a0'}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  title: { paddingLeft: space.sm },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, textAlign: 'center' },
+  legend: { justifyContent: 'center', rowGap: space.xs, paddingBottom: space.xs },
+});

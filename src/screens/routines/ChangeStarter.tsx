@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { useLeaving } from '@/components/editor/useLeaving';
+import { Card, fixed, Row, Stack } from '@/components/layout';
+import { LoadFailed } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { StarterChooser } from '@/components/StarterChooser';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { planStarter, type StarterPlan } from '@/domain/starters';
+import type { ScreenProps } from '@/navigation/routes';
+import { useChecklist } from '@/state/checklist';
+import { changeStarter, useAllSteps } from '@/state/routines';
+
+const PARTS = { kept: 'secondary', added: 'done', removed: 'danger' } as const;
+
+function Changes({ plan }: { plan: StarterPlan }): ReactElement {
+  return (
+    <Card gap="sm" aria-live="polite">
+      {(['kept', 'added', 'removed'] as const).map((part) => (
+        <Row key={part} spread wrap testID={`plan-${part}`}>
+          <Text variant="label" tone={PARTS[part]}>
+            {copy.starter[part]}
+          </Text>
+          <Text>{plan[part].map((step) => step.name).join(', ') || copy.starter.nothing}</Text>
+        </Row>
+      ))}
+      {plan.removed.length > 0 && (
+        <Text variant="small" tone="secondary">
+          {copy.starter.removedHint}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'>): ReactElement {
+  const { slot } = route.params;
+  const [starter, setStarter] = useState(useChecklist((state) => state.starters[slot]));
+  const { data: steps, failed, retry } = useAllSteps(slot);
+  const { finish } = useLeaving(false);
+
+  // The button follows the list of changes, so that it is never pressed with the list out of view.
+  return (
+    <Screen
+      top={
+        <Button kind="quiet" label={copy.cancel} style={fixed.start} onPress={navigation.goBack} />
+      }
+    >
+      <Stack gap="sm">
+        <Text variant="question" heading={1}>
+          {copy.starter.change}
+        </Text>
+        <Text tone="secondary">{copy.starter.changeHint(slot)}</Text>
+      </Stack>
+      <StarterChooser
+        slot={slot}
+        value={starter}
+        blankNote={copy.starter.blankChange}
+        onChange={setStarter}
+      />
+      {failed && <LoadFailed retry={retry} />}
+      {steps && (
+        <>
+          <Changes plan={planStarter(steps, slot, starter, (kind) => kind)} />
+          <Button
+            kind="primary"
+            label={copy.starter.use}
+            onPress={() => void finish(() => changeStarter(slot, starter))}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

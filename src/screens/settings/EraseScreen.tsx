@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { Field } from '@/components/Field';
+import { BackButton, Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { eraseEverything } from '@/state/erase';
+
+export function EraseScreen(): ReactElement {
+  const [typed, setTyped] = useState('');
+  const [busy, setBusy] = useState(false);
+
+  const erase = async (): Promise<void> => {
+    setBusy(true);
+    await eraseEverything();
+    setBusy(false);
+  };
+
+  return (
+    <Screen top={<BackButton />}>
+      <Text variant="page" heading={1}>
+        {copy.erase.title}
+      </Text>
+      <Text tone="secondary">{copy.erase.body}</Text>
+      <Field
+        label={copy.erase.field}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <Button
+        kind="destructive"
+        label={copy.erase.confirm}
+        disabled={busy || typed.trim() !== copy.erase.word}
+        onPress={erase}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card, fixed, Row, Stack, useSurface } from '@/components/layout';
+import { Notice } from '@/components/Notice';
+import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { Toggle } from '@/components/Toggle';
+import { copy } from '@/copy';
+import { mayDelayReminders, openExactAlarmSettings } from '@/device/system';
+import { THEMES } from '@/domain/records';
+import { setLockEnabled, useLock } from '@/state/lock';
+import { changeReminder, useReminders } from '@/state/reminders';
+import { chooseTheme, useSettings } from '@/state/settings';
+
+function Reminders(): ReactElement {
+  const { AM, PM } = useReminders();
+  return (
+    <Section label={copy.reminders.title}>
+      <Card>
+        <ReminderRow slot="AM" reminder={AM} onChange={changeReminder} />
+        <View style={useSurface().divider} />
+        <ReminderRow slot="PM" reminder={PM} onChange={changeReminder} />
+      </Card>
+      <ReminderBanner />
+      {mayDelayReminders && (AM.enabled || PM.enabled) && (
+        <Notice
+          calm
+          text={copy.reminders.exactHint}
+          action={{ label: copy.reminders.exact, onPress: openExactAlarmSettings }}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Privacy(): ReactElement {
+  const enabled = useSettings((state) => state.lockEnabled);
+  const passcodeGone = useLock((state) => state.passcodeGone);
+  return (
+    <Section label={copy.settings.privacy}>
+      <Card gap="xs">
+        <Row>
+          <Text variant="strong" style={fixed.fill}>
+            {copy.lock.toggle}
+          </Text>
+          <Toggle label={copy.lock.toggle} value={enabled} onChange={setLockEnabled} />
+        </Row>
+        <Text variant="small" tone="secondary">
+          {copy.lock.hint}
+        </Text>
+      </Card>
+      {passcodeGone && <Notice text={copy.lock.passcodeGone} />}
+    </Section>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { navigate } = useNavigation();
+  const theme = useSettings((state) => state.theme);
+  return (
+    <Screen>
+      <Text variant="page" heading={1}>
+        {copy.tabs.Settings}
+      </Text>
+      <Stack gap="gutter">
+        <Reminders />
+        <Privacy />
+        <Section label={copy.settings.theme}>
+          <Segmented
+            setting={copy.settings.theme}
+            options={THEMES}
+            names={copy.settings.themes}
+            value={theme}
+            onChange={chooseTheme}
+          />
+        </Section>
+        <Section label={copy.settings.about}>
+          <Card gap="xs">
+            <Text variant="strong">{copy.settings.aboutTitle}</Text>
+            <Text variant="small" tone="secondary">
+              {copy.settings.aboutBody}
+            </Text>
+          </Card>
+        </Section>
+      </Stack>
+      <Button
+        kind="quietDanger"
+        icon="trash-outline"
+        label={copy.erase.title}
+        onPress={() => navigate('Erase')}
+      />
+    </Screen>
+  );
+}
