@@ -22,9 +22,15 @@ interface Props<T> {
 export function Chips<T extends string | number>(props: Props<T>): ReactElement {
   const { label, role, options, selected, nameOf, textOf = nameOf, onPress, problem } = props;
   const styles = useStyles();
+  const short = props.textOf !== undefined;
   return (
     <Labelled label={label} problem={problem}>
-      <Row wrap role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
+      <Row
+        wrap
+        gap={short ? 'xs' : 'sm'}
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={label}
+      >
         {options.map((option) => {
           const on = selected.includes(option);
           return (
@@ -33,13 +39,16 @@ export function Chips<T extends string | number>(props: Props<T>): ReactElement 
               role={role}
               aria-label={nameOf(option)}
               aria-checked={on}
-              style={[styles.chip, on && styles.on]}
+              style={[styles.chip, short && styles.short, on && styles.on]}
               onPress={() => {
                 haptics.chose();
                 onPress(option);
               }}
             >
-              <Text variant="control" tone={on ? 'onAccent' : 'secondary'}>
+              <Text
+                variant={short ? 'smallStrong' : 'control'}
+                tone={on ? 'onAccent' : 'secondary'}
+              >
                 {textOf(option)}
               </Text>
             </Tappable>
@@ -66,5 +75,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  short: { minWidth: size.target + 2, paddingHorizontal: space.sm },
   on: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

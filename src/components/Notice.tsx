@@ -50,13 +50,14 @@ interface EmptyProps {
 }
 
 export function EmptyState({ title, body, heading, children }: EmptyProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Stack gap="md" style={useStyles().empty}>
+    <Stack gap="md" style={styles.empty}>
       <Text variant="sheet" heading={heading} style={fixed.centerText}>
         {title}
       </Text>
       {body && (
-        <Text tone="secondary" style={fixed.centerText}>
+        <Text tone="secondary" style={styles.body}>
           {body}
         </Text>
       )}
@@ -75,5 +76,6 @@ const useStyles = themed((colors) => ({
   calm: { backgroundColor: colors.wash },
   tight: { gap: 0, paddingBottom: 0 },
   action: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  body: { alignSelf: 'center', maxWidth: 260, marginBottom: space.xs, textAlign: 'center' },
   empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.gutter },
 }));

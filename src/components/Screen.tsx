@@ -31,9 +31,13 @@ interface Props {
   scroll?: Pick<ScrollViewProps, 'onLayout'> & { ref: Ref<ScrollView> };
 }
 
+function useInTabs(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
 /** How much of the bottom edge the home bar and the floating tab bar cover. */
 export function useBottomClearance(): number {
-  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTabs = useInTabs();
   return useSafeAreaInsets().bottom + space.block + (inTabs ? size.tabBar + space.md : 0);
 }
 
@@ -66,6 +70,8 @@ export function Screen(props: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
+  const inTabs = useInTabs();
+  const clearance = useBottomClearance();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(gutter);
   const sides = { paddingHorizontal: gutter };
 
@@ -98,7 +104,7 @@ export function Screen(props: Props): ReactElement {
         )}
       </KeyboardAvoidingView>
       {sheet}
-      {focused && <ToastHost />}
+      {focused && <ToastHost bottom={inTabs ? clearance : undefined} />}
     </View>
   );
 }

@@ -27,7 +27,12 @@ const config: ToastConfig = {
   success: ({ text1, text2 }) => (text1 ? <Bubble text={text1} detail={text2} /> : null),
 };
 
-function Showing({ message }: { message: ToastMessage }): ReactElement {
+interface Props {
+  /** Shows it this far from the bottom. Without it, it shows at the top, clear of any keyboard. */
+  bottom?: number;
+}
+
+function Showing({ message, bottom }: Props & { message: ToastMessage }): ReactElement {
   const insets = useSafeAreaInsets();
   const still = useReduceMotion();
 
@@ -43,6 +48,8 @@ function Showing({ message }: { message: ToastMessage }): ReactElement {
       <Toast
         config={config}
         swipeable={false}
+        position={bottom ? 'bottom' : 'top'}
+        bottomOffset={bottom}
         topOffset={insets.top + size.target + space.wide}
         animationConfig={{ type: 'timing', duration: still ? 0 : motion.quick }}
       />
@@ -51,15 +58,16 @@ function Showing({ message }: { message: ToastMessage }): ReactElement {
 }
 
 /** Mounted by the screen in front, because an iOS modal would hide a host beneath it. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ bottom }: Props): ReactElement | null {
   const message = useToast((state) => state.message);
-  return message && <Showing message={message} />;
+  return message && <Showing message={message} bottom={bottom} />;
 }
 
 const useStyles = themed((colors) => ({
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   bubble: {
     pointerEvents: 'none',
+    alignSelf: 'stretch',
     gap: space.xs,
     marginHorizontal: space.gutter,
     paddingHorizontal: space.block,

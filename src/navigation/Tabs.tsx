@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { RoutinesScreen } from '@/screens/routines/RoutinesScreen';
@@ -11,7 +12,7 @@ import { TabBar } from './TabBar';
 import { useArrivals } from './useArrivals';
 
 // Off by default in the browser, where the tabs out of view would then stay in the focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -12,6 +12,7 @@ import { starterSteps } from '@/copy/starters';
 import { STARTERS } from '@/domain/starters';
 import type { ScreenProps } from '@/navigation/routes';
 import { space } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
 
 function Preview(): ReactElement {
   const kinds = STARTERS.basic.AM;
@@ -43,10 +44,24 @@ function Preview(): ReactElement {
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const begin = (): void => navigation.navigate('StarterAM');
+  const cramped = useCramped();
+  const promise = (
+    <Row style={styles.promise}>
+      <Icon name="lock-closed-outline" size={14} tone="secondary" />
+      <Text variant="small" tone="secondary">
+        {copy.onboarding.privacy}
+      </Text>
+    </Row>
+  );
   return (
     <Screen
       gutter={space.wide}
-      footer={<Button kind="ink" label={copy.onboarding.begin} onPress={begin} />}
+      footer={
+        <Stack gap="md">
+          {!cramped && promise}
+          <Button kind="ink" label={copy.onboarding.begin} onPress={begin} />
+        </Stack>
+      }
     >
       <Stack style={styles.words}>
         <Text variant="label" tone="onWash">
@@ -58,18 +73,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Text tone="secondary">{copy.onboarding.intro}</Text>
       </Stack>
       <Preview />
-      <Row style={styles.promise}>
-        <Icon name="lock-closed-outline" size={14} tone="secondary" />
-        <Text variant="small" tone="secondary">
-          {copy.onboarding.privacy}
-        </Text>
-      </Row>
+      {cramped && promise}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { paddingTop: space.wide },
+  words: { paddingTop: space.sm },
   headline: { maxWidth: 300 },
   preview: { flexGrow: 1, justifyContent: 'center' },
   promise: { justifyContent: 'center' },

@@ -10,6 +10,8 @@ import { BackButton, Screen, useScrollProps } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import { format } from '@/copy/format';
+import { asUtc } from '@/domain/dates';
 import { thumbnailName } from '@/domain/photos';
 import { isPhoto, type Photo } from '@/domain/records';
 import type { ScreenProps } from '@/navigation/routes';
@@ -83,7 +85,7 @@ function Comparison({ first, second, onChoose }: Props): ReactElement {
             style={styles.small}
           />
           <Text variant="tiny" tone="secondary" style={fixed.centerText}>
-            {entryHeading(item)}
+            {format.date(asUtc(item.date))}
           </Text>
         </Tappable>
       )}

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { fixed, Row, Stack } from '@/components/layout';
 import { copy } from '@/copy';
+import { takePicture } from '@/device/camera';
 import type { SourceImage } from '@/domain/photos';
 import { notify } from '@/state/toast';
 import { radius } from '@/theme/measures';
@@ -42,7 +43,7 @@ export function Viewfinder({ busy, onCapture, onClose }: Props): ReactElement {
           label={copy.photo.shutter}
           disabled={!ready || busy}
           style={fixed.fill}
-          onPress={() => onCapture(async () => camera.current?.takePictureAsync())}
+          onPress={() => onCapture(() => takePicture(camera.current))}
         />
         <IconButton
           icon="camera-reverse-outline"

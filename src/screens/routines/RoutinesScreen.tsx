@@ -78,7 +78,7 @@ function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }
           </Text>
           <Segmented options={SLOTS} value={slot} onChange={onSlot} />
           <Row spread wrap style={styles.starter}>
-            <Text variant="small" tone="secondary">
+            <Text variant="small" tone="secondary" style={styles.origin}>
               {copy.starter.beganFrom(starterNames[starter])}
             </Text>
             <Button
@@ -126,6 +126,7 @@ export function RoutinesScreen(props: BottomTabScreenProps<TabRoutes, 'Routines'
 
 const styles = StyleSheet.create({
   header: { paddingBottom: space.xs },
-  starter: { marginTop: -space.md, rowGap: 0 },
+  starter: { marginTop: -space.sm, rowGap: 0 },
+  origin: { flexGrow: 1, flexBasis: 120 },
   offer: { marginBottom: space.md, paddingVertical: 0 },
 });
