@@ -1,0 +1,89 @@
+import { begin, jan } from '@test/actions';
+import {
+  choose,
+  entries,
+  launch,
+  onboard,
+  openDay,
+  openEntry,
+  press,
+  savePhoto,
+  setPicker,
+  settle,
+  shows,
+  tab,
+  type,
+  writeNote,
+} from '@test/screens';
+import { sqlite } from '@test/standIns/sqlite';
+import { act, renderHook } from '@testing-library/react-native';
+import { useTimeline } from '@/state/journal';
+import { addNote } from '@/state/notes';
+import { addPhoto } from '@/state/photos';
+
+const texts = () => entries().map((label) => label.split(', ').at(-1));
+
+test('check 7: a note from Today has the real date, whichever day is shown', async () => {
+  await onboard();
+  await writeNote('Earlier');
+  await press('Previous day', 'Add note');
+  await type('Note', 'Felt tight after cleansing');
+  await choose('radio', 'Dry');
+  await press('Save');
+  await tab('Progress');
+  expect(entries()[0]).toMatch(/ · Dry, Felt tight after cleansing$/);
+  expect(sqlite.dump().notes[1]).toMatchObject({ date: jan(4), mood: 'dry', source: 'today' });
+});
+
+test('entries sort by date, filter, show on their day, and can be edited and deleted', async () => {
+  await onboard();
+  await tab('Progress');
+  expect(shows('Your journal is empty. Add a photo or note when you like.')).toBe(true);
+  await writeNote('First');
+  await savePhoto('Second');
+  await writeNote('Third');
+  await openEntry(0);
+  await setPicker('Date', '2027-01-05T12:00Z');
+  await press('Save');
+  expect(shows('Choose today or an earlier date.')).toBe(true);
+  await setPicker('Date', '2027-01-02T12:00Z');
+  await press('Save');
+  expect(texts()).toEqual(['Second', 'First', 'Third']);
+  await tab('Photos');
+  expect(texts()).toEqual(['Second']);
+  await tab('Notes');
+  expect(texts()).toEqual(['First', 'Third']);
+  await openDay(jan(4));
+  expect(texts()).toEqual(['Second', 'First']);
+  await openEntry(1);
+  await press('Delete', 'Delete note');
+  expect(texts()).toEqual(['Second']);
+  expect(sqlite.file().includes('First')).toBe(false);
+});
+
+test('a timeline that cannot be read says so, and tries again', async () => {
+  await begin();
+  await addNote({ date: jan(4), body: 'Kept', mood: null }, 'progress');
+  await launch();
+  sqlite.fail(/FROM notes/);
+  await tab('Progress');
+  sqlite.before = undefined;
+  await press('Try again');
+  expect(texts()).toEqual(['Kept']);
+});
+
+test('the timeline reads a page at a time, and skips or repeats nothing', async () => {
+  await begin();
+  const image = { width: 1, height: 1, full: '', thumbnail: '' };
+  for (let n = 0; n < 30; n++)
+    await addNote({ date: jan(1 + (n % 4)), body: `${n}`, mood: null }, 'progress');
+  for (let n = 0; n < 15; n++) await addPhoto({ image, caption: '', area: 'face' }, 'progress');
+  const { result } = renderHook(() => useTimeline('all'));
+  for (const length of [20, 40, 45, 45]) {
+    await settle();
+    expect(new Set(result.current.data.map((entry) => entry.id)).size).toBe(length);
+    act(() => result.current.more());
+  }
+  const dates = result.current.data.map((entry) => entry.date);
+  expect(dates).toEqual([...dates].sort().reverse());
+});

@@ -1,0 +1,152 @@
+import {
+  entries,
+  field,
+  get,
+  launch,
+  onboard,
+  openEntry,
+  press,
+  savePhoto,
+  screen,
+  settle,
+  shows,
+  tab,
+  type,
+} from '@test/screens';
+import { media } from '@test/standIns/media';
+import { sqlite } from '@test/standIns/sqlite';
+import { Linking, Platform } from 'react-native';
+
+const stored = () => media.under('documents/photos').map((path) => media.files.get(path));
+const leftovers = () => ({
+  cache: media.under('cache'),
+  disk: media.diskCached,
+  held: media.unreleased,
+});
+const NONE = { cache: [], disk: false, held: 0 };
+
+const failAt = (failing) => (stage) => {
+  if (stage === failing) throw new Error('No space left on device');
+};
+
+beforeEach(async () => {
+  await onboard();
+  await tab('Progress');
+});
+
+test('check 8: a denied camera is explained, with a link to settings', async () => {
+  media.cameraAllowed = false;
+  await press('Add photo', 'Camera', 'Open settings');
+  expect([shows(/^Camera access is off/), sqlite.dump().photos]).toEqual([true, []]);
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test.each([
+  ['8660x5774', '2048x1365', '400x267'],
+  ['1000x2000', '1000x2000', '200x400'],
+  ['16x9', '16x9', '16x9'],
+])(
+  'check 9: a %s picture is stored as %s, with a thumbnail and no other copy',
+  async (contents, full, thumbnail) => {
+    media.library.contents = contents;
+    await savePhoto('Week 1');
+    const [{ width, height }] = sqlite.dump().photos;
+    expect([stored(), `${width}x${height}`, leftovers()]).toEqual([[full, thumbnail], full, NONE]);
+    expect(media.saveOptions).toMatchObject(Array(2).fill({ format: 'jpeg', compress: 0.85 }));
+    expect(screen.getByTestId('image').props).toMatchObject({
+      cachePolicy: 'memory',
+      source: { uri: expect.stringMatching(/thumb-/) },
+    });
+  },
+);
+
+test('the camera starts at the front, flips, and retakes', async () => {
+  await press('Add photo', 'Camera');
+  expect(screen.getByTestId('camera-front')).toBeVisible();
+  await press('Flip camera');
+  expect(screen.getByTestId('camera-back')).toBeVisible();
+  await press('Take photo', 'Retake', 'Take photo', 'Save');
+  expect([stored(), leftovers()]).toEqual([['1536x2048', '300x400'], NONE]);
+});
+
+test.each([
+  ['a file that is no image', () => (media.library.contents = 'words'), /isn't a picture/],
+  ['a file over 100 MB', () => (media.library.fileSize = 100_000_001), /over 100 MB/],
+  ['a failing picker', () => (media.before = failAt('pick')), /isn't a picture/],
+  ['a failing decoder', () => (media.before = failAt('decode')), /isn't a picture/],
+  ['a failing encoder', () => (media.before = failAt('encode')), /out of space/],
+])('%s is explained, and leaves nothing', async (_name, arrange, cause) => {
+  arrange();
+  await press('Add photo', 'Library', 'Save');
+  expect([shows("Couldn't save photo"), shows(cause)]).toEqual([true, true]);
+  expect([sqlite.dump().photos, stored(), leftovers()]).toEqual([[], [], NONE]);
+});
+
+test.each(['create folder', 'write photo', 'write thumbnail', 'record'])(
+  'a save that fails at "%s" leaves nothing, and can be repeated',
+  async (stage) => {
+    if (stage === 'record') sqlite.fail(/INTO photos/);
+    else media.before = failAt(stage);
+    await savePhoto('Week 1');
+    expect([shows("Couldn't save photo"), sqlite.dump().photos, stored()]).toEqual([true, [], []]);
+    expect(field('Caption')).toHaveDisplayValue('Week 1');
+    media.before = sqlite.before = undefined;
+    await press('Save');
+    expect([entries().length, stored().length]).toEqual([1, 2]);
+  },
+);
+
+test('a cancelled pick and a discarded photo leave nothing', async () => {
+  await press('Add photo', 'Library');
+  media.library = undefined;
+  await press('Library', 'Cancel', 'Discard');
+  expect([shows("Couldn't save photo"), stored(), leftovers()]).toEqual([false, [], NONE]);
+});
+
+test('the caption can be edited, and deleting removes the bytes', async () => {
+  await savePhoto('Week 1');
+  await openEntry(0);
+  await press('Edit caption');
+  await type('Caption', 'Week one');
+  await press('Save');
+  expect(shows('Week one')).toBe(true);
+  await press('Delete', 'Delete photo');
+  expect([entries(), stored(), shows('Progress')]).toEqual([[], [], true]);
+});
+
+test('a missing file shows a placeholder that can be deleted', async () => {
+  await savePhoto('Week 1');
+  media.files.clear();
+  await openEntry(0);
+  expect(shows('Photo file is missing')).toBe(true);
+  await press('Delete', 'Delete photo');
+  expect(sqlite.dump().photos).toEqual([]);
+});
+
+test('a file without a record goes once Today is on screen, and never if the database is shut', async () => {
+  await savePhoto('Week 1');
+  media.files.set('documents/photos/orphan.jpg', 'orphan');
+  media.files.set('cache/ExponentAsset-font.ttf', 'font');
+  media.files.set('cache/0A1B2C3D-0000-4000-8000-000000000000.heic', 'picked');
+  sqlite.fail(/./);
+  await launch();
+  await settle(5000);
+  sqlite.before = undefined;
+  await launch();
+  expect(stored()).toHaveLength(3);
+  await settle(5000);
+  expect([stored(), media.under('cache')]).toEqual([
+    ['2048x1536', '400x300'],
+    ['cache/ExponentAsset-font.ttf'],
+  ]);
+});
+
+test('a picture chosen while Android closed the app opens in the editor', async () => {
+  await launch();
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  await settle(5000);
+  os.restore();
+  expect(get('radio', 'Face')).toBeChecked();
+  await press('Save');
+  expect(stored()).toHaveLength(2);
+});

@@ -1,0 +1,215 @@
+import { begin, editStep, goTo, jan, remove, setClock, tapAll } from '@test/actions';
+import {
+  awayFor,
+  checklist,
+  dayName,
+  find,
+  get,
+  launch,
+  onboard,
+  openDay,
+  press,
+  routine,
+  run,
+  screen,
+  settle,
+  shows,
+  tab,
+  tick,
+} from '@test/screens';
+import { sqlite } from '@test/standIns/sqlite';
+import { fireEvent } from '@testing-library/react-native';
+import { impactAsync, notificationAsync } from 'expo-haptics';
+import { ScrollView } from 'react-native';
+import * as line from '@/components/checklist/StepLine';
+import * as text from '@/components/Text';
+
+const ticks = () =>
+  sqlite.rows('SELECT * FROM completions').map((row) => `${row.date} ${row.stepNameSnapshot}`);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('check 1: a fresh install with AM Basic and PM Blank', async () => {
+  await onboard('Basic', 'Blank');
+  expect(checklist('AM')).toEqual(['Cleanse, AM', 'Moisturize, AM', 'Sunscreen, AM']);
+  expect(routine('PM').getByText('No steps yet')).toBeVisible();
+});
+
+test('check 2: a tick survives a relaunch, and the day is partial', async () => {
+  await onboard();
+  await tick('Cleanse, AM');
+  expect(shows('1 of 3 done')).toBe(true);
+  await launch();
+  expect(get('checkbox', 'Cleanse, AM')).toBeChecked();
+  await tab('Progress');
+  expect(dayName(jan(4))).toMatch(/, some steps done$/);
+});
+
+test('check 3: every AM and PM step makes a full day', async () => {
+  await onboard('Basic', 'Basic');
+  await tick(...checklist('AM'));
+  await tab('Progress');
+  expect(shows('Days with every step done this month: 0')).toBe(true);
+  await tab('Today');
+  await tick(...checklist('PM'));
+  await tab('Progress');
+  expect(dayName(jan(4))).toMatch(/, all steps done$/);
+  expect(shows('Days with every step done this month: 1')).toBe(true);
+  await press('Previous month');
+  expect(shows('Days with every step done this month: 0')).toBe(true);
+});
+
+test('check 6: 6 days ago can be ticked, and 7 or 8 days ago cannot', async () => {
+  await onboard();
+  await press(...Array(6).fill('Previous day'));
+  await tick('Cleanse, AM');
+  for (let ago = 7; ago <= 8; ago++) {
+    await press('Previous day');
+    await tick('Cleanse, AM');
+    expect(get('checkbox', 'Cleanse, AM')).toBeDisabled();
+    expect(shows(/^Read-only/)).toBe(true);
+  }
+  expect(ticks()).toEqual(['2026-12-29 Cleanse']);
+  await press('Back to today');
+  expect(get('button', 'Next day')).toBeDisabled();
+});
+
+test('a tick shows before it is saved, and rapid taps end as the screen shows', async () => {
+  await onboard();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  sqlite.before = () => held;
+  await tick(...Array(5).fill('Cleanse, AM'), 'Sunscreen, AM', 'Sunscreen, AM');
+  expect([shows('1 of 3 done'), ticks()]).toEqual([true, []]);
+  await run(release);
+  expect([shows('1 of 3 done'), ticks()]).toEqual([true, ['2027-01-04 Cleanse']]);
+});
+
+test('a tick goes back with a toast, even if the day cannot be read again', async () => {
+  await onboard();
+  sqlite.fail(/./);
+  await tick('Cleanse, AM');
+  expect(get('checkbox', 'Cleanse, AM')).not.toBeChecked();
+  expect(shows(/^Couldn't save that tick/)).toBe(true);
+});
+
+test("a tick redraws only its row and its section's count", async () => {
+  const rows = jest.spyOn(line, 'StepLine');
+  const texts = jest.spyOn(text, 'Text');
+  await onboard('Hydrating', 'Hydrating');
+  await tick('Cleanse, AM');
+  await tab('Progress');
+  await tab('Today');
+  rows.mockClear();
+  texts.mockClear();
+  await tick('Serum, AM');
+  expect(rows.mock.calls.map(([props]) => props.name)).toEqual(['Serum']);
+  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 2, 'Serum']);
+});
+
+test('a tick has a light haptic, and finishing a routine a success one', async () => {
+  await onboard();
+  jest.clearAllMocks();
+  await tick(...checklist('AM'));
+  expect([impactAsync.mock.calls.length, notificationAsync.mock.calls.length]).toEqual([2, 1]);
+});
+
+describe.each(['America/New_York', 'Europe/Berlin', 'Pacific/Auckland'])('in %s', (zone) => {
+  beforeEach(async () => {
+    globalThis.setTimeZone(zone);
+    setClock(jan(31), '23:58');
+    await onboard();
+    await tick('Cleanse, AM');
+  });
+
+  test('Today moves on at midnight', async () => {
+    await settle(2 * 60_000);
+    expect([shows(/February 1|1 February/), shows('0 of 3 done')]).toEqual([true, true]);
+  });
+
+  test('a tap on a screen that still shows yesterday ticks the new day', async () => {
+    setClock('2027-02-01', '00:01');
+    await tick('Cleanse, AM');
+    expect(ticks()).toEqual(['2027-01-31 Cleanse', '2027-02-01 Cleanse']);
+    expect(get('checkbox', 'Cleanse, AM')).toBeChecked();
+  });
+});
+
+test('a picked day ends on leaving the tab, and after five minutes away', async () => {
+  await onboard();
+  await press('Previous day');
+  await awayFor(4 * 60_000);
+  expect(shows('Yesterday')).toBe(true);
+  await awayFor(5 * 60_000);
+  expect(shows('Yesterday')).toBe(false);
+  await press('Previous day');
+  await tab('Settings');
+  await tab('Today');
+  expect(shows('Yesterday')).toBe(false);
+});
+
+test("until 04:00, a link opens last night's unfinished PM routine", async () => {
+  const link = "Finish last night's routine";
+  await begin('basic', 'basic');
+  setClock(jan(5), '04:00');
+  await launch();
+  expect(find('button', link)).toBeNull();
+  setClock(jan(5), '00:30');
+  await launch();
+  await press(link);
+  await tick('Cleanse, PM', 'Moisturize, PM');
+  await press('Back to today');
+  expect(ticks()).toEqual(['2027-01-04 Cleanse', '2027-01-04 Moisturize']);
+  expect(find('button', link)).toBeNull();
+});
+
+test.each([
+  ['16:59', 0],
+  ['17:00', 584],
+])('at %s Today opens scrolled to %i', async (time, y) => {
+  await begin('hydrating', 'hydrating');
+  setClock(jan(4), time);
+  await launch();
+  const layout = (node, y, height) =>
+    fireEvent(node, 'layout', { nativeEvent: { layout: { y, height } } });
+  layout(screen.UNSAFE_getByType(ScrollView), 0, 500);
+  layout(screen.getByTestId('routine-AM'), 100, 480);
+  layout(screen.getByTestId('routine-PM'), 600, 480);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y, animated: false });
+});
+
+test('a routine with no step on this weekday says "Nothing scheduled"', async () => {
+  await begin('blank', 'basic');
+  for (const name of ['Cleanse', 'Moisturize']) await editStep(name, { activeDays: [2] }, 'PM');
+  await launch();
+  expect(routine('PM').getByText('Nothing scheduled')).toBeVisible();
+});
+
+test('a step deleted today leaves Today and stays in Day detail, where a slip can be undone', async () => {
+  await begin();
+  await tapAll(jan(4));
+  await editStep('Cleanse', { name: 'Wash' });
+  await remove('Sunscreen');
+  await launch();
+  expect([checklist('AM'), shows('2 of 2 done')]).toEqual([['Wash, AM', 'Moisturize, AM'], true]);
+  await tab('Progress');
+  await openDay(jan(4));
+  const dropped = 'Sunscreen, AM, No longer scheduled';
+  expect(checklist('AM')).toEqual(['Cleanse, AM', 'Moisturize, AM', dropped]);
+  await tick(dropped);
+  expect(ticks()).toHaveLength(2);
+  await tick(dropped);
+  expect(ticks()).toHaveLength(3);
+});
+
+test('Day detail is read-only for future and old days', async () => {
+  await begin();
+  goTo(jan(20));
+  await launch();
+  await tab('Progress');
+  for (const day of [jan(21), jan(13)]) {
+    await openDay(day);
+    expect(get('checkbox', 'Cleanse, AM')).toBeDisabled();
+    await press('Back');
+  }
+});

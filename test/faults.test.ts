@@ -1,0 +1,105 @@
+// Every write action fails at each of its statements in turn.
+import { read } from '@/db/connection';
+import { readJournalPage } from '@/db/journal';
+import { selectItems, useChecklist } from '@/state/checklist';
+import { eraseEverything } from '@/state/erase';
+import { setLockEnabled } from '@/state/lock';
+import { addNote, changeNote, deleteNote } from '@/state/notes';
+import { finishOnboarding } from '@/state/onboarding';
+import { addPhoto, changeCaption, deletePhoto } from '@/state/photos';
+import { deleteProduct, saveProduct } from '@/state/products';
+import { changeReminder, useReminders } from '@/state/reminders';
+import { changeStarter, moveStep } from '@/state/routines';
+import { chooseTheme, useSettings } from '@/state/settings';
+import { openApp } from '@/state/start';
+import { tapStep } from '@/state/ticks';
+import { clearToast, useToast } from '@/state/toast';
+import { addStep, begin, editStep, goTo, jan, productDraft, remove, step, tap } from './actions';
+import { media } from './standIns/media';
+import { reminders } from './standIns/scheduler';
+import { sqlite } from './standIns/sqlite';
+
+const noteDraft = (body) => ({ date: jan(4), body, mood: null });
+const photoDraft = {
+  image: { width: 1, height: 1, full: '', thumbnail: '' },
+  caption: '',
+  area: 'face',
+};
+
+/** The database, the files, the scheduled reminders, and all that the screens draw from. */
+function everything() {
+  const checklist = useChecklist.getState();
+  const { steps, starters, firstTickOn } = checklist;
+  const view = [steps, starters, firstTickOn, selectItems(checklist, jan(5), 'AM')];
+  const stores = [useSettings.getState(), useReminders.getState()];
+  return [sqlite.dump(), [...media.files.keys()], { ...reminders.scheduled }, view, stores];
+}
+
+async function failEachStatement(action) {
+  const before = everything();
+  for (let failing = 1; ; failing++) {
+    let statements = 0;
+    let committed = false;
+    sqlite.before = (source) => {
+      if (!committed && ++statements === failing) throw new Error('disk I/O error');
+      committed ||= source === 'COMMIT';
+    };
+    clearToast();
+    await action();
+    if (committed) {
+      expect(failing).toBeGreaterThan(3);
+      expect(everything()).not.toEqual(before);
+      return;
+    }
+    expect(everything()).toEqual(before);
+    expect(useToast.getState().message.text).toMatch(/^Couldn't save/);
+  }
+}
+
+test('finishing onboarding', async () => {
+  await openApp();
+  await failEachStatement(finishOnboarding);
+});
+
+let product, note, photo;
+
+test.each(
+  Object.entries({
+    ticking: () => tapStep(jan(5), 'AM', step('Moisturize').id),
+    unticking: () => tapStep(jan(5), 'AM', step('Cleanse').id),
+    'adding a step': () => addStep('Toner', { productIds: [product.id] }),
+    'changing a step': () => editStep('Cleanse', { name: 'Wash', productIds: [] }),
+    'archiving a step': () => remove('Cleanse'),
+    'removing a step': () => remove('Sunscreen'),
+    'moving a step': () => moveStep('AM', step('Cleanse').id, 2),
+    'a longer starter': () => changeStarter('AM', 'hydrating'),
+    'a shorter starter': () => changeStarter('AM', 'blank'),
+    'adding a product': () => saveProduct(productDraft('Oil')),
+    'changing a product': () => saveProduct(productDraft('Foam'), product),
+    'deleting a product': () => deleteProduct(product.id),
+    'adding a note': () => addNote(noteDraft('New'), 'today'),
+    'changing a note': () => changeNote(note, noteDraft('Changed')),
+    'deleting a note': () => deleteNote(note.id),
+    'adding a photo': () => addPhoto(photoDraft, 'today'),
+    'changing a caption': () => changeCaption(photo, 'Changed'),
+    'deleting a photo': () => deletePhoto(photo),
+    'switching a reminder on': () => changeReminder('PM', { enabled: true }),
+    'switching a reminder off': () => changeReminder('AM', { enabled: false }),
+    "changing a reminder's time": () => changeReminder('AM', { time: '08:00' }),
+    'choosing a theme': () => chooseTheme('dark'),
+    'turning the lock on': () => setLockEnabled(true),
+    erasing: eraseEverything,
+  }),
+)('%s', async (_name, action) => {
+  await begin();
+  goTo(jan(5));
+  await saveProduct(productDraft('Gel'));
+  [product] = sqlite.dump().products;
+  await editStep('Cleanse', { productIds: [product.id] });
+  await tap(jan(5), 'Cleanse');
+  await addNote(noteDraft('Old'), 'progress');
+  await addPhoto(photoDraft, 'progress');
+  [photo, note] = await read((sql) => readJournalPage(sql, 'all', 2));
+  await changeReminder('AM', { enabled: true });
+  await failEachStatement(action);
+});

@@ -1,0 +1,52 @@
+import { resetStores } from '@/state/store';
+import { auth } from './standIns/authentication';
+import { media } from './standIns/media';
+import { reminders } from './standIns/scheduler';
+import { sqlite } from './standIns/sqlite';
+
+jest.mock(
+  '../node_modules/expo-sqlite/build/ExpoSQLite',
+  () => jest.requireActual('./standIns/sqlite').nativeModule,
+);
+jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('@/device/reminders', () => jest.requireActual('./standIns/scheduler'));
+jest.mock('expo-file-system', () => jest.requireActual('./standIns/media').fileSystem);
+jest.mock('expo-image', () => jest.requireActual('./standIns/media').image);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/media').manipulator);
+jest.mock('expo-image-picker', () => jest.requireActual('./standIns/media').picker);
+jest.mock('expo-camera', () => jest.requireActual('./standIns/media').camera);
+jest.mock(
+  'expo-local-authentication',
+  () => jest.requireActual('./standIns/authentication').localAuthentication,
+);
+jest.mock(
+  'expo-screen-capture',
+  () => jest.requireActual('./standIns/authentication').screenCapture,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-haptics');
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  };
+});
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  await sqlite.reset();
+  globalThis.setTimeZone('Europe/Berlin');
+  jest.useFakeTimers({
+    now: new Date('2027-01-04T09:00:00'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  for (const standIn of [auth, media, reminders]) standIn.reset();
+  resetStores();
+});

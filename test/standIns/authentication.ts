@@ -1,0 +1,18 @@
+const initial = () => ({ level: 1, succeeds: true, prompts: 0, covered: false });
+
+/** The phone's passcode prompt and app switcher. Level 1 is a PIN without biometrics. */
+export const auth = { ...initial(), reset: () => Object.assign(auth, initial()) };
+
+export const localAuthentication = {
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: async () => auth.level,
+  async authenticateAsync() {
+    auth.prompts += 1;
+    return (await auth.succeeds) ? { success: true } : { success: false, error: 'user_cancel' };
+  },
+};
+
+export const screenCapture = {
+  enableAppSwitcherProtectionAsync: async () => void (auth.covered = true),
+  disableAppSwitcherProtectionAsync: async () => void (auth.covered = false),
+};

@@ -1,0 +1,137 @@
+// Stand-ins for the file system and the image libraries, after their published types. A picture
+// is the text "WIDTHxHEIGHT". Like the real ones, they leave copies in the cache folder.
+import { useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+
+const initial = () => ({
+  files: new Map<string, string>(),
+  /** Called before each stage with its name. Throw to fail it. */
+  before: undefined as undefined | ((stage: string) => void),
+  /** The file that the picker returns, or undefined for a cancel. */
+  library: { contents: '4000x3000', fileSize: 3e6 },
+  cameraAllowed: true,
+  diskCached: false,
+  unreleased: 0,
+  saveOptions: [],
+});
+
+export const media = {
+  ...initial(),
+  reset: () => Object.assign(media, initial()),
+  under: (folder) => [...media.files.keys()].filter((path) => path.startsWith(`${folder}/`)),
+};
+
+class Entry {
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
+    this.name = this.uri.split('/').at(-1);
+  }
+  get exists() {
+    return media.files.has(this.uri) || media.under(this.uri).length > 0;
+  }
+  create() {
+    media.before?.('create folder');
+  }
+  write(base64) {
+    // A full disk leaves a partial file behind.
+    media.files.set(this.uri, '');
+    media.before?.(this.name.startsWith('thumb') ? 'write thumbnail' : 'write photo');
+    media.files.set(this.uri, atob(base64));
+  }
+  list() {
+    const names = media
+      .under(this.uri)
+      .map((path) => path.slice(this.uri.length + 1).split('/')[0]);
+    return [...new Set(names)].map((name) => new Entry(this, name));
+  }
+  delete() {
+    media.before?.('delete');
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    for (const path of [this.uri, ...media.under(this.uri)]) media.files.delete(path);
+  }
+}
+
+export const fileSystem = {
+  File: Entry,
+  Directory: Entry,
+  Paths: { document: new Entry('documents'), cache: new Entry('cache') },
+};
+
+function sizeOf(contents = '') {
+  const [width = 0, height = 0] = contents.match(/\d+/g)?.map(Number) ?? [];
+  return { width, height };
+}
+
+function decode(uri) {
+  media.before?.('decode');
+  const size = sizeOf(media.files.get(uri));
+  if (!size.width) throw new Error('Not an image');
+  return size;
+}
+
+function native(values) {
+  media.unreleased += 1;
+  return { ...values, release: () => (media.unreleased -= 1) };
+}
+
+function cached(folder, contents) {
+  const uri = `cache/${folder}/${media.files.size}.jpg`;
+  media.files.set(uri, contents);
+  return { uri, ...sizeOf(contents) };
+}
+
+export const image = {
+  Image: Object.assign((props) => <View testID="image" {...props} />, {
+    async loadAsync(uri, { maxWidth }) {
+      const { width, height } = decode(uri);
+      const scale = maxWidth / Math.max(width, height);
+      media.diskCached = true;
+      return native({ width: Math.round(width * scale), height: Math.round(height * scale) });
+    },
+    clearDiskCache: async () => (media.diskCached = false),
+    clearMemoryCache: async () => true,
+  }),
+};
+
+function manipulate(source) {
+  let resized;
+  const context = native({
+    resize: (size) => ((resized = size), context),
+    async renderAsync() {
+      const { width, height } = resized ?? (typeof source === 'string' ? decode(source) : source);
+      const contents = `${width}x${height}`;
+      return native({
+        width,
+        height,
+        async saveAsync(options) {
+          media.before?.('encode');
+          media.saveOptions.push(options);
+          return { ...cached('ImageManipulator', contents), base64: btoa(contents) };
+        },
+      });
+    },
+  });
+  return context;
+}
+
+export const manipulator = { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
+
+async function pick() {
+  media.before?.('pick');
+  if (!media.library) return { canceled: true, assets: null };
+  const { contents, fileSize } = media.library;
+  return { canceled: false, assets: [{ ...cached('ImagePicker', contents), fileSize }] };
+}
+
+export const picker = { launchImageLibraryAsync: pick, getPendingResultAsync: pick };
+
+export const camera = {
+  Camera: { requestCameraPermissionsAsync: async () => ({ granted: media.cameraAllowed }) },
+  CameraView({ ref, facing, onCameraReady }) {
+    useImperativeHandle(ref, () => ({
+      takePictureAsync: async () => cached('Camera', '3000x4000'),
+    }));
+    useEffect(() => void onCameraReady(), [onCameraReady]);
+    return <View testID={`camera-${facing}`} />;
+  },
+};
