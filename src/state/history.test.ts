@@ -15,7 +15,7 @@ import {
   tapAll,
 } from '@test/actions';
 import { sqlite } from '@test/standIns/sqlite';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { shiftDay } from '@/domain/dates';
 import { STARTER_KEYS } from '@/domain/records';
 import { loadMonth, selectMarkers, syncClock, useChecklist } from './checklist';
