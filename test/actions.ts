@@ -2,7 +2,8 @@
 import { monthOf } from '@/domain/dates';
 import { WEEKDAYS } from '@/domain/records';
 import { tally } from '@/domain/schedule';
-import { loadMonth, selectItems, selectMarkers, syncClock, useChecklist } from '@/state/checklist';
+import { loadMonth, syncClock, useChecklist } from '@/state/checklist';
+import { selectItems, selectMarkers } from '@/state/days';
 import { chooseStarter, finishOnboarding } from '@/state/onboarding';
 import { deleteStep, saveStep } from '@/state/routines';
 import { openApp } from '@/state/start';

@@ -1,7 +1,8 @@
 // Every write action fails at each of its statements in turn.
 import { read } from '@/db/connection';
 import { readJournalPage } from '@/db/journal';
-import { selectItems, useChecklist } from '@/state/checklist';
+import { useChecklist } from '@/state/checklist';
+import { selectItems } from '@/state/days';
 import { eraseEverything } from '@/state/erase';
 import { setLockEnabled } from '@/state/lock';
 import { addNote, changeNote, deleteNote } from '@/state/notes';

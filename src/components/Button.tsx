@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { themed, type Tone } from '@/theme/colors';
-import { radius, size, space } from '@/theme/measures';
+import { radius, size, space, stroke } from '@/theme/measures';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -35,7 +35,7 @@ export function Button({ label, kind = 'secondary', icon, style, ...rest }: Prop
       style={[styles.pill, large && styles.large, styles[kind], rest.disabled && styles.off, style]}
       {...rest}
     >
-      {icon && <Icon name={icon} size={18} tone={TONES[kind]} />}
+      {icon && <Icon name={icon} size="button" tone={TONES[kind]} />}
       <Text variant={large ? 'strong' : 'control'} tone={TONES[kind]} style={styles.label}>
         {label}
       </Text>
@@ -94,7 +94,7 @@ const useStyles = themed((colors) => ({
   },
   ring: {
     borderRadius: radius.pill,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { haptics } from '@/device/haptics';
 import { themed } from '@/theme/colors';
-import { radius, size, space } from '@/theme/measures';
+import { radius, size, space, stroke } from '@/theme/measures';
 import { Labelled } from './Field';
 import { Row } from './layout';
 import { Tappable } from './Tappable';
@@ -71,7 +71,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: space.block,
     borderRadius: radius.pill,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },

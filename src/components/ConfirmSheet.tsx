@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '@/theme/colors';
-import { radius, space } from '@/theme/measures';
+import { radius, size, space } from '@/theme/measures';
 import { Button } from './Button';
 import { fixed } from './layout';
 import { useSpring } from './motion';
@@ -58,8 +58,8 @@ const useStyles = themed((colors) => ({
   content: { gap: space.md, padding: space.gutter, paddingTop: space.md },
   handle: {
     alignSelf: 'center',
-    width: 44,
-    height: 4,
+    width: size.target,
+    height: size.thin,
     borderRadius: radius.pill,
     backgroundColor: colors.hairline,
   },

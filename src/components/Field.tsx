@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { lengthOf } from '@/domain/text';
 import { lengthProblem, type TextRule } from '@/domain/validation';
 import { themed, useColors } from '@/theme/colors';
-import { radius, size, space } from '@/theme/measures';
+import { radius, size, space, stroke } from '@/theme/measures';
 import { type } from '@/theme/type';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
@@ -86,11 +86,11 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: space.block,
     paddingVertical: space.md,
     borderRadius: radius.tile,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderColor: colors.outline,
     backgroundColor: colors.card,
     color: colors.text,
   },
-  tall: { minHeight: 140, maxHeight: 240, textAlignVertical: 'top' },
+  tall: { minHeight: size.noteField.min, maxHeight: size.noteField.max, textAlignVertical: 'top' },
   invalid: { borderColor: colors.danger },
 }));

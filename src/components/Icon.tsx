@@ -1,15 +1,20 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useColors, type Tone } from '@/theme/colors';
+import { iconSize } from '@/theme/measures';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;
-  size?: number;
+  size?: keyof typeof iconSize;
   tone?: Tone;
 }
 
-export function Icon({ name, size = 20, tone = 'text' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={useColors()[tone]} />;
-}
+export const Icon = memo(function Icon({
+  name,
+  size = 'plain',
+  tone = 'text',
+}: Props): ReactElement {
+  return <Ionicons aria-hidden name={name} size={iconSize[size]} color={useColors()[tone]} />;
+});

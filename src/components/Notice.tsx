@@ -3,7 +3,7 @@ import { copy } from '@/copy';
 import { openSystemSettings } from '@/device/system';
 import { notify } from '@/state/toast';
 import { themed } from '@/theme/colors';
-import { radius, space } from '@/theme/measures';
+import { radius, size, space } from '@/theme/measures';
 import { Button } from './Button';
 import { fixed, Stack } from './layout';
 import { Text } from './Text';
@@ -76,6 +76,11 @@ const useStyles = themed((colors) => ({
   calm: { backgroundColor: colors.wash },
   tight: { gap: 0, paddingBottom: 0 },
   action: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-  body: { alignSelf: 'center', maxWidth: 260, marginBottom: space.xs, textAlign: 'center' },
+  body: {
+    alignSelf: 'center',
+    maxWidth: size.line.hint,
+    marginBottom: space.xs,
+    textAlign: 'center',
+  },
   empty: { flexGrow: 1, justifyContent: 'center', paddingVertical: space.gutter },
 }));

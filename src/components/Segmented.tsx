@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { themed } from '@/theme/colors';
-import { radius, size, space } from '@/theme/measures';
+import { radius, size, space, stroke } from '@/theme/measures';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -49,9 +49,9 @@ const useStyles = themed((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     minHeight: size.segmented,
-    padding: 1,
+    padding: space.hair,
     borderRadius: size.segmented / 2,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
@@ -62,7 +62,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     borderRadius: radius.pill,
-    borderWidth: 2,
+    borderWidth: stroke.inset,
     borderColor: colors.card,
   },
   on: { backgroundColor: colors.wash },

@@ -5,7 +5,7 @@ import { haptics } from '@/device/haptics';
 import { STARTER_KEYS, type Slot, type StarterKey, type StepKind } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
 import { themed } from '@/theme/colors';
-import { radius, space } from '@/theme/measures';
+import { radius, space, stroke } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
 import { fixed, Row, Stack } from './layout';
 import { useSpring } from './motion';
@@ -96,12 +96,12 @@ const useStyles = themed((colors) => ({
   card: {
     gap: space.sm,
     paddingHorizontal: space.block,
-    paddingVertical: 14,
+    paddingVertical: space.inner,
     borderRadius: radius.choice,
-    borderWidth: 1.5,
+    borderWidth: stroke.control,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.wash },
-  step: { flex: 1, paddingVertical: 7 },
+  step: { flex: 1, paddingVertical: space.inner / 2 },
 }));

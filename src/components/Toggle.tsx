@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { themed } from '@/theme/colors';
-import { radius } from '@/theme/measures';
+import { radius, size } from '@/theme/measures';
 import { useSpring } from './motion';
 import { Tappable } from './Tappable';
 
@@ -36,7 +36,17 @@ export function Toggle({ label, value, onChange }: Props): ReactElement {
 
 const useStyles = themed((colors) => ({
   target: { justifyContent: 'center' },
-  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
+  track: {
+    width: size.switchTrack,
+    padding: size.switchInset,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
   on: { backgroundColor: colors.accent },
-  thumb: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.onAccent },
+  thumb: {
+    width: size.switchThumb,
+    height: size.switchThumb,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onAccent,
+  },
 }));

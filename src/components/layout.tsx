@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themed } from '@/theme/colors';
-import { cardShadow, radius, space } from '@/theme/measures';
+import { cardShadow, radius, space, stroke } from '@/theme/measures';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -41,10 +41,10 @@ export const useSurface = themed((colors) => ({
   card: {
     padding: space.block,
     borderRadius: radius.card,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
     boxShadow: cardShadow(colors.shadow),
   },
-  divider: { height: 1, backgroundColor: colors.hairline },
+  divider: { height: stroke.hairline, backgroundColor: colors.hairline },
 }));

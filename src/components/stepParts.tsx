@@ -1,50 +1,57 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
 import type { Slot, StepKind } from '@/domain/records';
 import { themed } from '@/theme/colors';
-import { radius, size } from '@/theme/measures';
+import { radius, size, stroke } from '@/theme/measures';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 
-export function StepTile({ kind, bare }: { kind: StepKind | null; bare?: boolean }): ReactElement {
+interface TileProps {
+  kind: StepKind | null;
+  bare?: boolean;
+}
+
+export const StepTile = memo(function StepTile({ kind, bare }: TileProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={!bare && styles.tile}>
       <Icon name={kind ? starterSteps[kind].icon : 'sparkles-outline'} tone="onWash" />
     </View>
   );
-}
+});
 
 interface RailProps {
   index: number;
   last: boolean;
-  done?: boolean;
 }
 
 /** A step's number, on the thin line that joins it to its neighbours. */
-export function StepRail({ index, last, done }: RailProps): ReactElement {
+export const StepRail = memo(function StepRail({ index, last }: RailProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.rail}>
       <View style={[styles.line, index > 0 && styles.drawn]} />
-      <View style={[styles.dot, done && styles.dotDone]}>
-        <Text variant="tiny" tone={done ? 'onWash' : 'secondary'} style={styles.number}>
+      <View style={styles.dot}>
+        <Text variant="tiny" tone="secondary" style={styles.number}>
           {index + 1}
         </Text>
       </View>
       <View style={[styles.line, !last && styles.drawn]} />
     </View>
   );
-}
+});
 
-export function TickCircle({ on }: { on: boolean }): ReactElement {
+/** The filled circle lies over the ring all the time, so that a tick mounts nothing. */
+export function TickCircle({ on, faded }: { on: boolean; faded?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.tick, on && styles.tickOn]}>
-      {on && <Icon name="checkmark" size={18} tone="onAccent" />}
+    <View style={[styles.ring, faded && styles.faded]}>
+      <View style={on ? styles.filled : styles.unfilled}>
+        <Icon name="checkmark" size="button" tone="onAccent" />
+      </View>
     </View>
   );
 }
@@ -60,7 +67,7 @@ export function SlotHeading({
   return (
     <Row spread wrap>
       <Row>
-        <Icon name={slot === 'AM' ? 'sunny-outline' : 'moon-outline'} size={16} tone="onWash" />
+        <Icon name={slot === 'AM' ? 'sunny-outline' : 'moon-outline'} size="small" tone="onWash" />
         <Text variant="label" tone="onWash" heading={2}>
           {copy.checklist.routine(slot)}
         </Text>
@@ -72,6 +79,8 @@ export function SlotHeading({
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
+const circle = { ...centred, width: size.tick, height: size.tick, borderRadius: radius.pill };
+
 const useStyles = themed((colors) => ({
   tile: {
     ...centred,
@@ -81,26 +90,20 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.wash,
   },
   rail: { alignSelf: 'stretch', alignItems: 'center' },
-  line: { flex: 1, width: 1.5 },
+  line: { flex: 1, width: stroke.control },
   drawn: { backgroundColor: colors.hairline },
   dot: {
     ...centred,
     width: size.stepDot,
     height: size.stepDot,
     borderRadius: radius.pill,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  dotDone: { backgroundColor: colors.wash },
   number: { flexShrink: 0 },
-  tick: {
-    ...centred,
-    width: size.tick,
-    height: size.tick,
-    borderRadius: radius.pill,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-  },
-  tickOn: { borderColor: colors.accent, backgroundColor: colors.accent },
+  ring: { ...circle, borderWidth: stroke.control, borderColor: colors.outline },
+  filled: { ...circle, backgroundColor: colors.accent },
+  unfilled: { ...circle, opacity: 0 },
+  faded: { opacity: 0.45 },
 }));

@@ -9,7 +9,6 @@ import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
 import { CaptionEditor } from '@/screens/photos/CaptionEditor';
 import { CompareScreen } from '@/screens/photos/CompareScreen';
 import { PhotoEditor } from '@/screens/photos/PhotoEditor';
-import { PhotoViewer } from '@/screens/photos/PhotoViewer';
 import { ProductEditor } from '@/screens/products/ProductEditor';
 import { ProductLibrary } from '@/screens/products/ProductLibrary';
 import { DayDetail } from '@/screens/progress/DayDetail';
@@ -20,6 +19,7 @@ import { TodayOverDraft } from '@/screens/today/TodayScreen';
 import { watchDevice } from '@/state/lifecycle';
 import { useSettings } from '@/state/settings';
 import { palettes, SchemeContext } from '@/theme/colors';
+import { PhotoViewer } from './deferred';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { haptics } from '@/device/haptics';
 import { themed } from '@/theme/colors';
-import { cardShadow, radius, size, space } from '@/theme/measures';
+import { cardShadow, radius, size, space, stroke } from '@/theme/measures';
 import type { TabRoutes } from './routes';
 
 const ICONS = {
@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 navigation.navigate(name, route.params);
               }}
             >
-              <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={22} tone={tone} />
+              <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size="tab" tone={tone} />
               <Text variant="tiny" tone={tone}>
                 {copy.tabs[name]}
               </Text>
@@ -58,14 +58,20 @@ const useStyles = themed((colors) => ({
     left: space.block,
     right: space.block,
     height: size.tabBar,
-    borderRadius: 32,
-    borderWidth: 1,
+    borderRadius: radius.dock,
+    borderWidth: stroke.hairline,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
     boxShadow: cardShadow(colors.shadow),
   },
   tabs: { flex: 1, flexDirection: 'row', paddingHorizontal: space.sm },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: space.xs },
-  dot: { width: 4, height: 4, borderRadius: radius.pill },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tiny,
+    paddingTop: space.xs,
+  },
+  dot: { width: size.thin, height: size.thin, borderRadius: radius.pill },
   dotOn: { backgroundColor: colors.accent },
 }));

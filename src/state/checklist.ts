@@ -6,22 +6,10 @@ import { readSchedule } from '@/db/schedule';
 import type { Sql } from '@/db/sql';
 import { readActiveSteps } from '@/db/steps';
 import { localTime, type LocalTime } from '@/device/clock';
-import { daysOf, monthOf } from '@/domain/dates';
+import { monthOf } from '@/domain/dates';
 import type { Day, Month, ScheduleRow, Slot, StarterKey, Step, Tick } from '@/domain/records';
-import {
-  itemsOn,
-  routineOn,
-  statusOn,
-  type DayItem,
-  type DayStatus,
-  type History,
-} from '@/domain/schedule';
-import { useSettings } from './settings';
 import { createStore } from './store';
 import { useQuery, type Query } from './useQuery';
-
-/** Today, the calendar and Day detail can each show a different month. */
-const MONTHS_KEPT = 4;
 
 interface MonthRecords {
   schedule: readonly ScheduleRow[];
@@ -32,7 +20,7 @@ interface Saved {
   starters: Record<Slot, StarterKey>;
   steps: readonly Step[];
   firstTickOn: Day | null;
-  /** Oldest read first. */
+  /** The months that have been shown since the last edit of a routine. */
   months: Partial<Record<Month, MonthRecords>>;
 }
 
@@ -85,44 +73,13 @@ export async function readChecklist(sql: Sql, today: Day): Promise<Saved> {
 
 export async function loadMonth(month: Month): Promise<void> {
   const records = await read((sql) => readMonth(sql, month));
-  useChecklist.setState(({ months }) => {
-    const others = Object.entries(months).filter(([key]) => key !== month);
-    return { months: { ...Object.fromEntries(others.slice(1 - MONTHS_KEPT)), [month]: records } };
-  });
+  useChecklist.setState(({ months }) => ({ months: { ...months, [month]: records } }));
 }
 
-/** Keeps a month in memory while a screen shows it. */
+/** Reads a month, unless it is in memory. */
 export function useMonth(month: Month): Omit<Query<void>, 'data'> & { ready: boolean } {
   const ready = useChecklist((state) => month in state.months);
   const load = useCallback(async () => (ready ? undefined : loadMonth(month)), [month, ready]);
   const { failed, retry } = useQuery(load, null);
   return { ready, failed, retry };
-}
-
-function historyOf(state: Checklist, month: Month): History {
-  return {
-    today: state.today,
-    onboardedOn: useSettings.getState().onboardedOn ?? state.today,
-    steps: state.steps,
-    schedule: state.months[month]?.schedule ?? [],
-  };
-}
-
-export function selectItems(state: Checklist, day: Day, slot: Slot): DayItem[] {
-  const saved = state.months[monthOf(day)]?.ticks[day] ?? [];
-  const ticks = [...saved, ...state.unsaved.filter((tick) => tick.date === day)];
-  return itemsOn(historyOf(state, monthOf(day)), day, ticks).filter((item) => item.slot === slot);
-}
-
-export function selectRoutineIsEmpty(state: Checklist, day: Day, slot: Slot): boolean {
-  return !routineOn(historyOf(state, monthOf(day)), day).some((step) => step.slot === slot);
-}
-
-/** One marker, or null, for each day of the month. They follow what is saved. */
-export function selectMarkers(state: Checklist, month: Month): (DayStatus | null)[] {
-  const records = state.months[month];
-  const history = historyOf(state, month);
-  return daysOf(month).map((day) =>
-    records ? statusOn(history, day, records.ticks[day] ?? [], state.firstTickOn) : null,
-  );
 }

@@ -9,7 +9,8 @@ import { isEditable, monthOf } from '@/domain/dates';
 import type { Day, Slot, Tick } from '@/domain/records';
 import { isComplete, tally } from '@/domain/schedule';
 import { attempt } from './attempt';
-import { loadMonth, selectItems, syncClock, useChecklist, type Checklist } from './checklist';
+import { loadMonth, syncClock, useChecklist, type Checklist } from './checklist';
+import { selectItems } from './days';
 import { notify } from './toast';
 
 function withSaved({ months }: Checklist, tick: Tick): Checklist['months'] {

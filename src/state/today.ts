@@ -1,7 +1,8 @@
 import { shiftDay } from '@/domain/dates';
 import type { Day, Slot } from '@/domain/records';
 import { tally } from '@/domain/schedule';
-import { selectItems, syncClock, useChecklist, type Checklist } from './checklist';
+import { syncClock, useChecklist, type Checklist } from './checklist';
+import { selectItems } from './days';
 import { useSettings } from './settings';
 import { createStore } from './store';
 

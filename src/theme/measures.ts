@@ -1,6 +1,16 @@
-export const space = { xs: 4, sm: 8, md: 12, block: 16, gutter: 20, wide: 24 } as const;
+export const space = {
+  hair: 1,
+  tiny: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  inner: 14,
+  block: 16,
+  gutter: 20,
+  wide: 24,
+} as const;
 
-export const radius = { tile: 14, choice: 18, card: 22, sheet: 28, pill: 999 } as const;
+export const radius = { tile: 14, choice: 18, card: 22, sheet: 28, dock: 32, pill: 999 } as const;
 
 export const size = {
   target: 44,
@@ -13,9 +23,22 @@ export const size = {
   marker: 12,
   thumbnail: 84,
   tabBar: 66,
+  /** The tab bar's dot, a sheet's handle and the progress bar. */
+  thin: 4,
+  switchTrack: 50,
+  switchThumb: 24,
+  switchInset: 3,
+  noteField: { min: 140, max: 240 },
+  photoPreview: 300,
+  /** Widths of text: the least for a line beside a button, and the most for a hint and a headline. */
+  line: { aside: 120, hint: 260, headline: 300 },
   /** Keeps a phone's proportions on a tablet and in a desktop browser. */
   page: 560,
 } as const;
+
+export const iconSize = { fine: 14, small: 16, button: 18, plain: 20, tab: 22, large: 24 } as const;
+
+export const stroke = { hairline: 1, control: 1.5, inset: 2 } as const;
 
 export const motion = {
   pressScale: 0.98,

@@ -4,7 +4,8 @@ import { useShallow } from 'zustand/react/shallow';
 import { copy } from '@/copy';
 import type { Day, Slot } from '@/domain/records';
 import { isComplete, tally } from '@/domain/schedule';
-import { selectItems, selectRoutineIsEmpty, useChecklist } from '@/state/checklist';
+import { useChecklist } from '@/state/checklist';
+import { selectItems, selectRoutineIsEmpty } from '@/state/days';
 import { tapStep } from '@/state/ticks';
 import { Icon } from '../Icon';
 import { Card, Row, Stack } from '../layout';
@@ -31,7 +32,7 @@ function Count({ day, slot }: Place): ReactElement | null {
   const complete = isComplete(count);
   return (
     <Row gap="xs" aria-live="polite">
-      {complete && <Icon name="checkmark-circle" size={16} tone="done" />}
+      {complete && <Icon name="checkmark-circle" size="small" tone="done" />}
       <Text variant="smallStrong" tone={complete ? 'done' : 'secondary'}>
         {copy.checklist.tally(count.done, count.total)}
       </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StepKind } from '@/domain/records';
 import { size, space } from '@/theme/measures';
@@ -16,35 +16,42 @@ interface Props {
   readOnly?: boolean;
 }
 
+const Detail = memo(function Detail({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="small" tone="secondary">
+      {text}
+    </Text>
+  );
+});
+
 /** How one step of a checklist looks. */
 export function StepLine(props: Props): ReactElement {
   const { index, last, kind, name, details = [], done, readOnly } = props;
   const cramped = useCramped();
   return (
     <View style={styles.row}>
-      {!cramped && <StepRail index={index} last={last} done={done} />}
+      {!cramped && <StepRail index={index} last={last} />}
       {!cramped && <StepTile kind={kind} />}
       <View style={styles.words}>
         <Text variant="strong" tone={done ? 'secondary' : 'text'}>
           {name}
         </Text>
         {details.map((detail, position) => (
-          <Text key={position} variant="small" tone="secondary">
-            {detail}
-          </Text>
+          <Detail key={position} text={detail} />
         ))}
       </View>
-      <View style={readOnly && styles.faded}>
-        <TickCircle on={done} />
-      </View>
+      <TickCircle on={done} faded={readOnly} />
     </View>
   );
 }
 
-export const listCard = { gap: 0, paddingVertical: space.xs, paddingHorizontal: 14 } as const;
+export const listCard = {
+  gap: 0,
+  paddingVertical: space.xs,
+  paddingHorizontal: space.inner,
+} as const;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.stepRow },
-  words: { flex: 1, gap: 1, paddingVertical: space.sm },
-  faded: { opacity: 0.45 },
+  words: { flex: 1, gap: space.hair, paddingVertical: space.sm },
 });

@@ -7,7 +7,7 @@ import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { themed } from '@/theme/colors';
-import { radius, space } from '@/theme/measures';
+import { radius, size, space } from '@/theme/measures';
 
 const PAGES = 3;
 
@@ -70,5 +70,5 @@ export function QuestionPage(props: Props): ReactElement {
 
 const useStyles = themed((colors) => ({
   track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.hairline },
-  bar: { height: 4, transformOrigin: 'left', backgroundColor: colors.accent },
+  bar: { height: size.thin, transformOrigin: 'left', backgroundColor: colors.accent },
 }));

@@ -11,7 +11,7 @@ import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
 import { STARTERS } from '@/domain/starters';
 import type { ScreenProps } from '@/navigation/routes';
-import { space } from '@/theme/measures';
+import { size, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
 
 function Preview(): ReactElement {
@@ -47,7 +47,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const cramped = useCramped();
   const promise = (
     <Row style={styles.promise}>
-      <Icon name="lock-closed-outline" size={14} tone="secondary" />
+      <Icon name="lock-closed-outline" size="fine" tone="secondary" />
       <Text variant="small" tone="secondary">
         {copy.onboarding.privacy}
       </Text>
@@ -80,7 +80,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
 const styles = StyleSheet.create({
   words: { paddingTop: space.sm },
-  headline: { maxWidth: 300 },
+  headline: { maxWidth: size.line.headline },
   preview: { flexGrow: 1, justifyContent: 'center' },
   promise: { justifyContent: 'center' },
 });

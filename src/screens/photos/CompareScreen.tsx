@@ -17,7 +17,7 @@ import { isPhoto, type Photo } from '@/domain/records';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTimeline } from '@/state/journal';
 import { themed } from '@/theme/colors';
-import { radius, space } from '@/theme/measures';
+import { radius, space, stroke } from '@/theme/measures';
 
 /** The two photos, the earlier one on the left. */
 function Pair({ photos }: { photos: Photo[] }): ReactElement {
@@ -122,7 +122,7 @@ const useStyles = themed((colors) => ({
   large: { aspectRatio: 3 / 4 },
   vacant: {
     borderRadius: radius.tile,
-    borderWidth: 1,
+    borderWidth: stroke.hairline,
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
@@ -130,7 +130,7 @@ const useStyles = themed((colors) => ({
     gap: space.xs,
     padding: space.xs,
     borderRadius: radius.choice,
-    borderWidth: 1.5,
+    borderWidth: stroke.control,
     borderColor: colors.page,
   },
   chosen: { borderColor: colors.accent },

@@ -18,7 +18,7 @@ import { TEXT_RULES } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { addPhoto, preparePhoto, type PhotoDraft } from '@/state/photos';
 import { themed, useColors } from '@/theme/colors';
-import { radius } from '@/theme/measures';
+import { radius, size } from '@/theme/measures';
 import { Viewfinder } from './Viewfinder';
 
 function Preview({ image }: { image: PreparedPhoto }): ReactElement {
@@ -111,5 +111,5 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
 }
 
 const useStyles = themed((colors) => ({
-  preview: { height: 300, borderRadius: radius.card, backgroundColor: colors.wash },
+  preview: { height: size.photoPreview, borderRadius: radius.card, backgroundColor: colors.wash },
 }));

@@ -32,7 +32,7 @@ function ProductRow({ product }: { product: Product }): ReactElement {
           {details}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={18} tone="secondary" />
+      <Icon name="chevron-forward" size="button" tone="secondary" />
     </Tappable>
   );
 }

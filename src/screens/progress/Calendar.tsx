@@ -10,7 +10,9 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc, monthOf, shiftMonth, weeksOf } from '@/domain/dates';
 import { WEEKDAYS, type Day, type Month } from '@/domain/records';
-import { selectMarkers, useChecklist, useMonth } from '@/state/checklist';
+import { useChecklist, useMonth } from '@/state/checklist';
+import { selectMarkers } from '@/state/days';
+import { useProgress } from '@/state/progress';
 import { space } from '@/theme/measures';
 import { CalendarDay } from './CalendarDay';
 import { Marker } from './Marker';
@@ -32,14 +34,15 @@ function Legend(): ReactElement {
   );
 }
 
-interface Props {
-  /** Null follows the current month. */
-  shown: Month | null;
-  onShow: (month: Month | null) => void;
+/** Reads the month before the one on screen, so that paging back waits for nothing. */
+function ReadAhead({ month }: { month: Month }): null {
+  useMonth(shiftMonth(month, -1));
+  return null;
 }
 
-export function Calendar({ shown, onShow }: Props): ReactElement {
+export function Calendar(): ReactElement {
   const { navigate } = useNavigation();
+  const shown = useProgress((state) => state.month);
   const today = useChecklist((state) => state.today);
   const month = shown ?? monthOf(today);
   const { ready, failed, retry } = useMonth(month);
@@ -48,7 +51,7 @@ export function Calendar({ shown, onShow }: Props): ReactElement {
 
   const page = (by: number): void => {
     const next = shiftMonth(month, by);
-    onShow(next < monthOf(today) ? next : null);
+    useProgress.setState({ month: next < monthOf(today) ? next : null });
   };
 
   return (
@@ -94,6 +97,7 @@ export function Calendar({ shown, onShow }: Props): ReactElement {
         </View>
         <Legend />
       </Card>
+      <ReadAhead month={month} />
       {failed ? (
         <LoadFailed retry={retry} />
       ) : (

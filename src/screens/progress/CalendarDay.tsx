@@ -44,7 +44,7 @@ const useStyles = themed((colors) => ({
   day: {
     flex: 1,
     alignItems: 'center',
-    gap: 3,
+    gap: space.tiny,
     paddingVertical: space.xs,
     borderRadius: radius.tile,
   },

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { DayStatus } from '@/domain/schedule';
 import { useColors } from '@/theme/colors';
 import { size } from '@/theme/measures';
 
 /** The four differ in shape, so that none depends on colour. */
-export function Marker({ status }: { status: DayStatus }): ReactElement {
+export const Marker = memo(function Marker({ status }: { status: DayStatus }): ReactElement {
   const { accent, outline } = useColors();
   return (
     <Svg aria-hidden width={size.marker} height={size.marker} viewBox="0 0 12 12">
@@ -24,4 +24,4 @@ export function Marker({ status }: { status: DayStatus }): ReactElement {
       {status === 'partial' && <Path d="M6 1a5 5 0 0 0 0 10z" fill={accent} />}
     </Svg>
   );
-}
+});

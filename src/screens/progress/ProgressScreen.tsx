@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Guarded } from '@/components/Guarded';
 import { AddButtons } from '@/components/journal/AddButtons';
@@ -10,14 +10,9 @@ import { Screen, useScrollProps } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import {
-  isPhoto,
-  JOURNAL_FILTERS,
-  type JournalEntry,
-  type JournalFilter,
-  type Month,
-} from '@/domain/records';
+import { isPhoto, JOURNAL_FILTERS, type JournalEntry } from '@/domain/records';
 import { useTimeline } from '@/state/journal';
+import { useProgress } from '@/state/progress';
 import { space } from '@/theme/measures';
 import { Calendar } from './Calendar';
 
@@ -27,7 +22,33 @@ const renderEntry = ({ item }: { item: JournalEntry }): ReactElement => (
   </View>
 );
 
-function Timeline({ filter, header }: { filter: JournalFilter; header: ReactNode }): ReactElement {
+function Filter(): ReactElement {
+  return (
+    <Segmented
+      options={JOURNAL_FILTERS}
+      names={copy.journal.filters}
+      value={useProgress((state) => state.filter)}
+      onChange={(filter) => useProgress.setState({ filter })}
+    />
+  );
+}
+
+/** Memoised, so that a page of entries does not redraw the calendar. */
+const Header = memo(function Header(): ReactElement {
+  return (
+    <Stack>
+      <Text variant="page" heading={1}>
+        {copy.tabs.Progress}
+      </Text>
+      <Calendar />
+      <AddButtons source="progress" />
+      <Filter />
+    </Stack>
+  );
+});
+
+function Timeline(): ReactElement {
+  const filter = useProgress((state) => state.filter);
   const { data, failed, retry, more } = useTimeline(filter);
   return (
     <FlashList
@@ -41,7 +62,7 @@ function Timeline({ filter, header }: { filter: JournalFilter; header: ReactNode
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Stack>
-          {header}
+          <Header />
           {failed && <LoadFailed retry={retry} />}
           {data?.length === 0 && (
             <Text tone="secondary" style={[fixed.centerText, styles.empty]}>
@@ -55,29 +76,10 @@ function Timeline({ filter, header }: { filter: JournalFilter; header: ReactNode
 }
 
 export function ProgressScreen(): ReactElement {
-  const [month, setMonth] = useState<Month | null>(null);
-  const [filter, setFilter] = useState<JournalFilter>('all');
   return (
     <Guarded>
       <Screen list>
-        <Timeline
-          filter={filter}
-          header={
-            <>
-              <Text variant="page" heading={1}>
-                {copy.tabs.Progress}
-              </Text>
-              <Calendar shown={month} onShow={setMonth} />
-              <AddButtons source="progress" />
-              <Segmented
-                options={JOURNAL_FILTERS}
-                names={copy.journal.filters}
-                value={filter}
-                onChange={setFilter}
-              />
-            </>
-          }
-        />
+        <Timeline />
       </Screen>
     </Guarded>
   );

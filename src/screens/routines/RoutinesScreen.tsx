@@ -17,7 +17,7 @@ import { SLOTS, type Slot, type Step } from '@/domain/records';
 import type { TabRoutes } from '@/navigation/routes';
 import { useChecklist } from '@/state/checklist';
 import { changeStarter, moveStep } from '@/state/routines';
-import { motion, space } from '@/theme/measures';
+import { motion, size, space } from '@/theme/measures';
 import { StepCard } from './StepCard';
 
 function StarterOffer({ slot }: { slot: Slot }): ReactElement {
@@ -127,6 +127,6 @@ export function RoutinesScreen(props: BottomTabScreenProps<TabRoutes, 'Routines'
 const styles = StyleSheet.create({
   header: { paddingBottom: space.xs },
   starter: { marginTop: -space.sm, rowGap: 0 },
-  origin: { flexGrow: 1, flexBasis: 120 },
+  origin: { flexGrow: 1, flexBasis: size.line.aside },
   offer: { marginBottom: space.md, paddingVertical: 0 },
 });

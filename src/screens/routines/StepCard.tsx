@@ -63,7 +63,7 @@ export function StepCard({ step, first, last, lifted, onDrag }: Props): ReactEle
           style={[styles.glyph, styles.handle]}
           onPressIn={onDrag}
         >
-          <Icon name="reorder-three-outline" size={24} tone="secondary" />
+          <Icon name="reorder-three-outline" size="large" tone="secondary" />
         </Pressable>
       </Row>
       <Row gap="xs" wrap={cramped} style={styles.foot}>
