@@ -36,7 +36,8 @@ export function Tappable({ role = 'button', onPress, style, ...rest }: Props): R
         pressed && styles.dimmed,
         pressed && !still && styles.pressed,
       ]}
-      {...webOnly({ onKeyDown })}
+      // A phone holds the pressed look for a moment by itself.
+      {...webOnly({ onKeyDown, delayPressOut: motion.pressHold })}
       {...rest}
     />
   );

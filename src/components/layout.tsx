@@ -8,7 +8,7 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'block', style, ...rest }: Props): ReactElement {
-  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+  return <View style={[gaps[gap], style]} {...rest} />;
 }
 
 /** Side by side. `spread` pushes the ends apart, and `wrap` makes room for large text. */
@@ -19,13 +19,17 @@ export function Row({
   style,
   ...rest
 }: Props & { spread?: boolean; wrap?: boolean }): ReactElement {
-  const look = [fixed.row, spread && fixed.spread, wrap && fixed.wrap, { gap: space[gap] }, style];
+  const look = [fixed.row, spread && fixed.spread, wrap && fixed.wrap, gaps[gap], style];
   return <View style={look} {...rest} />;
 }
 
 export function Card({ gap = 'md', style, ...rest }: Props): ReactElement {
   return <Stack gap={gap} style={[useSurface().card, style]} {...rest} />;
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 export const fixed = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

@@ -5,13 +5,15 @@ import type { Sql } from './sql';
 
 /**
  * With a rollback journal and secure_delete, deleted text is gone from the files at commit.
- * A write-ahead log would keep it.
+ * A write-ahead log would keep it. The cache may grow to 16 MB, so that ten years fit in it when
+ * Erase all rewrites every page.
  */
 const PRAGMAS = `
   PRAGMA journal_mode = DELETE;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;`;
 
 /** Everything passes through one queue: overlapping transactions on a connection would merge. */

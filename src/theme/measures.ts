@@ -42,6 +42,7 @@ export const stroke = { hairline: 1, control: 1.5, inset: 2 } as const;
 
 export const motion = {
   pressScale: 0.98,
+  pressHold: 60,
   spring: { damping: 22, stiffness: 140, mass: 1 },
   quick: 120,
   toast: 5000,
