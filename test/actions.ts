@@ -31,8 +31,13 @@ export const stepsOf = (slot = 'AM') =>
 export const names = (slot?) => stepsOf(slot).map((step) => step.name);
 export const step = (name, slot?) => stepsOf(slot).find((other) => other.name === name);
 
+/** Like a screen, it trusts a month that is in memory. */
+export async function show(month) {
+  if (!(month in useChecklist.getState().months)) await loadMonth(month);
+}
+
 export async function items(day, slot = 'AM') {
-  await loadMonth(monthOf(day));
+  await show(monthOf(day));
   return selectItems(useChecklist.getState(), day, slot);
 }
 
@@ -50,7 +55,7 @@ export async function count(day) {
 }
 
 export async function marker(day) {
-  await loadMonth(monthOf(day));
+  await show(monthOf(day));
   return selectMarkers(useChecklist.getState(), monthOf(day))[Number(day.slice(8)) - 1];
 }
 

@@ -14,13 +14,14 @@ export async function recordSchedule(sql: Sql, stepId: string, today: Day): Prom
 
 /**
  * After flying west, Today shows edits that are dated up to two days ahead. This dates them today
- * as well, so that the day keeps the list that was ticked.
+ * as well, so that the day keeps the list that was ticked. Returns whether there were any.
  */
-export async function pinScheduleTo(sql: Sql, today: Day): Promise<void> {
-  await sql.runAsync(
+export async function pinScheduleTo(sql: Sql, today: Day): Promise<boolean> {
+  const { changes } = await sql.runAsync(
     `${COPY_STEPS} WHERE id IN (SELECT stepId FROM schedule WHERE fromDate > ? AND fromDate <= ?)`,
     [today, today, shiftDay(today, 2)],
   );
+  return changes > 0;
 }
 
 /** The rows in force from `first` to `last`, oldest first. */

@@ -10,6 +10,7 @@ import {
   names,
   remove,
   setClock,
+  show,
   step,
   tap,
   tapAll,
@@ -18,7 +19,7 @@ import { sqlite } from '@test/standIns/sqlite';
 import * as fc from 'fast-check';
 import { shiftDay } from '@/domain/dates';
 import { STARTER_KEYS } from '@/domain/records';
-import { loadMonth, syncClock, useChecklist } from './checklist';
+import { syncClock, useChecklist } from './checklist';
 import { selectMarkers } from './days';
 import { changeStarter, moveStep } from './routines';
 import { resetStores } from './store';
@@ -171,7 +172,7 @@ test("over 60 random days, no edit changes an earlier day's status", async () =>
   async function past(today) {
     const all = {};
     for (const month of ['2027-01', '2027-02', '2027-03']) {
-      await loadMonth(month);
+      await show(month);
       selectMarkers(useChecklist.getState(), month).forEach((status, index) => {
         const day = shiftDay(`${month}-01`, index);
         if (day < today) seen.add((all[day] = status));

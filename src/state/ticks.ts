@@ -9,7 +9,7 @@ import { isEditable, monthOf } from '@/domain/dates';
 import type { Day, Slot, Tick } from '@/domain/records';
 import { isComplete, tally } from '@/domain/schedule';
 import { attempt } from './attempt';
-import { loadMonth, syncClock, useChecklist, type Checklist } from './checklist';
+import { loadMonth, readChecklist, syncClock, useChecklist, type Checklist } from './checklist';
 import { selectItems } from './days';
 import { notify } from './toast';
 
@@ -32,14 +32,15 @@ async function setTick(tick: Tick, today: Day): Promise<void> {
   const now = timestamp();
   const rest = (state: Checklist): Tick[] => state.unsaved.filter((other) => other !== tick);
   try {
-    const firstTickOn = await write(async (sql) => {
-      if (tick.date === today) await pinScheduleTo(sql, today);
+    const saved = await write(async (sql) => {
+      const pinned = tick.date === today && (await pinScheduleTo(sql, today));
       await writeTick(sql, tick, newId(), now);
-      return readFirstTickDay(sql);
+      // A pin is an edit of the schedule, so the months in memory no longer hold.
+      return pinned ? readChecklist(sql, today) : { firstTickOn: await readFirstTickDay(sql) };
     });
     useChecklist.setState((state) => ({
-      firstTickOn,
       months: withSaved(state, tick),
+      ...saved,
       unsaved: rest(state),
     }));
   } catch {
