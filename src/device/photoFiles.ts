@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 
 /** Where the camera, the picker and the manipulator leave copies in the cache folder. */
@@ -17,12 +18,9 @@ export async function removePhotoFile(name: string): Promise<void> {
   if (file.exists) file.delete();
 }
 
+/** `Directory.list` would block the screen while it builds a native object for every file. */
 export async function listPhotoFiles(): Promise<string[]> {
-  return folder().exists
-    ? folder()
-        .list()
-        .map((file) => file.name)
-    : [];
+  return folder().exists ? readDirectoryAsync(folder().uri) : [];
 }
 
 export async function removePhotoFolder(): Promise<void> {

@@ -15,7 +15,7 @@ import {
 import type { Checklist } from './checklist';
 import { useSettings } from './settings';
 
-type Markers = readonly (DayStatus | null)[];
+export type Markers = readonly (DayStatus | null)[];
 
 const NONE = [] as const;
 

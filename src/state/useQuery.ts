@@ -9,19 +9,26 @@ export interface Query<T> {
 
 /** Runs `load` again whenever it or `revision` changes, so pass a stable function. */
 export function useQuery<T>(load: () => Promise<T>, revision: unknown): Query<T> {
-  const [answer, setAnswer] = useState<{ data?: T; failed: boolean }>({ failed: false });
+  // Two states, so that an answer that changes nothing redraws nothing.
+  const [data, setData] = useState<T>();
+  const [failed, setFailed] = useState(false);
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
     let current = true;
+    const settle = (answer: T | undefined, failure: boolean): void => {
+      if (!current) return;
+      setData(answer);
+      setFailed(failure);
+    };
     load().then(
-      (data) => current && setAnswer({ data, failed: false }),
-      () => current && setAnswer({ failed: true }),
+      (answer) => settle(answer, false),
+      () => settle(undefined, true),
     );
     return () => {
       current = false;
     };
   }, [load, revision, tries]);
 
-  return { data: answer.data, failed: answer.failed, retry: () => setTries(tries + 1) };
+  return { data, failed, retry: () => setTries(tries + 1) };
 }

@@ -57,6 +57,10 @@ export const fileSystem = {
   Paths: { document: new Entry('documents'), cache: new Entry('cache') },
 };
 
+export const legacyFiles = {
+  readDirectoryAsync: async (uri) => new Entry(uri).list().map(({ name }) => name),
+};
+
 function sizeOf(contents = '') {
   const [width = 0, height = 0] = contents.match(/\d+/g)?.map(Number) ?? [];
   return { width, height };

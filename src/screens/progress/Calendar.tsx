@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/Button';
@@ -11,7 +11,7 @@ import { format } from '@/copy/format';
 import { asUtc, monthOf, shiftMonth, weeksOf } from '@/domain/dates';
 import { WEEKDAYS, type Day, type Month } from '@/domain/records';
 import { useChecklist, useMonth } from '@/state/checklist';
-import { selectMarkers } from '@/state/days';
+import { selectMarkers, type Markers } from '@/state/days';
 import { useProgress } from '@/state/progress';
 import { space } from '@/theme/measures';
 import { CalendarDay } from './CalendarDay';
@@ -19,7 +19,7 @@ import { Marker } from './Marker';
 
 const STATUSES = ['full', 'partial', 'none', 'unscheduled'] as const;
 
-function Legend(): ReactElement {
+const Legend = memo(function Legend(): ReactElement {
   return (
     <Row wrap gap="md" style={styles.legend}>
       {STATUSES.map((status) => (
@@ -32,11 +32,28 @@ function Legend(): ReactElement {
       ))}
     </Row>
   );
+});
+
+const Weekdays = memo(function Weekdays(): ReactElement {
+  return (
+    <View aria-hidden style={styles.week}>
+      {WEEKDAYS.map((weekday) => (
+        <Text key={weekday} variant="tiny" tone="secondary" style={styles.weekday}>
+          {copy.weekday(weekday).charAt(0)}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+function useMarkers(month: Month): Markers {
+  return useChecklist(useShallow((state) => selectMarkers(state, month)));
 }
 
-/** Reads the month before the one on screen, so that paging back waits for nothing. */
+/** Reads a month and works out its markers, so that paging to it waits for neither. */
 function ReadAhead({ month }: { month: Month }): null {
-  useMonth(shiftMonth(month, -1));
+  useMonth(month);
+  useMarkers(month);
   return null;
 }
 
@@ -46,7 +63,7 @@ export function Calendar(): ReactElement {
   const today = useChecklist((state) => state.today);
   const month = shown ?? monthOf(today);
   const { ready, failed, retry } = useMonth(month);
-  const markers = useChecklist(useShallow((state) => selectMarkers(state, month)));
+  const markers = useMarkers(month);
   const open = useCallback((day: Day) => navigate('DayDetail', { day }), [navigate]);
 
   const page = (by: number): void => {
@@ -69,13 +86,7 @@ export function Calendar(): ReactElement {
             onPress={() => page(1)}
           />
         </Row>
-        <View aria-hidden style={styles.week}>
-          {WEEKDAYS.map((weekday) => (
-            <Text key={weekday} variant="tiny" tone="secondary" style={styles.weekday}>
-              {copy.weekday(weekday).charAt(0)}
-            </Text>
-          ))}
-        </View>
+        <Weekdays />
         <View>
           {weeksOf(month).map((week, row) => (
             <View key={row} style={styles.week}>
@@ -97,7 +108,7 @@ export function Calendar(): ReactElement {
         </View>
         <Legend />
       </Card>
-      <ReadAhead month={month} />
+      <ReadAhead month={shiftMonth(month, -1)} />
       {failed ? (
         <LoadFailed retry={retry} />
       ) : (

@@ -59,6 +59,19 @@ test('check 3: every AM and PM step makes a full day', async () => {
   expect(shows('Days with every step done this month: 0')).toBe(true);
 });
 
+test('the previous month shows with its markers, without waiting for the database', async () => {
+  await onboard();
+  await tick(...checklist('AM'));
+  setClock('2027-02-10');
+  await launch();
+  await tab('Progress');
+  sqlite.before = () => new Promise((resolve) => setTimeout(resolve, 1000));
+  await press('Previous month');
+  expect(dayName(jan(4))).toMatch(/, all steps done$/);
+  expect(shows('Days with every step done this month: 1')).toBe(true);
+  await settle(10_000);
+});
+
 test('check 6: 6 days ago can be ticked, and 7 or 8 days ago cannot', async () => {
   await onboard();
   await press(...Array(6).fill('Previous day'));
@@ -104,7 +117,7 @@ test("a tick redraws only its row and its section's count", async () => {
   texts.mockClear();
   await tick('Serum, AM');
   expect(rows.mock.calls.map(([props]) => props.name)).toEqual(['Serum']);
-  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 2, 'Serum']);
+  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 'Serum']);
 });
 
 test('a tick has a light haptic, and finishing a routine a success one', async () => {
