@@ -1,12 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
-import { Animated, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lendFocus } from '@/device/focus';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
 import { Button } from './Button';
 import { fixed } from './layout';
 import { useSpring } from './motion';
 import { Text } from './Text';
+import { webOnly } from './webOnly';
 
 export interface Question {
   title: string;
@@ -25,7 +27,8 @@ export function ConfirmSheet(props: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useSpring(0, 80);
-  useEffect(() => Keyboard.dismiss(), []);
+  const question = useRef<View>(null);
+  useEffect(() => (question.current ? lendFocus(question.current) : undefined), []);
 
   return (
     <View role="dialog" aria-modal aria-label={props.title} style={styles.scrim}>
@@ -35,10 +38,12 @@ export function ConfirmSheet(props: Props): ReactElement {
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.wide }]}
         >
           <View style={styles.handle} />
-          <Text variant="sheet" heading={1}>
-            {props.title}
-          </Text>
-          <Text tone="secondary">{props.body}</Text>
+          <View ref={question} accessible {...webOnly({ tabIndex: -1 })} style={styles.question}>
+            <Text variant="sheet" heading={1}>
+              {props.title}
+            </Text>
+            <Text tone="secondary">{props.body}</Text>
+          </View>
           <Button kind="destructive" label={props.confirm} onPress={props.onConfirm} />
           <Button label={props.dismiss} onPress={props.onDismiss} />
         </ScrollView>
@@ -56,6 +61,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: space.md, padding: space.gutter, paddingTop: space.md },
+  question: { gap: space.md, outlineWidth: 0, outlineStyle: 'solid' },
   handle: {
     alignSelf: 'center',
     width: size.target,

@@ -1,9 +1,7 @@
-import type { Day, JournalEntry, JournalFilter } from '@/domain/records';
+import { oldestFirst, type Day, type JournalEntry, type JournalFilter } from '@/domain/records';
 import type { Sql, SqlValue } from './sql';
 
 const TABLES = { all: ['notes', 'photos'], notes: ['notes'], photos: ['photos'] } as const;
-
-const orderKey = (entry: JournalEntry): string => entry.date + entry.createdAt + entry.id;
 
 /** Each table is read along its own index, and the two short lists are merged. */
 async function newestFirst(
@@ -21,7 +19,7 @@ async function newestFirst(
       ),
     ),
   );
-  return lists.flat().sort((a, b) => (orderKey(a) < orderKey(b) ? 1 : -1));
+  return lists.flat().sort((a, b) => oldestFirst(b, a));
 }
 
 /** Up to `limit` entries, from the newest or from the one that follows `after`. */

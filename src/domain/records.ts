@@ -113,6 +113,13 @@ export function isPhoto(entry: JournalEntry): entry is Photo {
   return 'fileName' in entry;
 }
 
+const orderKey = (entry: JournalEntry): string => entry.date + entry.createdAt + entry.id;
+
+/** Sorts by date, then by creation time. */
+export function oldestFirst(a: JournalEntry, b: JournalEntry): number {
+  return orderKey(a) < orderKey(b) ? -1 : 1;
+}
+
 export interface Reminder {
   enabled: boolean;
   time: Time;

@@ -13,7 +13,7 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc } from '@/domain/dates';
 import { thumbnailName } from '@/domain/photos';
-import { isPhoto, type Photo } from '@/domain/records';
+import { isPhoto, oldestFirst, type Photo } from '@/domain/records';
 import type { ScreenProps } from '@/navigation/routes';
 import { useTimeline } from '@/state/journal';
 import { themed } from '@/theme/colors';
@@ -24,21 +24,19 @@ function Pair({ photos }: { photos: Photo[] }): ReactElement {
   const styles = useStyles();
   return (
     <View testID="compared" style={styles.pair}>
-      {[...photos]
-        .sort((a, b) => (a.date + a.createdAt < b.date + b.createdAt ? -1 : 1))
-        .map((photo) => (
-          <Stack key={photo.id} gap="sm" style={fixed.fill}>
-            <StoredImage
-              fileName={photo.fileName}
-              label={photo.caption ?? copy.photo.title}
-              fit="contain"
-              style={styles.large}
-            />
-            <Text variant="smallStrong" style={fixed.centerText}>
-              {entryHeading(photo)}
-            </Text>
-          </Stack>
-        ))}
+      {[...photos].sort(oldestFirst).map((photo) => (
+        <Stack key={photo.id} gap="sm" style={fixed.fill}>
+          <StoredImage
+            fileName={photo.fileName}
+            label={photo.caption ?? copy.photo.title}
+            fit="contain"
+            style={styles.large}
+          />
+          <Text variant="smallStrong" style={fixed.centerText}>
+            {entryHeading(photo)}
+          </Text>
+        </Stack>
+      ))}
       {photos.length === 1 && <View style={[fixed.fill, styles.large, styles.vacant]} />}
     </View>
   );
