@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { copy } from '@/copy';
 import type { Day, Slot } from '@/domain/records';
-import { isComplete, tally } from '@/domain/schedule';
+import { isComplete, tally, type Tally } from '@/domain/schedule';
 import { useChecklist } from '@/state/checklist';
 import { selectItems, selectRoutineIsEmpty } from '@/state/days';
 import { tapStep } from '@/state/ticks';
@@ -26,8 +26,7 @@ interface ListProps extends Place {
   followsClock?: boolean;
 }
 
-function Count({ day, slot }: Place): ReactElement | null {
-  const count = useChecklist(useShallow((state) => tally(selectItems(state, day, slot))));
+const CountLine = memo(function CountLine(count: Tally): ReactElement | null {
   if (count.total === 0) return null;
   const complete = isComplete(count);
   return (
@@ -38,6 +37,12 @@ function Count({ day, slot }: Place): ReactElement | null {
       </Text>
     </Row>
   );
+});
+
+/** New text lays the page out again, so the count follows the frame that shows the tick. */
+function Count({ day, slot }: Place): ReactElement {
+  const count = useChecklist(useShallow((state) => tally(selectItems(state, day, slot))));
+  return <CountLine {...useDeferredValue(count)} />;
 }
 
 function Item(
