@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { resetStores } from '@/state/store';
 import { auth } from './standIns/authentication';
 import { media } from './standIns/media';
@@ -39,6 +40,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
+
+// The preset's views lack this method of real ones.
+View.prototype.getBoundingClientRect = () => ({ width: 324, height: 44 });
 
 beforeEach(async () => {
   jest.useRealTimers();

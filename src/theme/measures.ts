@@ -21,6 +21,7 @@ export const size = {
   stepTile: 42,
   tick: 28,
   marker: 12,
+  markerInset: 6,
   thumbnail: 84,
   tabBar: 66,
   /** The tab bar's dot, a sheet's handle and the progress bar. */

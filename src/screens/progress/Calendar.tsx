@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/Button';
@@ -8,23 +7,26 @@ import { LoadFailed } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
-import { asUtc, monthOf, shiftMonth, weeksOf } from '@/domain/dates';
-import { WEEKDAYS, type Day, type Month } from '@/domain/records';
+import { asUtc, monthOf, shiftMonth } from '@/domain/dates';
+import { WEEKDAYS, type Month } from '@/domain/records';
 import { useChecklist, useMonth } from '@/state/checklist';
 import { selectMarkers, type Markers } from '@/state/days';
 import { useProgress } from '@/state/progress';
-import { space } from '@/theme/measures';
-import { CalendarDay } from './CalendarDay';
-import { Marker } from './Marker';
+import { size, space } from '@/theme/measures';
+import { Marks } from './Marks';
+import { MonthGrid } from './MonthGrid';
 
 const STATUSES = ['full', 'partial', 'none', 'unscheduled'] as const;
+const SAMPLE = { width: size.marker, height: size.marker };
 
 const Legend = memo(function Legend(): ReactElement {
   return (
     <Row wrap gap="md" style={styles.legend}>
       {STATUSES.map((status) => (
         <Row key={status} gap="xs">
-          <Marker status={status} />
+          <View style={SAMPLE}>
+            <Marks marks={[{ status, x: 0, y: 0 }]} {...SAMPLE} />
+          </View>
           <Text variant="small" tone="secondary">
             {copy.calendar.legend[status]}
           </Text>
@@ -58,13 +60,11 @@ function ReadAhead({ month }: { month: Month }): null {
 }
 
 export function Calendar(): ReactElement {
-  const { navigate } = useNavigation();
   const shown = useProgress((state) => state.month);
   const today = useChecklist((state) => state.today);
   const month = shown ?? monthOf(today);
   const { ready, failed, retry } = useMonth(month);
   const markers = useMarkers(month);
-  const open = useCallback((day: Day) => navigate('DayDetail', { day }), [navigate]);
 
   const page = (by: number): void => {
     const next = shiftMonth(month, by);
@@ -87,25 +87,7 @@ export function Calendar(): ReactElement {
           />
         </Row>
         <Weekdays />
-        <View>
-          {weeksOf(month).map((week, row) => (
-            <View key={row} style={styles.week}>
-              {week.map((day, column) =>
-                day ? (
-                  <CalendarDay
-                    key={column}
-                    day={day}
-                    today={today}
-                    status={markers[Number(day.slice(8)) - 1] ?? null}
-                    onOpen={open}
-                  />
-                ) : (
-                  <View key={column} style={fixed.fill} />
-                ),
-              )}
-            </View>
-          ))}
-        </View>
+        <MonthGrid month={month} today={today} markers={markers} />
         <Legend />
       </Card>
       <ReadAhead month={shiftMonth(month, -1)} />

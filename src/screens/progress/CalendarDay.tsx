@@ -7,8 +7,7 @@ import { asUtc } from '@/domain/dates';
 import type { Day } from '@/domain/records';
 import type { DayStatus } from '@/domain/schedule';
 import { themed } from '@/theme/colors';
-import { radius, space } from '@/theme/measures';
-import { Marker } from './Marker';
+import { radius, size, space } from '@/theme/measures';
 
 interface Props {
   day: Day;
@@ -35,7 +34,6 @@ export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement
       >
         {Number(day.slice(8))}
       </Text>
-      {status && <Marker status={status} />}
     </Tappable>
   );
 });
@@ -44,8 +42,9 @@ const useStyles = themed((colors) => ({
   day: {
     flex: 1,
     alignItems: 'center',
-    gap: space.tiny,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    // Room for the marker, which the grid draws.
+    paddingBottom: space.tiny + size.marker + size.markerInset,
     borderRadius: radius.tile,
   },
   today: { backgroundColor: colors.wash },
