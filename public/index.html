@@ -16,6 +16,11 @@
       #root {
         display: flex;
       }
+      /* A screen out of view keeps its size, as on a phone. With none, its lists mount every row. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
     <script>
       document.documentElement.style.colorScheme = localStorage.getItem('theme') ?? 'light dark';
