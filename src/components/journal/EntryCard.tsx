@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc } from '@/domain/dates';
@@ -20,7 +21,7 @@ export function entryHeading(entry: JournalEntry): string {
   return [format.date(asUtc(entry.date)), tag].filter(Boolean).join(' · ');
 }
 
-export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
+function Entry({ entry }: { entry: JournalEntry }): ReactElement {
   const { navigate } = useNavigation();
   const photo = isPhoto(entry);
   const text = photo ? entry.caption : entry.body;
@@ -52,6 +53,9 @@ export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
     </Tappable>
   );
 }
+
+/** A save reads every entry afresh, so entries are compared by their fields. */
+export const EntryCard = memo(Entry, (before, after) => shallow(before.entry, after.entry));
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -17,6 +17,7 @@ import {
 } from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
 import { act, renderHook } from '@testing-library/react-native';
+import * as text from '@/components/Text';
 import { useTimeline } from '@/state/journal';
 import { addNote } from '@/state/notes';
 import { addPhoto } from '@/state/photos';
@@ -33,6 +34,21 @@ test('check 7: a note from Today has the real date, whichever day is shown', asy
   await tab('Progress');
   expect(entries()[0]).toMatch(/ · Dry, Felt tight after cleansing$/);
   expect(sqlite.dump().notes[1]).toMatchObject({ date: jan(4), mood: 'dry', source: 'today' });
+});
+
+test('editing a note redraws its card and no other', async () => {
+  const drawn = jest.spyOn(text, 'Text');
+  await onboard();
+  await tab('Progress');
+  await writeNote('Kept');
+  await writeNote('Draft');
+  await openEntry(0);
+  await type('Note', 'Edited');
+  drawn.mockClear();
+  await press('Save');
+  const words = drawn.mock.calls.map(([props]) => props.children);
+  expect(words).toContain('Edited');
+  expect(words).not.toContain('Kept');
 });
 
 test('entries sort by date, filter, show on their day, and can be edited and deleted', async () => {
