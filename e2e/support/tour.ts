@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import initSqlJs from 'sql.js';
-import { picture, type App } from './app';
-import { readDatabase, writeDatabase } from './storage';
+import { App, picture } from './app';
+import { databasePool, readDatabase, writeDatabase } from './storage';
 
 /** Uses the app for a few days and stops at every screen. */
 export async function tour(app: App, stop: (name: string) => Promise<void>) {
@@ -114,7 +114,7 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   await stop('erase');
 }
 
-/** Stops at the screens that only a locked, newer or damaged journal shows. */
+/** Stops at the screens that only a locked, newer, damaged or already open journal shows. */
 export async function tourTrouble(app: App, stop: (name: string) => Promise<void>) {
   const database = new (await initSqlJs()).Database(await readDatabase(app.page));
   const reopen = async (bytes) => {
@@ -133,4 +133,12 @@ export async function tourTrouble(app: App, stop: (name: string) => Promise<void
   await reopen(database.export().fill(7));
   await expect(app.text("Your journal won't open")).toBeVisible();
   await stop('damaged');
+
+  await databasePool(app.page);
+  const other = new App(await app.page.context().newPage());
+  await other.openOn(20);
+  await expect(other.button('Try again')).toBeVisible();
+  await app.openOn(20);
+  await expect(app.text('Open in another tab')).toBeVisible();
+  await stop('elsewhere');
 }
