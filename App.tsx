@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { ReduceMotionContext, useSystemReduceMotion } from '@/components/motion';
+import { StillnessContext, useSystemStillness } from '@/components/motion';
 import { applySystemTheme, startOver } from '@/device/system';
 import { Navigation } from '@/navigation/Navigation';
 import { Trouble } from '@/screens/start/Trouble';
@@ -22,7 +22,7 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const phase = usePhase();
-  const reduceMotion = useSystemReduceMotion();
+  const reduceMotion = useSystemStillness();
   const choice = useSettings((state) => state.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
@@ -38,7 +38,7 @@ export function App(): ReactElement | null {
   if (waiting) return null;
   return (
     <SchemeContext value={scheme}>
-      <ReduceMotionContext value={reduceMotion}>
+      <StillnessContext value={reduceMotion}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: page }}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <View style={styles.column}>
@@ -51,7 +51,7 @@ export function App(): ReactElement | null {
             </ErrorBoundary>
           </View>
         </SafeAreaProvider>
-      </ReduceMotionContext>
+      </StillnessContext>
     </SchemeContext>
   );
 }

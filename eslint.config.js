@@ -5,6 +5,7 @@ const globals = require('globals');
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NO_NETWORK = 'The app makes no network calls.';
 const UI = ['screens', 'components', 'navigation'];
+const PLATFORM = ['react*', 'expo*', '@expo*', '@tanstack/*', 'zustand'];
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
 /** Imports point one way: screens, then state, then db and device, then domain. */
@@ -55,11 +56,8 @@ module.exports = defineConfig([
   layer(['state'], UI),
   layer(['db'], [...UI, 'state', 'device']),
   layer(['device', 'theme'], [...UI, 'state', 'db']),
-  layer(
-    ['domain', 'copy'],
-    [...UI, 'state', 'db', 'device', 'theme'],
-    ['react*', 'expo*', '@expo*', 'zustand'],
-  ),
+  layer(['copy'], [...UI, 'state', 'db', 'device', 'theme'], PLATFORM),
+  layer(['domain'], [...UI, 'state', 'db', 'device', 'theme', 'copy'], [...PLATFORM, '@/copy']),
   // Playwright's fixtures call a `use` that is not React's.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

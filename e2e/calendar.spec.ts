@@ -2,10 +2,11 @@ import { expect, test } from './support/test';
 
 /** Runs in the page: the shape drawn in each day's cell, told by which points of it are inked. */
 function drawnShapes() {
-  const layer = document.querySelector('[data-testid=markers] svg');
-  const fromScreen = layer.getScreenCTM().inverse();
-  const shapes = { 1111: 'full', 1100: 'half', 1000: 'ring', '0111': 'dash', '0000': '' };
+  const shapes = { 1111: 'full', 1100: 'half', 1000: 'ring', '0111': 'dash' };
   return [...document.querySelectorAll('[data-testid^=day-]')].map((cell) => {
+    const path = cell.querySelector('path');
+    if (!path) return '';
+    const fromScreen = path.getScreenCTM().inverse();
     const { left, width, bottom } = cell.getBoundingClientRect();
     const [x, y] = [left + width / 2, bottom - 12];
     const inked = [
@@ -14,11 +15,7 @@ function drawnShapes() {
       [2, 0],
       [3, 0],
     ].map(([dx, dy]) =>
-      Number(
-        [...layer.querySelectorAll('path')].some((path) =>
-          path.isPointInFill(new DOMPoint(x + dx, y + dy).matrixTransform(fromScreen)),
-        ),
-      ),
+      Number(path.isPointInFill(new DOMPoint(x + dx, y + dy).matrixTransform(fromScreen))),
     );
     return shapes[inked.join('')] ?? 'misplaced';
   });

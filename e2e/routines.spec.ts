@@ -55,7 +55,7 @@ for (const pointer of ['mouse', 'touch']) {
     }
     await send(2, to);
 
-    await expect(page.getByTestId('step-card')).toContainText([
+    await expect(page.getByTestId('routine-line')).toContainText([
       'Moisturize',
       'Sunscreen',
       'Cleanse',

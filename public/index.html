@@ -24,8 +24,6 @@
     </style>
     <script>
       document.documentElement.style.colorScheme = localStorage.getItem('theme') ?? 'light dark';
-      // The first formatter is slow to build, so it is built while the bundle compiles.
-      new Intl.DateTimeFormat();
     </script>
   </head>
   <body>

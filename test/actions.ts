@@ -1,12 +1,16 @@
 // The app without its screens: the real stores and actions on real SQLite.
 import { monthOf } from '@/domain/dates';
+import { itemsOn, statusOn, tally } from '@/domain/history';
 import { WEEKDAYS } from '@/domain/records';
-import { tally } from '@/domain/schedule';
-import { loadMonth, syncClock, useChecklist } from '@/state/checklist';
-import { selectItems, selectMarkers } from '@/state/days';
-import { chooseStarter, finishOnboarding } from '@/state/onboarding';
-import { deleteStep, saveStep } from '@/state/routines';
+import { syncClock } from '@/state/clock';
+import { historyShown, monthRead } from '@/state/history';
+import { beginJournal, chooseStarter } from '@/state/onboarding';
+import { pickDay } from '@/state/pickedDay';
+import { saveProduct } from '@/state/products';
+import { queryClient } from '@/state/queries';
+import { useRoutines } from '@/state/routines';
 import { openApp } from '@/state/start';
+import { deleteStep, saveStep } from '@/state/steps';
 import { tapStep } from '@/state/ticks';
 
 export const jan = (day) => `2027-01-${String(day).padStart(2, '0')}`;
@@ -23,27 +27,32 @@ export async function begin(am = 'basic', pm = 'blank') {
   await openApp();
   chooseStarter('AM', am);
   chooseStarter('PM', pm);
-  await finishOnboarding();
+  await beginJournal();
 }
 
 export const stepsOf = (slot = 'AM') =>
-  useChecklist.getState().steps.filter((step) => step.slot === slot);
+  useRoutines.getState().steps.filter((step) => step.slot === slot);
 export const names = (slot?) => stepsOf(slot).map((step) => step.name);
 export const step = (name, slot?) => stepsOf(slot).find((other) => other.name === name);
 
 /** Like a screen, it trusts a month that is in memory. */
-export async function show(month) {
-  if (!(month in useChecklist.getState().months)) await loadMonth(month);
-}
+export const history = async (day) =>
+  historyShown(await queryClient.fetchQuery(monthRead(monthOf(day))));
 
-export async function items(day, slot = 'AM') {
-  await show(monthOf(day));
-  return selectItems(useChecklist.getState(), day, slot);
+export const items = async (day, slot = 'AM') =>
+  itemsOn(await history(day), day).filter((item) => item.slot === slot);
+
+export const marker = async (day) => statusOn(await history(day), day);
+
+/** Opens the day as Day detail does, and taps a step. */
+export function tapOn(day, stepId, slot = 'AM') {
+  pickDay('record', day);
+  return tapStep({ view: 'record', day, slot }, stepId);
 }
 
 export async function tap(day, ...stepNames) {
   for (const name of stepNames) {
-    await tapStep(day, 'AM', (await items(day)).find((item) => item.name === name).stepId);
+    await tapOn(day, (await items(day)).find((item) => item.name === name).stepId);
   }
 }
 
@@ -54,17 +63,15 @@ export async function count(day) {
   return `${done} of ${total}`;
 }
 
-export async function marker(day) {
-  await show(monthOf(day));
-  return selectMarkers(useChecklist.getState(), monthOf(day))[Number(day.slice(8)) - 1];
+export function addStep(name, values = {}, slot = 'AM') {
+  const fresh = { activeDays: WEEKDAYS, rhythm: null, kind: null, productIds: [] };
+  return saveStep(slot, { name, ...fresh, place: stepsOf(slot).length, ...values });
 }
 
-export const addStep = (name, values = {}, slot = 'AM') =>
-  saveStep(slot, { name, activeDays: WEEKDAYS, productIds: [], ...values });
-
 export function editStep(name, values, slot = 'AM') {
-  const { id, activeDays, products } = step(name, slot);
-  return saveStep(slot, { name, activeDays, productIds: products.map((p) => p.id), ...values }, id);
+  const { id, activeDays, rhythm, kind, products } = step(name, slot);
+  const saved = { name, activeDays, rhythm, kind, productIds: products.map((p) => p.id) };
+  return saveStep(slot, { ...saved, place: names(slot).indexOf(name), ...values }, id);
 }
 
 export const remove = (name) => deleteStep('AM', step(name).id);
@@ -75,4 +82,16 @@ export const productDraft = (name, brand = '') => ({
   type: 'cleanser',
   openedOn: null,
   notes: '',
+});
+
+/** Returns its id. */
+export const addProduct = async (name, values = {}) =>
+  (await saveProduct({ ...productDraft(name), ...values })).value;
+
+export const photoDraft = (values = {}) => ({
+  image: { width: 1, height: 1, full: '', thumbnail: '' },
+  date: jan(4),
+  caption: '',
+  area: 'face',
+  ...values,
 });

@@ -1,43 +1,50 @@
 // Every write action fails at each of its statements in turn.
 import { read } from '@/db/connection';
 import { readJournalPage } from '@/db/journal';
-import { useChecklist } from '@/state/checklist';
-import { selectItems } from '@/state/days';
 import { eraseEverything } from '@/state/erase';
 import { setLockEnabled } from '@/state/lock';
 import { addNote, changeNote, deleteNote } from '@/state/notes';
-import { finishOnboarding } from '@/state/onboarding';
-import { addPhoto, changeCaption, deletePhoto } from '@/state/photos';
+import { beginJournal } from '@/state/onboarding';
+import { addPhoto, changePhoto, deletePhoto } from '@/state/photos';
 import { deleteProduct, saveProduct } from '@/state/products';
 import { changeReminder, useReminders } from '@/state/reminders';
-import { changeStarter, moveStep } from '@/state/routines';
+import { useRoutines } from '@/state/routines';
+import { changeStarter } from '@/state/starters';
+import { moveStep } from '@/state/steps';
 import { chooseTheme, useSettings } from '@/state/settings';
 import { openApp } from '@/state/start';
-import { tapStep } from '@/state/ticks';
+import { useTickOverlay } from '@/state/tickOverlay';
 import { clearToast, useToast } from '@/state/toast';
-import { addStep, begin, editStep, goTo, jan, productDraft, remove, step, tap } from './actions';
+import {
+  addStep,
+  begin,
+  editStep,
+  goTo,
+  items,
+  jan,
+  photoDraft,
+  productDraft,
+  remove,
+  step,
+  tap,
+  tapOn,
+} from './actions';
 import { media } from './standIns/media';
 import { reminders } from './standIns/scheduler';
 import { sqlite } from './standIns/sqlite';
 
 const noteDraft = (body) => ({ date: jan(4), body, mood: null });
-const photoDraft = {
-  image: { width: 1, height: 1, full: '', thumbnail: '' },
-  caption: '',
-  area: 'face',
-};
 
 /** The database, the files, the scheduled reminders, and all that the screens draw from. */
-function everything() {
-  const checklist = useChecklist.getState();
-  const { steps, starters, firstTickOn } = checklist;
-  const view = [steps, starters, firstTickOn, selectItems(checklist, jan(5), 'AM')];
+async function everything() {
+  const shown = useSettings.getState().onboardedOn && (await items(jan(5)));
+  const view = [useRoutines.getState(), useTickOverlay.getState().waiting, shown];
   const stores = [useSettings.getState(), useReminders.getState()];
   return [sqlite.dump(), [...media.files.keys()], { ...reminders.scheduled }, view, stores];
 }
 
 async function failEachStatement(action) {
-  const before = everything();
+  const before = await everything();
   for (let failing = 1; ; failing++) {
     let statements = 0;
     let committed = false;
@@ -47,27 +54,28 @@ async function failEachStatement(action) {
     };
     clearToast();
     await action();
+    sqlite.before = undefined;
     if (committed) {
       expect(failing).toBeGreaterThan(3);
-      expect(everything()).not.toEqual(before);
+      expect(await everything()).not.toEqual(before);
       return;
     }
-    expect(everything()).toEqual(before);
+    expect(await everything()).toEqual(before);
     expect(useToast.getState().message.text).toMatch(/^Couldn't save/);
   }
 }
 
 test('finishing onboarding', async () => {
   await openApp();
-  await failEachStatement(finishOnboarding);
+  await failEachStatement(beginJournal);
 });
 
 let product, note, photo;
 
 test.each(
   Object.entries({
-    ticking: () => tapStep(jan(5), 'AM', step('Moisturize').id),
-    unticking: () => tapStep(jan(5), 'AM', step('Cleanse').id),
+    ticking: () => tapOn(jan(5), step('Moisturize').id),
+    unticking: () => tapOn(jan(5), step('Cleanse').id),
     'adding a step': () => addStep('Toner', { productIds: [product.id] }),
     'changing a step': () => editStep('Cleanse', { name: 'Wash', productIds: [] }),
     'archiving a step': () => remove('Cleanse'),
@@ -81,8 +89,8 @@ test.each(
     'adding a note': () => addNote(noteDraft('New'), 'today'),
     'changing a note': () => changeNote(note, noteDraft('Changed')),
     'deleting a note': () => deleteNote(note.id),
-    'adding a photo': () => addPhoto(photoDraft, 'today'),
-    'changing a caption': () => changeCaption(photo, 'Changed'),
+    'adding a photo': () => addPhoto(photoDraft(), 'today'),
+    'changing a photo': () => changePhoto(photo, photoDraft({ caption: 'Changed' })),
     'deleting a photo': () => deletePhoto(photo),
     'switching a reminder on': () => changeReminder('PM', { enabled: true }),
     'switching a reminder off': () => changeReminder('AM', { enabled: false }),
@@ -99,7 +107,7 @@ test.each(
   await editStep('Cleanse', { productIds: [product.id] });
   await tap(jan(5), 'Cleanse');
   await addNote(noteDraft('Old'), 'progress');
-  await addPhoto(photoDraft, 'progress');
+  await addPhoto(photoDraft(), 'progress');
   [photo, note] = await read((sql) => readJournalPage(sql, 'all', 2));
   await changeReminder('AM', { enabled: true });
   await failEachStatement(action);

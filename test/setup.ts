@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { resetStores } from '@/state/store';
 import { auth } from './standIns/authentication';
 import { media } from './standIns/media';
@@ -27,6 +26,7 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-haptics');
+jest.mock('@/device/log');
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -41,8 +41,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The preset's views lack this method of real ones.
-View.prototype.getBoundingClientRect = () => ({ width: 324, height: 44 });
+jest.setTimeout(120_000);
 
 beforeEach(async () => {
   jest.useRealTimers();

@@ -101,7 +101,7 @@ export async function tour(app: App, stop: (name: string) => Promise<void>) {
   await app.entries().nth(1).click();
   await expect(app.button('Compare')).toBeVisible();
   await stop('viewer');
-  await app.press('Edit caption');
+  await app.press('Edit photo');
   await stop('caption-editor');
   await app.press('Cancel');
   await app.press('Compare');

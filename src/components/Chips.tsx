@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { haptics } from '@/device/haptics';
+import type { Problem } from '@/domain/validation';
 import { themed } from '@/theme/colors';
 import { radius, size, space, stroke } from '@/theme/measures';
 import { Labelled } from './Field';
@@ -16,7 +17,7 @@ interface Props<T> {
   /** What the chip shows, if shorter than its name. */
   textOf?: (option: T) => string;
   onPress: (option: T) => void;
-  problem?: string;
+  problem?: Problem;
 }
 
 export function Chips<T extends string | number>(props: Props<T>): ReactElement {

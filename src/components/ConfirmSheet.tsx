@@ -5,7 +5,7 @@ import { lendFocus } from '@/device/focus';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
 import { Button } from './Button';
-import { fixed } from './layout';
+import { common } from './layout';
 import { useSpring } from './motion';
 import { Text } from './Text';
 import { webOnly } from './webOnly';
@@ -32,7 +32,7 @@ export function ConfirmSheet(props: Props): ReactElement {
 
   return (
     <View role="dialog" aria-modal aria-label={props.title} style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} style={fixed.fill} onPress={props.onDismiss} />
+      <Pressable aria-hidden tabIndex={-1} style={common.fill} onPress={props.onDismiss} />
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
         <ScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.wide }]}

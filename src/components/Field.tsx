@@ -1,18 +1,19 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { explain } from '@/copy/problems';
 import { lengthOf } from '@/domain/text';
-import { lengthProblem, type TextRule } from '@/domain/validation';
+import { lengthProblem, type Problem, type TextRule } from '@/domain/validation';
 import { themed, useColors } from '@/theme/colors';
 import { radius, size, space, stroke } from '@/theme/measures';
 import { type } from '@/theme/type';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 
-export function Problem({ text }: { text?: string }): ReactElement | null {
-  if (!text) return null;
+export function ProblemLine({ problem }: { problem?: Problem }): ReactElement | null {
+  if (!problem) return null;
   return (
     <Text role="alert" aria-live="polite" variant="small" tone="danger">
-      {text}
+      {explain(problem)}
     </Text>
   );
 }
@@ -20,7 +21,7 @@ export function Problem({ text }: { text?: string }): ReactElement | null {
 interface LabelledProps {
   label: string;
   aside?: string;
-  problem?: string;
+  problem?: Problem;
   children: ReactNode;
 }
 
@@ -37,7 +38,7 @@ export function Labelled({ label, aside, problem, children }: LabelledProps): Re
         )}
       </Row>
       {children}
-      <Problem text={problem} />
+      <ProblemLine problem={problem} />
     </Stack>
   );
 }
@@ -47,7 +48,7 @@ interface Props extends TextInputProps {
   value: string;
   /** Adds a counter and a message for too much text. Nothing is cut off. */
   rule?: TextRule;
-  problem?: string;
+  problem?: Problem;
 }
 
 export function Field({ label, rule, problem, ...input }: Props): ReactElement {

@@ -108,7 +108,7 @@ describe('with the lock on', () => {
     ['a saved note', () => openEntry(1)],
     ['the viewer', () => openEntry(0)],
     ['its delete sheet', () => openEntry(0).then(() => press('Delete'))],
-    ['the caption editor', () => openEntry(0).then(() => press('Edit caption'))],
+    ['the caption editor', () => openEntry(0).then(() => press('Edit photo'))],
     ['compare', () => openEntry(0).then(() => press('Compare'))],
   ])('it covers %s', async (_name, open) => {
     await open();

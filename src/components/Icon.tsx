@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useColors, type Tone } from '@/theme/colors';
 import { iconSize } from '@/theme/measures';
 
@@ -11,10 +11,6 @@ interface Props {
   tone?: Tone;
 }
 
-export const Icon = memo(function Icon({
-  name,
-  size = 'plain',
-  tone = 'text',
-}: Props): ReactElement {
+export function Icon({ name, size = 'plain', tone = 'text' }: Props): ReactElement {
   return <Ionicons aria-hidden name={name} size={iconSize[size]} color={useColors()[tone]} />;
-});
+}

@@ -5,7 +5,7 @@ import { notify } from '@/state/toast';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
 import { Button } from './Button';
-import { fixed, Stack } from './layout';
+import { common, Stack } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -32,7 +32,7 @@ export function Notice({ text, calm, action }: Props): ReactElement {
 /** Explains a refused permission, with a link to where it can be allowed. */
 export function PermissionNotice({ text }: { text: string }): ReactElement {
   const onPress = (): void => {
-    if (!openSystemSettings()) notify(copy.siteSettings);
+    if (!openSystemSettings()) notify({ text: copy.siteSettings });
   };
   return <Notice text={text} action={{ label: copy.openSettings, onPress }} />;
 }
@@ -53,7 +53,7 @@ export function EmptyState({ title, body, heading, children }: EmptyProps): Reac
   const styles = useStyles();
   return (
     <Stack gap="md" style={styles.empty}>
-      <Text variant="sheet" heading={heading} style={fixed.centerText}>
+      <Text variant="sheet" heading={heading} style={common.centerText}>
         {title}
       </Text>
       {body && (

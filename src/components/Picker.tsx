@@ -8,12 +8,14 @@ import { Button } from './Button';
 import type { PickerProps } from './pickerProps';
 
 /** The system's date or time picker. It works in UTC: see `asUtc`. */
-export function Picker({ mode, label, value, latest, onChange }: PickerProps): ReactElement {
+export function Picker(props: PickerProps): ReactElement {
+  const { mode, label, value, earliest, latest, onChange } = props;
   const colors = useColors();
   const options = {
     mode,
     value: mode === 'date' ? asUtc(value) : asUtc('2001-01-01', value),
-    maximumDate: latest ? asUtc(value > latest ? value : latest) : undefined,
+    minimumDate: earliest ? asUtc(earliest, '00:00') : undefined,
+    maximumDate: latest ? asUtc(value > latest ? value : latest, '23:59') : undefined,
     timeZoneName: 'UTC',
     onValueChange: (_event: unknown, picked: Date): void => {
       const iso = picked.toISOString();

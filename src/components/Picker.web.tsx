@@ -4,7 +4,8 @@ import { radius, size, space } from '@/theme/measures';
 import { type } from '@/theme/type';
 import type { PickerProps } from './pickerProps';
 
-export function Picker({ mode, label, value, latest, onChange }: PickerProps): ReactElement {
+export function Picker(props: PickerProps): ReactElement {
+  const { mode, label, value, earliest, latest, onChange } = props;
   const colors = useColors();
   // While a value is half typed the input reports '', which must not replace the saved one.
   const [typed, setTyped] = useState<string | null>(null);
@@ -13,6 +14,7 @@ export function Picker({ mode, label, value, latest, onChange }: PickerProps): R
       type={mode}
       aria-label={label}
       value={typed ?? value}
+      min={earliest}
       max={latest}
       onChange={({ target }) => {
         setTyped(target.value);

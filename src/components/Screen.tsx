@@ -14,7 +14,7 @@ import { copy } from '@/copy';
 import { themed } from '@/theme/colors';
 import { size, space } from '@/theme/measures';
 import { IconButton } from './Button';
-import { fixed } from './layout';
+import { common } from './layout';
 import { ToastHost } from './ToastHost';
 import { webOnly } from './webOnly';
 
@@ -36,7 +36,7 @@ function useInTabs(): boolean {
 }
 
 /** How much of the bottom edge the home bar and the floating tab bar cover. */
-export function useBottomClearance(): number {
+export function useCoveredBottom(): number {
   const inTabs = useInTabs();
   return useSafeAreaInsets().bottom + space.block + (inTabs ? size.tabBar + space.md : 0);
 }
@@ -54,7 +54,7 @@ export function useScrollProps(gutter: number = space.gutter): ScrollProps {
     contentContainerStyle: {
       paddingHorizontal: gutter,
       paddingTop: space.block,
-      paddingBottom: useBottomClearance(),
+      paddingBottom: useCoveredBottom(),
     },
   };
 }
@@ -71,7 +71,7 @@ export function Screen(props: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   const inTabs = useInTabs();
-  const clearance = useBottomClearance();
+  const clearance = useCoveredBottom();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(gutter);
   const sides = { paddingHorizontal: gutter };
 
@@ -80,7 +80,7 @@ export function Screen(props: Props): ReactElement {
       <KeyboardAvoidingView
         // Android is edge to edge, so its keyboard does not resize the window.
         behavior={Platform.OS === 'android' ? 'padding' : undefined}
-        style={fixed.fill}
+        style={common.fill}
         aria-hidden={!!sheet}
         {...webOnly({ inert: !!sheet })}
       >

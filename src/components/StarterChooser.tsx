@@ -7,7 +7,7 @@ import { STARTERS } from '@/domain/starters';
 import { themed } from '@/theme/colors';
 import { radius, space, stroke } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
-import { fixed, Row, Stack } from './layout';
+import { common, Row, Stack } from './layout';
 import { useSpring } from './motion';
 import { StepRail, StepTile, TickCircle } from './stepParts';
 import { Tappable } from './Tappable';
@@ -38,7 +38,7 @@ function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactEleme
       {kinds.map((kind, index) => (
         <Row key={kind} gap="md">
           <StepRail index={index} last={index === kinds.length - 1} />
-          {!cramped && <StepTile bare kind={kind} />}
+          {!cramped && <StepTile bare type={kind} />}
           <View style={styles.step}>
             <Text variant="control">{starterSteps[kind].name}</Text>
             <Text variant="small" tone="secondary">
@@ -76,7 +76,7 @@ export function StarterChooser({ slot, value, onChange, blankNote }: Props): Rea
             }}
           >
             <Row gap="md">
-              <View style={fixed.fill}>
+              <View style={common.fill}>
                 <Text variant="strong">{starterNames[starter]}</Text>
                 <Text variant="small" tone="secondary">
                   {summary}

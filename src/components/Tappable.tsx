@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { motion, size } from '@/theme/measures';
-import { useReduceMotion } from './motion';
+import { useStillness } from './motion';
 import { webOnly } from './webOnly';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -17,7 +17,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: large enough for a thumb, and it shows the press. */
 export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactElement {
-  const still = useReduceMotion();
+  const still = useStillness();
 
   // react-native-web answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent): void => {
@@ -46,5 +46,5 @@ export function Tappable({ role = 'button', onPress, style, ...rest }: Props): R
 const styles = StyleSheet.create({
   target: { minHeight: size.target },
   dimmed: { opacity: 0.75 },
-  pressed: { transform: [{ scale: motion.pressScale }] },
+  pressed: { transform: [{ scale: motion.shrinkTo }] },
 });

@@ -2,10 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { clearToast, useToast, type ToastMessage } from '@/state/toast';
+import { useToast, type ToastMessage } from '@/state/toast';
 import { themed } from '@/theme/colors';
 import { motion, radius, size, space } from '@/theme/measures';
-import { useReduceMotion } from './motion';
+import { useStillness } from './motion';
 import { Text } from './Text';
 
 function Bubble({ text, detail }: ToastMessage): ReactElement {
@@ -34,13 +34,11 @@ interface Props {
 
 function Showing({ message, bottom }: Props & { message: ToastMessage }): ReactElement {
   const insets = useSafeAreaInsets();
-  const still = useReduceMotion();
+  const still = useStillness();
 
   useEffect(() => {
     Toast.show({ text1: message.text, text2: message.detail, autoHide: false });
     AccessibilityInfo.announceForAccessibility([message.text, message.detail].join(' '));
-    const timer = setTimeout(clearToast, motion.toast);
-    return () => clearTimeout(timer);
   }, [message]);
 
   return (

@@ -19,7 +19,7 @@ export function Row({
   style,
   ...rest
 }: Props & { spread?: boolean; wrap?: boolean }): ReactElement {
-  const look = [fixed.row, spread && fixed.spread, wrap && fixed.wrap, gaps[gap], style];
+  const look = [common.row, spread && common.spread, wrap && common.wrap, gaps[gap], style];
   return <View style={look} {...rest} />;
 }
 
@@ -31,7 +31,7 @@ const gaps = StyleSheet.create(
   Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
 );
 
-export const fixed = StyleSheet.create({
+export const common = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
   wrap: { flexWrap: 'wrap' },

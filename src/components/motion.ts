@@ -2,14 +2,14 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { motion } from '@/theme/measures';
 
-export const ReduceMotionContext = createContext(false);
+export const StillnessContext = createContext(false);
 
-export function useReduceMotion(): boolean {
-  return useContext(ReduceMotionContext);
+export function useStillness(): boolean {
+  return useContext(StillnessContext);
 }
 
 /** Follows the system's setting. The app's root passes it down. */
-export function useSystemReduceMotion(): boolean {
+export function useSystemStillness(): boolean {
   const [reduced, setReduced] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
@@ -21,7 +21,7 @@ export function useSystemReduceMotion(): boolean {
 
 /** A value that springs to `target`, or jumps there under Reduce Motion. */
 export function useSpring(target: number, from = target): Animated.Value {
-  const reduced = useReduceMotion();
+  const reduced = useStillness();
   const [value] = useState(() => new Animated.Value(reduced ? target : from));
   useEffect(() => {
     if (reduced) return value.setValue(target);

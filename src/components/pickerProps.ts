@@ -4,6 +4,7 @@ export interface PickerProps {
   mode: 'date' | 'time';
   label: string;
   value: Day | Time;
+  earliest?: Day;
   latest?: Day;
   onChange: (value: Day | Time) => void;
 }

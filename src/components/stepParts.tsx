@@ -1,27 +1,38 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/copy';
-import { starterSteps } from '@/copy/starters';
-import type { Slot, StepKind } from '@/domain/records';
+import type { ProductType, Slot } from '@/domain/records';
 import { themed } from '@/theme/colors';
 import { radius, size, stroke } from '@/theme/measures';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 
+const ICONS: Record<ProductType, IconName> = {
+  cleanser: 'water-outline',
+  toner: 'rainy-outline',
+  serum: 'eyedrop-outline',
+  treatment: 'flask-outline',
+  moisturizer: 'leaf-outline',
+  sunscreen: 'sunny-outline',
+  oil: 'color-fill-outline',
+  mask: 'happy-outline',
+  other: 'sparkles-outline',
+};
+
 interface TileProps {
-  kind: StepKind | null;
+  type: ProductType | null;
   bare?: boolean;
 }
 
-export const StepTile = memo(function StepTile({ kind, bare }: TileProps): ReactElement {
+export function StepTile({ type, bare }: TileProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={!bare && styles.tile}>
-      <Icon name={kind ? starterSteps[kind].icon : 'sparkles-outline'} tone="onWash" />
+      <Icon name={ICONS[type ?? 'other']} tone="onWash" />
     </View>
   );
-});
+}
 
 interface RailProps {
   index: number;
@@ -29,7 +40,7 @@ interface RailProps {
 }
 
 /** A step's number, on the thin line that joins it to its neighbours. */
-export const StepRail = memo(function StepRail({ index, last }: RailProps): ReactElement {
+export function StepRail({ index, last }: RailProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.rail}>
@@ -42,7 +53,7 @@ export const StepRail = memo(function StepRail({ index, last }: RailProps): Reac
       <View style={[styles.line, !last && styles.drawn]} />
     </View>
   );
-});
+}
 
 /** The filled circle lies over the ring all the time, so that a tick mounts nothing. */
 export function TickCircle({ on, faded }: { on: boolean; faded?: boolean }): ReactElement {

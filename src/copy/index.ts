@@ -1,4 +1,5 @@
-const count = (n: number, noun: string): string => `${n} ${noun}${n === 1 ? '' : 's'}`;
+import type { Step } from '@/domain/records';
+import { count } from './count';
 
 const weekdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
@@ -110,6 +111,8 @@ export const copy = {
     moreProducts: (n: number): string => `Search to find ${n} more.`,
     deleteTitle: (name: string): string => `Delete ${name}?`,
     deleteBody: 'It leaves your routine. Days on which you ticked it will still show it.',
+    deleteUntickedBody:
+      'You have never ticked it, so it is removed from earlier days too. Their marks and counts may change.',
     deleteConfirm: 'Delete step',
   },
 
@@ -129,8 +132,13 @@ export const copy = {
     clearOpened: 'Remove date',
     notes: 'Notes',
     deleteTitle: (name: string): string => `Delete ${name}?`,
-    deleteBody: (steps: string[]): string =>
-      steps.length ? `It will be detached from ${steps.join(', ')}.` : 'No step uses it.',
+    deleteBody: (steps?: readonly Step[]): string => {
+      if (!steps) return 'It will be detached from any step that uses it.';
+      const names = steps.map(
+        ({ name, slot, archived }) => `${name} (${slot}${archived ? ', set aside' : ''})`,
+      );
+      return names.length ? `It will be detached from ${names.join(', ')}.` : 'No step uses it.';
+    },
     deleteConfirm: 'Delete product',
     types: {
       cleanser: 'Cleanser',
@@ -160,6 +168,7 @@ export const copy = {
 
   journal: {
     title: 'Journal',
+    date: 'Date',
     addNote: 'Add note',
     addPhoto: 'Add photo',
     filters: { all: 'All', notes: 'Notes', photos: 'Photos' },
@@ -175,7 +184,6 @@ export const copy = {
     newTitle: 'New note',
     editTitle: 'Edit note',
     body: 'Note',
-    date: 'Date',
     mood: 'Mood (optional)',
     saved: 'Note saved to your journal',
     deleteTitle: 'Delete this note?',
@@ -203,7 +211,7 @@ export const copy = {
     retake: 'Retake',
     preparing: 'Preparing your photo',
     caption: 'Caption',
-    editCaption: 'Edit caption',
+    edit: 'Edit photo',
     area: 'Area',
     areas: { face: 'Face', left: 'Left', right: 'Right', other: 'Other' },
     saved: 'Photo saved to your journal',
@@ -233,19 +241,6 @@ export const copy = {
     discardBody: "What you entered hasn't been saved.",
     discard: 'Discard',
     keepEditing: 'Keep editing',
-  },
-
-  invalid: {
-    tooLong: (max: number, over: number): string =>
-      `This is ${count(over, 'character')} over the limit of ${max}.`,
-    noStepName: 'Give the step a name.',
-    stepExists: (name: string): string => `This routine already has a step called ${name}.`,
-    noWeekday: 'Choose at least one day.',
-    noProductName: 'Give the product a name.',
-    productExists: 'You already have a product with this name and brand.',
-    noNote: 'Write something before saving.',
-    futureDate: 'Choose today or an earlier date.',
-    noPhoto: 'Take or choose a photo first.',
   },
 
   reminders: {

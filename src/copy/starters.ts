@@ -5,7 +5,6 @@ interface Guidance {
 
 interface StarterStep {
   name: string;
-  icon: 'water-outline' | 'eyedrop-outline' | 'leaf-outline' | 'sunny-outline';
   AM: Guidance;
   PM: Guidance;
 }
@@ -19,7 +18,6 @@ const sunscreen: Guidance = {
 export const starterSteps = {
   cleanser: {
     name: 'Cleanse',
-    icon: 'water-outline',
     AM: {
       purpose: 'A fresh start after the night.',
       how: 'Wash gently with fingertips and lukewarm water, then pat dry.',
@@ -31,7 +29,6 @@ export const starterSteps = {
   },
   serum: {
     name: 'Serum',
-    icon: 'eyedrop-outline',
     AM: {
       purpose: 'An optional light layer for the day.',
       how: 'Smooth on a little after cleansing, under your moisturizer.',
@@ -43,7 +40,6 @@ export const starterSteps = {
   },
   moisturizer: {
     name: 'Moisturize',
-    icon: 'leaf-outline',
     AM: {
       purpose: 'Holds water in through the day.',
       how: 'Apply while your skin is still damp, before sunscreen.',
@@ -53,7 +49,7 @@ export const starterSteps = {
       how: 'Apply last, while your skin is still damp.',
     },
   },
-  sunscreen: { name: 'Sunscreen', icon: 'sunny-outline', AM: sunscreen, PM: sunscreen },
+  sunscreen: { name: 'Sunscreen', AM: sunscreen, PM: sunscreen },
 } satisfies Record<string, StarterStep>;
 
 export const starterNames = { basic: 'Basic', hydrating: 'Hydrating', blank: 'Blank' };

@@ -1,15 +1,16 @@
+import type { MonthRecords, SavedTick } from '@/domain/history';
 import type { Day, Tick } from '@/domain/records';
 import type { Sql, Stored } from './sql';
 
-export type TicksByDay = Partial<Record<Day, readonly Tick[]>>;
-
-export async function readTicks(sql: Sql, first: Day, last: Day): Promise<TicksByDay> {
-  const rows = await sql.getAllAsync<Stored<Omit<Tick, 'done'>>>(
-    `SELECT c.stepId, c.date, c.slot, s.kind, c.stepNameSnapshot AS name, c.addedLater
+export async function readTicks(sql: Sql, first: Day, last: Day): Promise<MonthRecords['ticks']> {
+  const rows = await sql.getAllAsync<Stored<Omit<SavedTick, 'done'>>>(
+    `SELECT c.stepId, c.date, c.slot, c.stepNameSnapshot AS name, c.addedLater,
+       coalesce(s.kind, (SELECT p.type FROM step_products sp JOIN products p ON p.id = sp.productId
+         WHERE sp.stepId = s.id ORDER BY sp.position LIMIT 1)) AS type
      FROM completions c JOIN steps s ON s.id = c.stepId WHERE c.date BETWEEN ? AND ?`,
     [first, last],
   );
-  const ticks: Record<Day, Tick[]> = {};
+  const ticks: Record<Day, SavedTick[]> = {};
   for (const row of rows) {
     (ticks[row.date] ??= []).push({ ...row, addedLater: !!row.addedLater, done: true });
   }

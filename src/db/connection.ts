@@ -1,5 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import pLimit from 'p-limit';
+import type { Day } from '@/domain/records';
 import { migrate } from './migrations';
 import type { Sql } from './sql';
 
@@ -20,28 +21,30 @@ const PRAGMAS = `
 const inTurn = pLimit(1);
 let database: SQLiteDatabase | undefined;
 
-export function openDatabase(): Promise<void> {
+export function openDatabase(today: Day): Promise<void> {
   return inTurn(async () => {
     const previous = database;
     database = undefined;
     await previous?.closeAsync();
     database = await openDatabaseAsync('journal.db');
     await database.execAsync(PRAGMAS);
-    await migrate(database);
+    await migrate(database, today);
   });
 }
 
 /** Runs a task with the connection to itself, outside any transaction. */
-export function read<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
+export function withConnection<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
   return inTurn(() => {
     if (!database) throw new Error('The database is not open');
     return task(database);
   });
 }
 
+export const read = withConnection;
+
 /** Runs a task in a transaction: all of it is saved, or none. */
 export function write<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
-  return read(async (sql) => {
+  return withConnection(async (sql) => {
     let result!: T;
     await sql.withTransactionAsync(async () => {
       result = await task(sql);

@@ -5,7 +5,9 @@ export function clearTables(sql: Sql): Promise<void> {
   return sql.execAsync(`
     DELETE FROM completions;
     DELETE FROM step_products;
-    DELETE FROM schedule;
+    DELETE FROM days;
+    DELETE FROM versions;
+    DELETE FROM note_drafts;
     DELETE FROM steps;
     DELETE FROM routines;
     DELETE FROM products;

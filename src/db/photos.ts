@@ -1,9 +1,9 @@
 import type { Photo } from '@/domain/records';
 import type { Sql } from './sql';
 
-export async function readPhoto(sql: Sql, id: string): Promise<Photo | undefined> {
+export async function readPhoto(sql: Sql, id: string): Promise<Photo | null> {
   const [photo] = await sql.getAllAsync<Photo>('SELECT * FROM photos WHERE id = ?', [id]);
-  return photo;
+  return photo ?? null;
 }
 
 export async function readPhotoFileNames(sql: Sql): Promise<string[]> {

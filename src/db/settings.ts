@@ -3,7 +3,7 @@ import type { Sql, Stored } from './sql';
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const [row] = await sql.getAllAsync<Stored<Settings>>(
-    'SELECT onboardedOn, lockEnabled, theme, erasePending FROM settings',
+    'SELECT onboardedOn, lockEnabled, theme, copySavedOn, erasePending FROM settings',
     [],
   );
   if (!row) throw new Error('The settings row is missing');

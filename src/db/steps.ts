@@ -1,24 +1,41 @@
-import type { Day, Slot, Step } from '@/domain/records';
-import { nameKey } from '@/domain/text';
-import { recordSchedule } from './schedule';
-import type { Sql, SqlValue, Stored } from './sql';
+import type { Slot, Step } from '@/domain/records';
+import type { Sql, SqlValue } from './sql';
 
-async function select(sql: Sql, where: string, values: SqlValue[]): Promise<Step[]> {
-  const rows = await sql.getAllAsync<Stored<Step>>(
-    `SELECT s.id, r.slot, s.name, s.kind, s.position, s.activeDays, s.archived,
-       (SELECT json_group_array(json_object('id', p.id, 'name', p.name) ORDER BY sp.position)
-        FROM step_products sp JOIN products p ON p.id = sp.productId
-        WHERE sp.stepId = s.id) AS products
-     FROM steps s JOIN routines r ON r.id = s.routineId
-     WHERE ${where} ORDER BY r.slot, s.position`,
-    values,
-  );
-  return rows.map((row) => ({
+/** A step as SQLite returns it, with its lists and its rhythm as JSON. */
+export interface StoredStep extends Pick<Step, 'id' | 'slot' | 'name' | 'kind' | 'position'> {
+  activeDays: string;
+  rhythm: string | null;
+  archived: number;
+  products: string;
+}
+
+export function parseStep(row: StoredStep): Step {
+  return {
     ...row,
     activeDays: JSON.parse(row.activeDays),
-    products: JSON.parse(row.products),
+    rhythm: row.rhythm ? JSON.parse(row.rhythm) : null,
     archived: !!row.archived,
-  }));
+    products: JSON.parse(row.products),
+  };
+}
+
+/** The steps as they stand now, in the shape of `StoredStep`. */
+export const CURRENT_STEPS = `
+  SELECT s.id, r.slot, s.name, s.kind, s.position, s.activeDays, s.rhythm, s.archived,
+    (SELECT json_group_array(json_object('id', p.id, 'name', p.name, 'brand', p.brand,
+        'type', p.type, 'hasNamesake', json(iif(
+          (SELECT count(*) FROM products WHERE nameKey = p.nameKey) > 1, 'true', 'false')))
+        ORDER BY sp.position)
+      FROM step_products sp JOIN products p ON p.id = sp.productId
+      WHERE sp.stepId = s.id) AS products
+  FROM steps s JOIN routines r ON r.id = s.routineId`;
+
+async function select(sql: Sql, where: string, values: SqlValue[]): Promise<Step[]> {
+  const rows = await sql.getAllAsync<StoredStep>(
+    `${CURRENT_STEPS} WHERE ${where} ORDER BY r.slot, s.position, s.archived DESC, s.createdAt`,
+    values,
+  );
+  return rows.map(parseStep);
 }
 
 export function readActiveSteps(sql: Sql): Promise<Step[]> {
@@ -30,31 +47,24 @@ export function readAllSteps(sql: Sql, slot: Slot): Promise<Step[]> {
   return select(sql, 'r.slot = ?', [slot]);
 }
 
-/** Saves a step, with effect from `today`. */
-export async function writeStep(
-  sql: Sql,
-  step: Omit<Step, 'products'>,
-  today: Day,
-  now: string,
-): Promise<void> {
+/** The steps that hold a product, archived ones too. */
+export function readStepsWith(sql: Sql, productId: string): Promise<Step[]> {
+  return select(sql, 's.id IN (SELECT stepId FROM step_products WHERE productId = ?)', [productId]);
+}
+
+/** Saves a whole routine in this order, apart from its steps' products. */
+export async function writeSteps(sql: Sql, steps: readonly Step[], now: string): Promise<void> {
   await sql.runAsync(
-    `INSERT INTO steps (id, routineId, name, nameKey, kind, position, activeDays, archived, createdAt)
-     VALUES (?, (SELECT id FROM routines WHERE slot = ?), ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, nameKey = excluded.nameKey,
-       position = excluded.position, activeDays = excluded.activeDays, archived = excluded.archived`,
-    [
-      step.id,
-      step.slot,
-      step.name,
-      nameKey(step.name),
-      step.kind,
-      step.position,
-      JSON.stringify(step.activeDays),
-      Number(step.archived),
-      now,
-    ],
+    `INSERT INTO steps (id, routineId, name, kind, position, activeDays, rhythm, archived, createdAt)
+     SELECT value ->> 'id', (SELECT id FROM routines WHERE slot = value ->> 'slot'),
+       value ->> 'name', value ->> 'kind', key, value ->> 'activeDays', value ->> 'rhythm',
+       value ->> 'archived', ?
+     FROM json_each(?) WHERE TRUE
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, kind = excluded.kind,
+       position = excluded.position, activeDays = excluded.activeDays, rhythm = excluded.rhythm,
+       archived = excluded.archived`,
+    [now, JSON.stringify(steps)],
   );
-  await recordSchedule(sql, step.id, today);
 }
 
 /** Products that were deleted while the editor was open are passed over. */
@@ -71,6 +81,7 @@ export async function writeStepProducts(
   );
 }
 
+/** It leaves every version too, and so every day. */
 export async function removeStep(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM steps WHERE id = ?', [id]);
 }

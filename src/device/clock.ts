@@ -34,6 +34,11 @@ export function instant(): Instant {
   return { wall: Date.now(), steady: performance.now() };
 }
 
+/** Resolves once the frame that is being drawn is on screen. */
+export function afterPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+}
+
 /** Calls back at the start of every minute. Returns a function that stops it. */
 export function everyMinute(callback: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;

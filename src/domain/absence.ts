@@ -1,5 +1,6 @@
 const LOCK_AFTER_MS = 60_000;
 const FRESH_VISIT_AFTER_MS = 5 * 60_000;
+const UNATTENDED_AFTER_MS = 30 * 60_000;
 /** Network time corrections move the wall clock a little. */
 const DRIFT_MS = 2_000;
 
@@ -22,4 +23,9 @@ export function shouldLock(left: Instant, back: Instant): boolean {
 /** Away for so long that Today should open as if the app had just started. */
 export function isFreshVisit(left: Instant, back: Instant): boolean {
   return elapsed(left, back) >= FRESH_VISIT_AFTER_MS;
+}
+
+/** Untouched for so long that an earlier day on screen is no longer the one that is meant. */
+export function isUnattended(touched: Instant, now: Instant): boolean {
+  return elapsed(touched, now) >= UNATTENDED_AFTER_MS;
 }

@@ -6,6 +6,10 @@ import { lightFormat } from 'date-fns/lightFormat';
 import type { Day, Month, Time } from './records';
 
 const EDIT_WINDOW_DAYS = 7;
+const DAY_MS = 86_400_000;
+
+/** The earliest date that the user can enter. */
+export const FIRST_DAY: Day = '1900-01-01';
 
 /** Local noon, which no daylight-saving change skips or repeats. */
 function noon(day: Day): Date {
@@ -51,5 +55,17 @@ export function isEditable(day: Day, today: Day): boolean {
  * because Hermes' Date keeps its old offset after a time-zone change.
  */
 export function asUtc(day: Day, time: Time = '12:00'): Date {
-  return new Date(`${day}T${time}:00Z`);
+  // Format 1 let in years of five digits and more, which ISO 8601 writes with a sign.
+  const date = day.length > FIRST_DAY.length ? `+${day.padStart(12, '0')}` : day;
+  return new Date(`${date}T${time}:00Z`);
+}
+
+export function daysBetween(first: Day, last: Day): number {
+  return Math.round((asUtc(last).getTime() - asUtc(first).getTime()) / DAY_MS);
+}
+
+/** Whether the text is a date of the calendar, from 1900 on. */
+export function isRealDay(text: string): boolean {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text) || text < FIRST_DAY) return false;
+  return asUtc(text).getUTCDate() === Number(text.slice(8));
 }

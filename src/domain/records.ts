@@ -54,29 +54,35 @@ export interface Product {
   createdAt: string;
 }
 
-export type ProductLabel = Pick<Product, 'id' | 'name'>;
+export interface ProductLabel extends Pick<Product, 'id' | 'name' | 'brand' | 'type'> {
+  /** Another product in the library has the same name. */
+  hasNamesake: boolean;
+}
+
+/** Every so many calendar days, beginning on a date. */
+export interface Rhythm {
+  days: number;
+  from: Day;
+}
 
 export interface Step {
   id: string;
   slot: Slot;
   name: string;
   kind: StepKind | null;
+  /** Its place among the routine's steps. An archived step keeps its own. */
   position: number;
   activeDays: readonly number[];
+  /** With a rhythm, `activeDays` is all seven. */
+  rhythm: Rhythm | null;
   archived: boolean;
   products: readonly ProductLabel[];
-}
-
-/** How a step stood from `fromDate` until its next row. */
-export interface ScheduleRow extends Omit<Step, 'products'> {
-  fromDate: Day;
 }
 
 export interface Tick {
   stepId: string;
   date: Day;
   slot: Slot;
-  kind: StepKind | null;
   /** The step's name when it was ticked. */
   name: string;
   /** The step joined the routine after this date, so the tick is what puts it on the day. */
@@ -136,6 +142,7 @@ export interface Settings {
   onboardedOn: Day | null;
   lockEnabled: boolean;
   theme: ThemeChoice;
+  copySavedOn: Day | null;
   /** The tables are cleared, but files and notifications may still be there. */
   erasePending: boolean;
 }

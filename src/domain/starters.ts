@@ -1,5 +1,5 @@
-import { starterSteps } from '@/copy/starters';
-import { WEEKDAYS, type Slot, type StarterKey, type Step, type StepKind } from './records';
+import type { Slot, StarterKey, Step, StepKind } from './records';
+import { inUse } from './steps';
 import { nameKey } from './text';
 
 export const STARTERS: Record<StarterKey, Record<Slot, readonly StepKind[]>> = {
@@ -15,7 +15,7 @@ export const STARTERS: Record<StarterKey, Record<Slot, readonly StepKind[]>> = {
 };
 
 export interface StarterPlan {
-  /** The routine afterwards, in order. */
+  /** The routine afterwards, in order, with its archived steps. */
   steps: Step[];
   kept: Step[];
   /** New steps, and archived ones that come back. */
@@ -23,59 +23,68 @@ export interface StarterPlan {
   removed: Step[];
 }
 
-/** What a starter does to a routine. `existing` is in order and includes archived steps. */
-export function planStarter(
-  existing: readonly Step[],
-  slot: Slot,
-  starter: StarterKey,
-  newId: (kind: StepKind) => string,
-): StarterPlan {
-  const kinds = STARTERS[starter][slot];
-  const active = existing.filter((step) => !step.archived);
-  const matches = kinds.map(
-    (kind) =>
-      active.find((step) => step.kind === kind) ??
-      active.find((step) => nameKey(step.name) === nameKey(starterSteps[kind].name)),
-  );
-  const kept = active.filter((step) => step.kind === null || matches.includes(step));
-  const steps = [...kept];
-  const added: Step[] = [];
+function named(steps: readonly Step[], name: string): Step | undefined {
+  return steps.filter((step) => nameKey(step.name) === nameKey(name)).at(-1);
+}
+
+/**
+ * What a starter does to a routine. `before` is in order and includes archived steps, and `offered`
+ * is the starter's steps, made afresh.
+ */
+export function planStarter(before: readonly Step[], offered: readonly Step[]): StarterPlan {
+  const wanted = (step: Step): boolean => offered.some(({ kind }) => kind === step.kind);
+  const steps = before.map((step) => ({
+    ...step,
+    archived: step.archived || (step.kind !== null && !wanted(step)),
+  }));
+  const isFree = (name: string): boolean => !named(inUse(steps), name);
+
+  // The starter's own steps come back first, so that none loses its name to a new one.
+  for (const { kind, name } of offered) {
+    const old = steps.find((step) => step.kind === kind);
+    const free = old?.archived && [old.name, name].find(isFree);
+    if (free) Object.assign(old, { archived: false, name: free });
+  }
 
   let previous: Step | undefined;
-  kinds.forEach((kind, index) => {
-    let step = matches[index];
+  for (const fresh of offered) {
+    const own = inUse(steps).find(({ kind }) => kind === fresh.kind);
+    let step = own ?? named(inUse(steps), fresh.name);
     if (!step) {
-      const { name } = starterSteps[kind];
-      const old = existing.find((other) => other.archived && other.kind === kind);
-      const taken = [...steps, ...kinds.map((other) => starterSteps[other])];
-      step = old
-        ? {
-            ...old,
-            archived: false,
-            name: taken.some((other) => nameKey(other.name) === nameKey(old.name))
-              ? name
-              : old.name,
-          }
-        : {
-            id: newId(kind),
-            slot,
-            name,
-            kind,
-            position: 0,
-            activeDays: WEEKDAYS,
-            archived: false,
-            products: [],
-          };
-      steps.splice(previous ? steps.indexOf(previous) + 1 : 0, 0, step);
-      added.push(step);
+      // An archived step of this name comes back, unless it is another starter step, renamed.
+      step = named(
+        steps.filter(({ kind }) => kind === null),
+        fresh.name,
+      );
+      if (step) Object.assign(step, { archived: false, kind: fresh.kind });
+      else steps.splice(previous ? steps.indexOf(previous) + 1 : 0, 0, (step = fresh));
     }
     previous = step;
-  });
+  }
 
+  const wasInUse = ({ id }: Step): boolean => inUse(before).some((step) => step.id === id);
   return {
-    steps: steps.map((step, position) => ({ ...step, position })),
-    kept,
-    added,
-    removed: active.filter((step) => !kept.includes(step)),
+    steps,
+    kept: inUse(steps).filter(wasInUse),
+    added: inUse(steps).filter((step) => !wasInUse(step)),
+    removed: steps.filter((step) => step.archived && wasInUse(step)),
   };
+}
+
+/**
+ * The archived step that comes back when a step of this name is added. It is a starter step again
+ * only if the routine's starter has it; otherwise the user has made it their own.
+ */
+export function returningStep(
+  routine: readonly Step[],
+  name: string,
+  starter: StarterKey,
+): Step | undefined {
+  const step = named(
+    routine.filter(({ archived }) => archived),
+    name,
+  );
+  if (!step) return undefined;
+  const kind = STARTERS[starter][step.slot].find((other) => other === step.kind) ?? null;
+  return { ...step, kind, archived: false };
 }

@@ -1,14 +1,15 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, useEffect, useMemo, type ReactElement } from 'react';
-import { useReduceMotion } from '@/components/motion';
+import { useContext, useEffect, type ReactElement } from 'react';
+import { useStillness } from '@/components/motion';
 import { NoteEditor } from '@/screens/journal/NoteEditor';
 import { StarterScreen } from '@/screens/onboarding/StarterScreen';
 import { SummaryScreen } from '@/screens/onboarding/SummaryScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
-import { CaptionEditor } from '@/screens/photos/CaptionEditor';
+import { SavedPhotoEditor } from '@/screens/photos/SavedPhotoEditor';
 import { CompareScreen } from '@/screens/photos/CompareScreen';
 import { PhotoEditor } from '@/screens/photos/PhotoEditor';
+import { PhotoViewer } from '@/screens/photos/PhotoViewer';
 import { ProductEditor } from '@/screens/products/ProductEditor';
 import { ProductLibrary } from '@/screens/products/ProductLibrary';
 import { DayDetail } from '@/screens/progress/DayDetail';
@@ -19,7 +20,6 @@ import { TodayOverDraft } from '@/screens/today/TodayScreen';
 import { watchDevice } from '@/state/lifecycle';
 import { useSettings } from '@/state/settings';
 import { palettes, SchemeContext } from '@/theme/colors';
-import { PhotoViewer } from './deferred';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 
@@ -29,13 +29,11 @@ const Stack = createNativeStackNavigator<Routes>();
 export function Navigation(): ReactElement {
   const onboarded = useSettings((state) => state.onboardedOn !== null);
   const scheme = useContext(SchemeContext);
-  const animation = useReduceMotion() ? 'none' : 'default';
-  const theme = useMemo(() => {
-    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: palettes[scheme].page } };
-  }, [scheme]);
+  const animation = useStillness() ? 'none' : 'default';
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = { ...base, colors: { ...base.colors, background: palettes[scheme].page } };
 
-  useEffect(watchDevice, []);
+  useEffect(() => watchDevice(), []);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
@@ -54,7 +52,7 @@ export function Navigation(): ReactElement {
               <Stack.Screen name="ProductEditor" getComponent={() => ProductEditor} />
               <Stack.Screen name="NoteEditor" getComponent={() => NoteEditor} />
               <Stack.Screen name="PhotoEditor" getComponent={() => PhotoEditor} />
-              <Stack.Screen name="CaptionEditor" getComponent={() => CaptionEditor} />
+              <Stack.Screen name="SavedPhotoEditor" getComponent={() => SavedPhotoEditor} />
               <Stack.Screen name="TodayOverDraft" getComponent={() => TodayOverDraft} />
             </Stack.Group>
           </>

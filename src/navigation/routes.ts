@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PreparedPhoto } from '@/domain/photos';
-import type { Day, Note, Photo, Product, ProductType, Slot, Source, Step } from '@/domain/records';
+import type { Note, Photo, Product, ProductType, Slot, Source, Step } from '@/domain/records';
 
 export type TabRoutes = {
   Today: undefined;
@@ -17,7 +17,7 @@ export type Routes = {
   Summary: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TodayOverDraft: undefined;
-  DayDetail: { day: Day };
+  DayDetail: undefined;
   ChangeStarter: { slot: Slot };
   /** `attach` is a product that the product editor has just made for this step. */
   StepEditor: { slot: Slot; step?: Step; attach?: string };
@@ -26,7 +26,7 @@ export type Routes = {
   NoteEditor: { source: Source; note?: undefined } | { note: Note };
   PhotoEditor: { source: Source; image?: PreparedPhoto };
   PhotoViewer: { id: string };
-  CaptionEditor: { photo: Photo };
+  SavedPhotoEditor: { photo: Photo };
   Compare: { photo: Photo };
   Erase: undefined;
 };

@@ -1,5 +1,5 @@
 import { copy } from '@/copy';
-import { read, write } from '@/db/connection';
+import { withConnection, write } from '@/db/connection';
 import { clearTables, compact, markErased } from '@/db/erase';
 import { attempt } from './attempt';
 import { confirmOwner } from './lock';
@@ -13,7 +13,11 @@ import { notify } from './toast';
  * begun again: photos with a record stay, and Today schedules the saved reminders afresh.
  */
 export async function finishErase(): Promise<boolean> {
-  const parts = await Promise.allSettled([cancelAllReminders(), sweepPhotos(), read(compact)]);
+  const parts = await Promise.allSettled([
+    cancelAllReminders(),
+    sweepPhotos(),
+    withConnection(compact),
+  ]);
   if (parts.some((part) => part.status === 'rejected')) return false;
   return write(markErased).then(
     () => true,
@@ -25,5 +29,5 @@ export async function eraseEverything(): Promise<void> {
   if (!(await confirmOwner()) || !(await attempt(() => write(clearTables))).ok) return;
   const finished = await finishErase();
   resetStores();
-  if (!finished) notify(copy.erase.unfinished);
+  if (!finished) notify({ text: copy.erase.unfinished });
 }

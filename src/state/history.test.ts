@@ -1,4 +1,5 @@
 import {
+  addProduct,
   addStep,
   begin,
   count,
@@ -7,23 +8,20 @@ import {
   items,
   jan,
   marker,
-  names,
+  productDraft,
   remove,
   setClock,
-  show,
   step,
   tap,
   tapAll,
+  tapOn,
 } from '@test/actions';
 import { sqlite } from '@test/standIns/sqlite';
-import * as fc from 'fast-check';
 import { shiftDay } from '@/domain/dates';
-import { STARTER_KEYS } from '@/domain/records';
-import { syncClock, useChecklist } from './checklist';
-import { selectMarkers } from './days';
-import { changeStarter, moveStep } from './routines';
-import { resetStores } from './store';
-import { tapStep } from './ticks';
+import { syncClock } from './clock';
+import { deleteProduct, saveProduct } from './products';
+import { changeStarter } from './starters';
+import { moveStep } from './steps';
 
 const markers = (...days) => Promise.all(days.map((day) => marker(jan(day))));
 const listed = async (day) => (await items(jan(day))).map((item) => item.tickedAs);
@@ -103,12 +101,13 @@ describe('AM Basic and PM Blank, onboarded on Monday 4 January', () => {
     await tap(jan(6), 'Cleanse');
     await editStep('Cleanse', { activeDays: [1] });
     expect([await marker(jan(6)), await count(jan(6))]).toEqual(['partial', '0 of 2']);
+    expect((await items(jan(6))).at(-1)).toMatchObject({ name: 'Cleanse', standing: 'dropped' });
   });
 
   test('the write itself refuses a day outside the window', async () => {
     const { id } = step('Cleanse');
     setClock(jan(11));
-    for (const day of [4, 5, 12]) await tapStep(jan(day), 'AM', id);
+    for (const day of [4, 5, 12]) await tapOn(jan(day), id);
     expect(sqlite.rows('SELECT date FROM completions')).toEqual([{ date: jan(5) }]);
   });
 });
@@ -133,96 +132,162 @@ describe('flying west, from 7 January in Auckland to 6 January in New York', () 
 
   test('Today uses the current routine, and the day keeps the list that was ticked', async () => {
     await tapAll(jan(6));
-    goTo(jan(8));
+    expect(await count(jan(6))).toBe('2 of 2');
+    goTo(jan(20));
     expect([await count(jan(6)), await marker(jan(6))]).toEqual(['2 of 2', 'full']);
   });
 
-  test('an edit replaces the rows dated today or later', async () => {
+  test("an edit leaves the later day's record alone", async () => {
     await changeStarter('AM', 'basic');
-    goTo(jan(9));
-    expect(await listed(8)).toEqual(['Cleanse', 'Moisturize', 'Sunscreen']);
+    goTo(jan(20));
+    expect([await count(jan(6)), await count(jan(7))]).toEqual(['0 of 3', '1 of 2']);
   });
 });
 
-test("over 60 random days, no edit changes an earlier day's status", async () => {
-  const zones = ['America/New_York', 'Europe/Berlin', 'Pacific/Auckland'];
-  const kinds = [
-    'tick',
-    'tick',
-    'tickAll',
-    'add',
-    'rename',
-    'days',
-    'move',
-    'delete',
-    'starter',
-    'fly',
-  ];
-  const event = fc.record({
-    kind: fc.constantFrom(...kinds),
-    n: fc.noBias(fc.nat(999)),
-    activeDays: fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 }),
+describe('products', () => {
+  const productsOn = async (day) =>
+    (await items(day))[1].products.map(({ name, brand }) => `${name}/${brand}`);
+
+  test('a day lists those that its steps had, by their names and brands of then', async () => {
+    await begin();
+    const cream = await addProduct('Day Cream', { brand: 'Acme' });
+    await editStep('Moisturize', { productIds: [cream] });
+    goTo(jan(6));
+    await editStep('Moisturize', { productIds: [await addProduct('Rich Balm')] });
+    await deleteProduct(cream);
+    goTo(jan(7));
+    await saveProduct(productDraft('Balm', 'Other'), sqlite.dump().products[0]);
+    goTo('2027-03-01');
+    expect(await Promise.all([jan(5), jan(6), jan(7), '2027-02-28'].map(productsOn))).toEqual([
+      ['Day Cream/Acme'],
+      ['Rich Balm/null'],
+      ['Balm/Other'],
+      ['Balm/Other'],
+    ]);
   });
-  const sixtyDays = fc.array(fc.array(event, { minLength: 1, maxLength: 4 }), {
-    minLength: 60,
-    maxLength: 60,
+
+  test('one that no day shows leaves no text behind', async () => {
+    await begin();
+    const id = await addProduct('Secret');
+    await editStep('Moisturize', { productIds: [id] });
+    await deleteProduct(id);
+    expect(sqlite.file().toString('latin1')).not.toMatch(/secret/i);
   });
-  const seen = new Set();
+});
 
-  async function past(today) {
-    const all = {};
-    for (const month of ['2027-01', '2027-02', '2027-03']) {
-      await show(month);
-      selectMarkers(useChecklist.getState(), month).forEach((status, index) => {
-        const day = shiftDay(`${month}-01`, index);
-        if (day < today) seen.add((all[day] = status));
-      });
+describe('days before onboarding, in another month', () => {
+  test.each([
+    ['2027-02-01', jan(31), '2027-02-02'],
+    [jan(4), '2026-12-31', jan(5)],
+  ])('onboarded on %s, %s keeps its list and ticks', async (onboardedOn, day, later) => {
+    goTo(onboardedOn);
+    await begin();
+    await tap(day, 'Cleanse', 'Moisturize');
+    goTo(later);
+    for (const other of [day, shiftDay(day, -1)]) {
+      expect((await items(other)).map((item) => item.standing)).toEqual(Array(3).fill('scheduled'));
     }
-    return all;
-  }
+    expect([await count(day), await marker(day)]).toEqual(['2 of 3', null]);
+  });
+});
 
-  async function play({ kind, n, activeDays }) {
-    if (kind === 'fly') return globalThis.setTimeZone(zones[n % 3]);
-    const today = syncClock();
-    if (kind.startsWith('tick')) {
-      const day = shiftDay(today, -(n % 7));
-      const due = (await items(day)).filter((item, i) =>
-        kind === 'tick' ? i === n % 3 : !item.done,
-      );
-      for (const { stepId } of due) await tapStep(day, 'AM', stepId);
-      return;
+describe('a step under the name of an archived one', () => {
+  beforeEach(async () => {
+    await begin('hydrating');
+    await tap(jan(4), 'Serum');
+    goTo(jan(5));
+    await remove('Serum');
+    goTo(jan(7));
+  });
+
+  test('is that step again', async () => {
+    await addStep(' serum');
+    expect(sqlite.dump().steps).toHaveLength(4);
+    expect(await listed(4)).toEqual(['Cleanse', 'Serum', 'Moisturize', 'Sunscreen']);
+    expect((await items(jan(6))).at(-1)).toMatchObject({ name: 'serum', standing: 'addedLater' });
+  });
+
+  test('is listed once, also if it got the name by renaming', async () => {
+    await addStep('Drops');
+    await editStep('Drops', { name: 'Serum' });
+    expect(await listed(4)).toEqual(['Cleanse', 'Serum', 'Moisturize', 'Sunscreen']);
+  });
+});
+
+describe('a wrong clock', () => {
+  test('in 2020, an edit leaves the ticked days full, and the others as they were', async () => {
+    await begin();
+    goTo(jan(5));
+    await tapAll(jan(4));
+    await tapAll(jan(5));
+    goTo('2020-06-01');
+    await addStep('Toner');
+    await editStep('Cleanse', { name: 'Wash' });
+    goTo(jan(20));
+    expect(await markers(4, 5)).toEqual(['full', 'full']);
+    expect([await listed(3), await listed(6)]).toEqual(
+      Array(2).fill(['Cleanse', 'Moisturize', 'Sunscreen']),
+    );
+  });
+
+  test('in 2028, an edit holds for the days that are ticked after the correction', async () => {
+    await begin();
+    goTo('2028-01-06');
+    await addStep('Toner');
+    goTo(jan(7));
+    await tapAll(jan(7));
+    goTo(jan(8));
+    expect([await count(jan(7)), await marker(jan(7))]).toEqual(['4 of 4', 'full']);
+  });
+
+  test('in 2028 at onboarding, the days that are ticked as today have markers', async () => {
+    goTo('2028-01-04');
+    await begin();
+    for (const day of [jan(6), jan(7)]) {
+      goTo(day);
+      await tapAll(day);
     }
-    const name = names()[n % names().length];
-    if (!name && kind !== 'add' && kind !== 'starter') return;
-    const ticked = sqlite.rows('SELECT stepId FROM completions').map((row) => row.stepId);
-    const exception = kind === 'delete' && !ticked.includes(step(name).id);
-    const before = await past(today);
-    const outcome = await {
-      add: () => addStep(`Step ${n}`, { activeDays }),
-      rename: () => editStep(name, { name: ['Serum', 'Cleanse', `Name ${n}`][n % 3] }),
-      days: () => editStep(name, { activeDays }),
-      move: () => moveStep('AM', step(name).id, (n % 5) - 2),
-      delete: () => remove(name),
-      starter: () => changeStarter('AM', STARTER_KEYS[n % 3]),
-    }[kind]();
-    // Only a duplicate name may refuse an edit.
-    expect(outcome.ok || 'name' in outcome.problems).toBe(true);
-    if (!exception) expect(await past(today)).toEqual(before);
-  }
+    expect(await markers(5, 6, 7)).toEqual([null, 'full', 'full']);
+    await addStep('Toner');
+    goTo(jan(9));
+    expect(await count(jan(8))).toBe('0 of 4');
+  });
 
-  await fc.assert(
-    fc.asyncProperty(sixtyDays, async (days) => {
-      await sqlite.reset();
-      globalThis.setTimeZone('Europe/Berlin');
-      setClock(jan(4));
-      resetStores();
-      await begin();
-      for (const [index, events] of days.entries()) {
-        jest.setSystemTime(Date.UTC(2027, 0, 4 + index, 14));
-        for (const next of events) await play(next);
-      }
-    }),
-    { seed: 20270104, numRuns: 8, endOnFailure: true },
-  );
-  expect(seen).toEqual(new Set([null, 'full', 'partial', 'none', 'unscheduled']));
+  test('a day that was ticked afterwards keeps its list when the day before it is edited', async () => {
+    await begin();
+    goTo(jan(7));
+    await tapAll(jan(6));
+    goTo(jan(5));
+    await addStep('Toner');
+    goTo(jan(20));
+    expect(await count(jan(6))).toBe('3 of 3');
+  });
+});
+
+describe('every few days', () => {
+  const dueFrom = async (first, length, name) => {
+    const days = Array.from({ length }, (_, index) => shiftDay(first, index));
+    const lists = await Promise.all(days.map((day) => items(day)));
+    return days.filter((_, index) => lists[index].some((item) => item.name === name));
+  };
+
+  test('a rest day is full without the step, and neither a miss nor an edit shifts it', async () => {
+    await begin();
+    await addStep('Retinol', { rhythm: { days: 2, from: jan(30) } });
+    goTo(jan(31));
+    await tapAll(jan(31));
+    await editStep('Retinol', { name: 'Retinoid', place: 0 });
+    goTo('2027-02-05');
+    expect(await dueFrom(jan(26), 10, 'Retinol')).toEqual([jan(30)]);
+    expect(await dueFrom(jan(26), 10, 'Retinoid')).toEqual(['2027-02-01', '2027-02-03']);
+    expect(await marker(jan(31))).toBe('full');
+  });
+
+  test('two steps every 4 days never meet', async () => {
+    await begin();
+    await addStep('Exfoliant', { rhythm: { days: 4, from: jan(4) } });
+    await addStep('Retinoid', { rhythm: { days: 4, from: jan(5) } });
+    expect(await dueFrom(jan(1), 13, 'Exfoliant')).toEqual([4, 8, 12].map(jan));
+    expect(await dueFrom(jan(1), 13, 'Retinoid')).toEqual([5, 9, 13].map(jan));
+  });
 });

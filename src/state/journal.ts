@@ -1,57 +1,42 @@
-import { useCallback, useRef, useState } from 'react';
-import { read, write } from '@/db/connection';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { read } from '@/db/connection';
 import { readJournalDay, readJournalPage } from '@/db/journal';
 import { readPhoto } from '@/db/photos';
-import type { Sql } from '@/db/sql';
 import type { Day, JournalEntry, JournalFilter, Photo } from '@/domain/records';
-import { createStore } from './store';
-import { useQuery, type Query } from './useQuery';
+import { keyedRead, queryClient, useRead, type Answer, type Topic } from './queries';
 
 const PAGE_SIZE = 20;
 
-const useRevision = createStore<number>(() => 0);
-
-/** Saves a change to notes or photos, and makes every view of them read again. */
-export async function editJournal(edit: (sql: Sql) => Promise<void>): Promise<void> {
-  await write(edit);
-  useRevision.setState((revision) => revision + 1);
-}
-
-interface Pages {
-  filter: JournalFilter;
-  revision: number;
-  entries: JournalEntry[];
-}
-
-/** The timeline, newest first. `more` reads the next page. */
-export function useTimeline(filter: JournalFilter): Query<JournalEntry[]> & { more: () => void } {
-  const revision = useRevision();
-  const [wanted, setWanted] = useState({ filter, size: PAGE_SIZE });
-  const size = wanted.filter === filter ? wanted.size : PAGE_SIZE;
-  const pages = useRef<Pages>(null);
-
-  const load = useCallback(async () => {
-    const last = pages.current;
-    const have = last?.filter === filter && last.revision === revision ? last.entries : [];
-    const missing = Math.max(0, size - have.length);
-    const page = await read((sql) => readJournalPage(sql, filter, missing, have.at(-1)));
-    pages.current = { filter, revision, entries: [...have, ...page] };
-    return pages.current.entries;
-  }, [filter, revision, size]);
-
-  const query = useQuery(load, null);
+/** The timeline, newest first. `more` reads the next page, and one that fails leaves the others. */
+export function useTimeline(filter: JournalFilter): Answer<JournalEntry[]> & { more: () => void } {
+  const { data, error, refetch, fetchNextPage, hasNextPage, isFetchNextPageError } =
+    useInfiniteQuery(
+      {
+        queryKey: ['journal' satisfies Topic, 'timeline', filter],
+        queryFn: ({ pageParam }) =>
+          read((sql) => readJournalPage(sql, filter, PAGE_SIZE, pageParam)),
+        initialPageParam: undefined as JournalEntry | undefined,
+        getNextPageParam: (page) => page[PAGE_SIZE - 1],
+        placeholderData: keepPreviousData,
+      },
+      queryClient,
+    );
   const more = (): void => {
-    if (query.data && query.data.length >= size) setWanted({ filter, size: size + PAGE_SIZE });
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   };
-  return { ...query, more };
+  return {
+    data: data?.pages.flat(),
+    error,
+    retry: isFetchNextPageError ? more : () => void refetch(),
+    more,
+  };
 }
 
-export function useDayEntries(day: Day): Query<JournalEntry[]> {
-  const load = useCallback(() => read((sql) => readJournalDay(sql, day)), [day]);
-  return useQuery(load, useRevision());
+export function useDayEntries(day: Day): Answer<JournalEntry[]> {
+  return useRead(keyedRead(['journal', 'day', day], (sql) => readJournalDay(sql, day)));
 }
 
-export function usePhoto(id: string): Query<Photo | undefined> {
-  const load = useCallback(() => read((sql) => readPhoto(sql, id)), [id]);
-  return useQuery(load, useRevision());
+/** Null once it is deleted. */
+export function usePhoto(id: string): Answer<Photo | null> {
+  return useRead(keyedRead(['journal', 'photo', id], (sql) => readPhoto(sql, id)));
 }

@@ -2,11 +2,11 @@ import { AppState } from 'react-native';
 import { everyMinute, instant } from '@/device/clock';
 import { coverAppSwitcher } from '@/device/lock';
 import { isFreshVisit, shouldLock, type Instant } from '@/domain/absence';
-import { syncClock, useChecklist } from './checklist';
+import { syncClock, useClock } from './clock';
 import { returnToApp, useLock } from './lock';
 import { checkReminderPermission, rescheduleReminders } from './reminders';
 import { useSettings } from './settings';
-import { revealAfterAbsence } from './today';
+import { revealNow } from './today';
 
 /** Follows the clock, the time zone and trips to the background. Returns a function that stops. */
 export function watchDevice(): () => void {
@@ -23,7 +23,7 @@ export function watchDevice(): () => void {
     if (left) {
       const back = instant();
       returnToApp(shouldLock(left, back));
-      if (isFreshVisit(left, back)) revealAfterAbsence(left.wall);
+      if (isFreshVisit(left, back)) revealNow(left.wall);
       left = null;
     }
     void checkReminderPermission();
@@ -34,7 +34,8 @@ export function watchDevice(): () => void {
   const stops = [
     () => appState.remove(),
     everyMinute(syncClock),
-    useChecklist.subscribe((now, before) => {
+    useClock.subscribe((now, before) => {
+      if (now.today !== before.today) revealNow(Date.now());
       if (now.zone !== before.zone) void rescheduleReminders();
     }),
     useSettings.subscribe((now, before) => {

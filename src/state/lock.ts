@@ -48,7 +48,7 @@ async function open(): Promise<boolean> {
 }
 
 export async function unlock(): Promise<void> {
-  if ((await open()) && useLock.getState().passcodeGone) notify(copy.lock.passcodeGone);
+  if ((await open()) && useLock.getState().passcodeGone) notify({ text: copy.lock.passcodeGone });
 }
 
 export function returnToApp(lock: boolean): void {
@@ -60,7 +60,7 @@ export function returnToApp(lock: boolean): void {
 /** With the lock on, asks for authentication even if the journal is open. */
 export async function confirmOwner(): Promise<boolean> {
   const confirmed = !useSettings.getState().lockEnabled || (await open());
-  if (!confirmed) notify(copy.lock.notConfirmed);
+  if (!confirmed) notify({ text: copy.lock.notConfirmed });
   return confirmed;
 }
 
@@ -68,7 +68,7 @@ async function mayLock(): Promise<boolean> {
   const answer = await ask();
   if (answer === 'confirmed') return true;
   const { needsPasscode, needsPhone, notConfirmed } = copy.lock;
-  notify({ noPasscode: needsPasscode, needsPhone, refused: notConfirmed }[answer]);
+  notify({ text: { noPasscode: needsPasscode, needsPhone, refused: notConfirmed }[answer] });
   return false;
 }
 

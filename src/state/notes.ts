@@ -5,28 +5,31 @@ import { newId } from '@/device/ids';
 import type { Note, Source } from '@/domain/records';
 import { validNote, type NoteDraft } from '@/domain/validation';
 import { attempt, type Outcome } from './attempt';
-import { syncClock } from './checklist';
-import { editJournal } from './journal';
-import { notify } from './toast';
+import { syncClock } from './clock';
+import { save } from './queries';
+import { confirmSave } from './toast';
 
 export function addNote(draft: NoteDraft, source: Source): Promise<Outcome> {
   return attempt(async () => {
     const now = timestamp();
-    const values = validNote(draft, syncClock());
+    const values = validNote(draft, syncClock().today);
     const note = { ...values, id: newId(), source, createdAt: now, updatedAt: now };
-    await editJournal((sql) => writeNote(sql, note));
-    // Today does not show the journal, so it says where the note went.
-    if (source === 'today') notify(copy.note.saved);
+    await save(['journal'], (sql) => writeNote(sql, note));
+    confirmSave(copy.note.saved);
   });
 }
 
 export function changeNote(saved: Note, draft: NoteDraft): Promise<Outcome> {
   return attempt(async () => {
-    const note = { ...saved, ...validNote(draft, syncClock(), saved.date), updatedAt: timestamp() };
-    await editJournal((sql) => writeNote(sql, note));
+    const values = validNote(draft, syncClock().today, saved);
+    await save(['journal'], (sql) =>
+      writeNote(sql, { ...saved, ...values, updatedAt: timestamp() }),
+    );
+    // Under another date it leaves the place where the user found it.
+    if (values.date !== saved.date) confirmSave(copy.note.saved);
   });
 }
 
 export function deleteNote(id: string): Promise<Outcome> {
-  return attempt(() => editJournal((sql) => removeNote(sql, id)));
+  return attempt(() => save(['journal'], (sql) => removeNote(sql, id)));
 }

@@ -1,6 +1,8 @@
 import { write } from '@/db/connection';
+import { recordVersion } from '@/db/history';
 import { writeReminder } from '@/db/reminders';
 import { readSettings, writeOnboardedOn } from '@/db/settings';
+import { monthOf } from '@/domain/dates';
 import {
   DEFAULT_REMINDERS,
   SLOTS,
@@ -9,9 +11,12 @@ import {
   type StarterKey,
 } from '@/domain/records';
 import { attempt, type Outcome } from './attempt';
-import { readChecklist, syncClock, useChecklist } from './checklist';
+import { syncClock } from './clock';
+import { monthRead } from './history';
+import { queryClient } from './queries';
 import { mayRemind, useReminders } from './reminders';
-import { applyStarter } from './routines';
+import { readRoutines, useRoutines } from './routines';
+import { applyStarter } from './starters';
 import { useSettings } from './settings';
 import { createStore } from './store';
 
@@ -38,21 +43,23 @@ export async function chooseReminder(slot: Slot, change: Partial<Reminder>): Pro
 }
 
 /** Saves every choice in one transaction. Reminders are scheduled once Today is on screen. */
-export function finishOnboarding(): Promise<Outcome> {
+export function beginJournal(): Promise<Outcome> {
   return attempt(async () => {
     const { starters, reminders } = useOnboarding.getState();
-    const today = syncClock();
+    const { today } = syncClock();
     const saved = await write(async (sql) => {
       if ((await readSettings(sql)).onboardedOn) return null;
       for (const slot of SLOTS) {
-        await applyStarter(sql, slot, starters[slot], today);
+        await applyStarter(sql, slot, starters[slot]);
         await writeReminder(sql, slot, reminders[slot]);
       }
       await writeOnboardedOn(sql, today);
-      return readChecklist(sql, today);
+      await recordVersion(sql, today);
+      return readRoutines(sql);
     });
     if (!saved) return;
-    useChecklist.setState(saved);
+    await queryClient.prefetchQuery(monthRead(monthOf(today)));
+    useRoutines.setState(saved);
     useReminders.setState(reminders);
     useSettings.setState({ onboardedOn: today });
   });

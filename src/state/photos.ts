@@ -5,6 +5,7 @@ import { readPhotoFileNames, removePhoto, writePhoto } from '@/db/photos';
 import { timestamp } from '@/device/clock';
 import { UnreadableImage } from '@/device/errors';
 import { newId } from '@/device/ids';
+import { logError } from '@/device/log';
 import { encodePhoto } from '@/device/photoEncoder';
 import {
   clearPhotoCopies,
@@ -20,24 +21,22 @@ import {
   type PreparedPhoto,
   type SourceImage,
 } from '@/domain/photos';
-import type { Area, Photo, Source } from '@/domain/records';
-import { InvalidInput, validCaption } from '@/domain/validation';
+import type { Photo, Source } from '@/domain/records';
+import { InvalidInput, validPhotoDetails, type PhotoDetails } from '@/domain/validation';
 import { attempt, type Outcome } from './attempt';
-import { syncClock } from './checklist';
-import { editJournal } from './journal';
-import { notify } from './toast';
+import { syncClock } from './clock';
+import { save } from './queries';
+import { confirmSave, notify } from './toast';
 
-export interface PhotoDraft {
+export interface PhotoDraft extends PhotoDetails {
   image: PreparedPhoto | null;
-  caption: string;
-  area: Area;
 }
 
 /** File work takes turns, so that a sweep never meets a photo that is half saved. */
 const inTurn = pLimit(1);
 
 /** For clean-up that the next start's sweep repeats. */
-const leaveToSweep = (): void => {};
+const leaveToSweep = logError;
 
 /** Gets a picture and encodes it in memory. Whatever happens, its cached copies are cleared. */
 export function preparePhoto(
@@ -49,10 +48,10 @@ export function preparePhoto(
     try {
       source = await getSource();
       if (source && (source.fileSize ?? 0) <= MAX_IMAGE_BYTES) return await encodePhoto(source);
-      if (source) notify(failed, causes.tooLarge);
+      if (source) notify({ text: failed, detail: causes.tooLarge });
     } catch (error) {
-      if (error instanceof UnreadableImage) notify(failed, causes.unreadable);
-      else notify(failed, source ? causes.storage : causes.camera);
+      if (error instanceof UnreadableImage) notify({ text: failed, detail: causes.unreadable });
+      else notify({ text: failed, detail: source ? causes.storage : causes.camera });
     } finally {
       await clearPhotoCopies().catch(leaveToSweep);
     }
@@ -65,50 +64,49 @@ async function removeFiles(fileName: string): Promise<void> {
 }
 
 /** Writes the files before the row, so that a record never lacks its picture. */
-export function addPhoto({ image, caption, area }: PhotoDraft, source: Source): Promise<Outcome> {
-  const save = async (): Promise<void> => {
-    if (!image) throw new InvalidInput({ image: copy.invalid.noPhoto });
+export function addPhoto({ image, ...details }: PhotoDraft, source: Source): Promise<Outcome> {
+  const store = async (): Promise<void> => {
+    if (!image) throw new InvalidInput({ image: { code: 'noPhoto' } });
     const id = newId();
     const photo: Photo = {
       id,
-      date: syncClock(),
+      ...validPhotoDetails(details, syncClock().today),
       fileName: `${id}.jpg`,
       width: image.width,
       height: image.height,
-      caption: validCaption(caption),
-      area,
       source,
       createdAt: timestamp(),
     };
     try {
       await writePhotoFile(photo.fileName, image.full);
       await writePhotoFile(thumbnailName(photo.fileName), image.thumbnail);
-      await editJournal((sql) => writePhoto(sql, photo));
+      await save(['journal'], (sql) => writePhoto(sql, photo));
     } catch (error) {
       await removeFiles(photo.fileName).catch(leaveToSweep);
       throw error;
     }
-    if (source === 'today') notify(copy.photo.saved);
+    confirmSave(copy.photo.saved);
   };
-  return attempt(() => inTurn(save), {
+  return attempt(() => inTurn(store), {
     text: copy.photo.failed,
     detail: copy.photo.causes.storage,
   });
 }
 
-export function changeCaption(photo: Photo, caption: string): Promise<Outcome> {
-  return attempt(() =>
-    editJournal((sql) => writePhoto(sql, { ...photo, caption: validCaption(caption) })),
-  );
+export function changePhoto(saved: Photo, details: PhotoDetails): Promise<Outcome> {
+  return attempt(async () => {
+    const photo = { ...saved, ...validPhotoDetails(details, syncClock().today, saved) };
+    await save(['journal'], (sql) => writePhoto(sql, photo));
+  });
 }
 
 export function deletePhoto(photo: Photo): Promise<Outcome> {
   return attempt(() =>
     inTurn(async () => {
-      await editJournal((sql) => removePhoto(sql, photo.id));
+      await save(['journal'], (sql) => removePhoto(sql, photo.id));
       await removeFiles(photo.fileName)
         .then(clearPhotoCopies)
-        .catch(() => notify(copy.photo.filesRemain));
+        .catch(() => notify({ text: copy.photo.filesRemain }));
     }),
   );
 }

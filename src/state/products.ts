@@ -1,52 +1,58 @@
-import { read, write } from '@/db/connection';
-import {
-  hasTwin,
-  readProducts,
-  removeProduct,
-  writeProduct,
-  type SearchableProduct,
-} from '@/db/products';
+import { copy } from '@/copy';
+import { readNamesakes, readProducts, removeProduct, writeProduct } from '@/db/products';
 import type { Sql } from '@/db/sql';
-import { readActiveSteps } from '@/db/steps';
+import { readStepsWith, writeStepProducts } from '@/db/steps';
 import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
-import type { Product } from '@/domain/records';
+import type { Product, Step } from '@/domain/records';
+import { searchKey } from '@/domain/text';
 import { validProduct, type ProductDraft } from '@/domain/validation';
 import { attempt, type Outcome } from './attempt';
-import { useChecklist } from './checklist';
-import { createStore } from './store';
-import { useQuery, type Query } from './useQuery';
+import { keyedRead, useRead, type Answer } from './queries';
+import { editRoutines } from './routines';
 
-const useRevision = createStore<number>(() => 0);
+export type ListedProduct = Product & { searchKey: string };
 
-const loadProducts = (): Promise<SearchableProduct[]> => read(readProducts);
-
-/** The library is in memory only while a screen shows it. */
-export function useProducts(): Query<SearchableProduct[]> {
-  return useQuery(loadProducts, useRevision());
+/** Sorted by name, then brand, without regard to case or accents. */
+async function readLibrary(sql: Sql): Promise<ListedProduct[]> {
+  return (await readProducts(sql))
+    .map((product) => {
+      const words = [product.name, product.brand, copy.products.types[product.type]];
+      return { ...product, searchKey: words.map(searchKey).join('\n') };
+    })
+    .sort((a, b) => (a.searchKey < b.searchKey ? -1 : 1));
 }
 
-async function editLibrary(edit: (sql: Sql) => Promise<void>): Promise<void> {
-  const steps = await write(async (sql) => {
-    await edit(sql);
-    return readActiveSteps(sql);
-  });
-  useChecklist.setState({ steps });
-  useRevision.setState((revision) => revision + 1);
+export function useProducts(): Answer<ListedProduct[]> {
+  return useRead(keyedRead(['products'], readLibrary));
 }
 
-/** Changes `saved`, or adds a product. Returns its id. */
-export function saveProduct(draft: ProductDraft, saved?: Product): Promise<Outcome<string>> {
+/** The steps that hold a product, archived ones too. */
+export function useStepsWith(productId: string): Step[] | undefined {
+  return useRead(keyedRead(['steps', 'with', productId], (sql) => readStepsWith(sql, productId)))
+    .data;
+}
+
+/** Changes `saved`, or adds a product, and returns its id. It becomes the product of `forStepId`. */
+export function saveProduct(
+  draft: ProductDraft,
+  saved?: Product,
+  forStepId?: string,
+): Promise<Outcome<string>> {
   return attempt(async () => {
     const { id, createdAt } = saved ?? { id: newId(), createdAt: timestamp() };
-    await editLibrary(async (sql) => {
-      const values = validProduct(draft, await hasTwin(sql, id, draft.name, draft.brand));
-      await writeProduct(sql, { ...values, id, createdAt });
-    });
+    await editRoutines(
+      async (sql, today) => {
+        const values = validProduct(draft, await readNamesakes(sql, id, draft.name), today, saved);
+        await writeProduct(sql, { ...values, id, createdAt });
+        if (forStepId) await writeStepProducts(sql, forStepId, [id]);
+      },
+      ['products'],
+    );
     return id;
   });
 }
 
 export function deleteProduct(id: string): Promise<Outcome> {
-  return attempt(() => editLibrary((sql) => removeProduct(sql, id)));
+  return attempt(() => editRoutines((sql) => removeProduct(sql, id), ['products']));
 }

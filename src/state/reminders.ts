@@ -3,6 +3,7 @@ import { copy } from '@/copy';
 import { write } from '@/db/connection';
 import { writeReminder } from '@/db/reminders';
 import { NeedsPhone } from '@/device/errors';
+import { logError } from '@/device/log';
 import { scheduler } from '@/device/reminders';
 import { DEFAULT_REMINDERS, SLOTS, type Reminder, type Slot } from '@/domain/records';
 import { attempt } from './attempt';
@@ -17,7 +18,8 @@ export const useReminders = createStore<Record<Slot, Reminder> & { denied: boole
 const inTurn = pLimit(1);
 
 function reportFailure(error: unknown): void {
-  notify(error instanceof NeedsPhone ? copy.reminders.needsPhone : copy.reminders.failed);
+  if (!(error instanceof NeedsPhone)) logError(error);
+  notify({ text: error instanceof NeedsPhone ? copy.reminders.needsPhone : copy.reminders.failed });
 }
 
 /** Asks for permission. A refusal shows the banner. */
@@ -33,26 +35,27 @@ export async function mayRemind(): Promise<boolean> {
 }
 
 /** Tries to make the system match `wanted`, and returns what the system has afterwards. */
-async function arm(slot: Slot, wanted: Reminder, armed: Reminder): Promise<Reminder> {
+async function tellSystem(slot: Slot, wanted: Reminder, before: Reminder): Promise<Reminder> {
+  let held = before;
   try {
     await scheduler.cancel(slot);
-    armed = { ...wanted, enabled: false, notificationId: null };
+    held = { ...wanted, enabled: false, notificationId: null };
     if (wanted.enabled) {
-      armed = { ...wanted, notificationId: await scheduler.schedule(slot, wanted.time) };
+      held = { ...wanted, notificationId: await scheduler.schedule(slot, wanted.time) };
     }
   } catch (error) {
     reportFailure(error);
   }
-  return armed;
+  return held;
 }
 
 async function apply(slot: Slot, change: Partial<Reminder>): Promise<void> {
   const before = useReminders.getState()[slot];
-  const after = await arm(slot, { ...before, ...change }, before);
+  const after = await tellSystem(slot, { ...before, ...change }, before);
   const fields = ['enabled', 'time', 'notificationId'] as const;
   if (fields.every((field) => after[field] === before[field])) return;
   const { ok } = await attempt(() => write((sql) => writeReminder(sql, slot, after)));
-  useReminders.setState({ [slot]: ok ? after : await arm(slot, before, after) });
+  useReminders.setState({ [slot]: ok ? after : await tellSystem(slot, before, after) });
 }
 
 export function changeReminder(slot: Slot, change: Partial<Reminder>): Promise<void> {

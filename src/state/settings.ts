@@ -8,6 +8,7 @@ export const useSettings = createStore<Omit<Settings, 'erasePending'>>(() => ({
   onboardedOn: null,
   lockEnabled: false,
   theme: 'system',
+  copySavedOn: null,
 }));
 
 export function chooseTheme(theme: ThemeChoice): Promise<Outcome> {

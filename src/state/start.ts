@@ -5,7 +5,12 @@ import { NewerFormat } from '@/db/migrations';
 import { readReminders } from '@/db/reminders';
 import { readSettings } from '@/db/settings';
 import { isOpenElsewhere } from '@/device/system';
-import { readChecklist, syncClock, useChecklist } from './checklist';
+import { logError } from '@/device/log';
+import { monthOf } from '@/domain/dates';
+import { syncClock } from './clock';
+import { monthRead } from './history';
+import { queryClient } from './queries';
+import { readRoutines, useRoutines } from './routines';
 import { finishErase } from './erase';
 import { useReminders } from './reminders';
 import { useSettings } from './settings';
@@ -19,17 +24,19 @@ export const usePhase = create<Phase>(() => 'opening');
 export async function openApp(): Promise<void> {
   usePhase.setState('opening');
   try {
-    await openDatabase();
-    const today = syncClock();
-    const [{ erasePending, ...settings }, reminders, checklist] = await read((sql) =>
-      Promise.all([readSettings(sql), readReminders(sql), readChecklist(sql, today)]),
+    const { today } = syncClock();
+    await openDatabase(today);
+    const [{ erasePending, ...settings }, reminders, routines] = await read((sql) =>
+      Promise.all([readSettings(sql), readReminders(sql), readRoutines(sql)]),
     );
-    if (erasePending && !(await finishErase())) notify(copy.erase.unfinished);
+    if (settings.onboardedOn) await queryClient.fetchQuery(monthRead(monthOf(today)));
+    if (erasePending && !(await finishErase())) notify({ text: copy.erase.unfinished });
     useSettings.setState(settings);
     useReminders.setState(reminders);
-    useChecklist.setState(checklist);
+    useRoutines.setState(routines);
     usePhase.setState('ready');
   } catch (error) {
+    logError(error);
     usePhase.setState(
       error instanceof NewerFormat ? 'newer' : isOpenElsewhere(error) ? 'elsewhere' : 'broken',
     );

@@ -1,4 +1,5 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { queryClient } from './queries';
 
 const resets: (() => void)[] = [];
 
@@ -9,6 +10,8 @@ export function createStore<State>(initial: () => State): UseBoundStore<StoreApi
   return store;
 }
 
+/** Forgets all that is in memory, the answers to queries too. */
 export function resetStores(): void {
+  queryClient.clear();
   for (const reset of resets) reset();
 }

@@ -1,74 +1,105 @@
 import { copy } from '@/copy';
-import { readFirstTickDay, writeTick } from '@/db/completions';
+import { writeTick } from '@/db/completions';
 import { write } from '@/db/connection';
-import { pinScheduleTo } from '@/db/schedule';
+import { recordTickedDay } from '@/db/history';
 import { timestamp } from '@/device/clock';
 import { haptics } from '@/device/haptics';
 import { newId } from '@/device/ids';
+import { stillOpen, type ChecklistView } from '@/domain/checklist';
 import { isEditable, monthOf } from '@/domain/dates';
-import type { Day, Slot, Tick } from '@/domain/records';
-import { isComplete, tally } from '@/domain/schedule';
+import { itemsOn, versionOn, type DayItem, type History, type SavedTick } from '@/domain/history';
+import type { Day, Slot } from '@/domain/records';
 import { attempt } from './attempt';
-import { loadMonth, readChecklist, syncClock, useChecklist, type Checklist } from './checklist';
-import { selectItems } from './days';
+import { syncClock } from './clock';
+import { historyShown, monthRead } from './history';
+import { leaveUnattendedDays, usePickedDay } from './pickedDay';
+import { outdate, queryClient } from './queries';
+import { useTickOverlay } from './tickOverlay';
 import { notify } from './toast';
 
-function withSaved({ months }: Checklist, tick: Tick): Checklist['months'] {
-  const month = monthOf(tick.date);
-  const records = months[month];
-  if (!records) return months;
-  const others = (records.ticks[tick.date] ?? []).filter(({ stepId }) => stepId !== tick.stepId);
-  const ticks = { ...records.ticks, [tick.date]: [...others, tick] };
-  return { ...months, [month]: { ...records, ticks } };
+/** A routine on a day, where the user sees it. */
+export interface Place {
+  view: ChecklistView;
+  day: Day;
+  slot: Slot;
 }
 
-/** Shows the tick at once, and queues "set this step on this date to this value" behind it. */
-async function setTick(tick: Tick, today: Day): Promise<void> {
-  useChecklist.setState((state) => ({ unsaved: [...state.unsaved, tick] }));
-  const items = selectItems(useChecklist.getState(), tick.date, tick.slot);
-  if (tick.done && isComplete(tally(items))) haptics.finished();
-  else haptics.ticked();
+/** Shows the change at once, and queues "set these steps on this date to this value" behind it. */
+async function setTicks(
+  history: History,
+  date: Day,
+  items: readonly DayItem[],
+  done: boolean,
+): Promise<boolean> {
+  const ticks = items.map(({ stepId, slot, type, name, standing }): SavedTick => {
+    return { stepId, date, slot, type, name, addedLater: standing === 'addedLater', done };
+  });
+  const lift = (): void =>
+    useTickOverlay.setState(({ waiting }) => ({
+      waiting: waiting.filter((tick) => !ticks.includes(tick)),
+    }));
+  useTickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, ...ticks] }));
 
   const now = timestamp();
-  const rest = (state: Checklist): Tick[] => state.unsaved.filter((other) => other !== tick);
-  try {
-    const saved = await write(async (sql) => {
-      const pinned = tick.date === today && (await pinScheduleTo(sql, today));
-      await writeTick(sql, tick, newId(), now);
-      // A pin is an edit of the schedule, so the months in memory no longer hold.
-      return pinned ? readChecklist(sql, today) : { firstTickOn: await readFirstTickDay(sql) };
-    });
-    useChecklist.setState((state) => ({
-      months: withSaved(state, tick),
-      ...saved,
-      unsaved: rest(state),
-    }));
-  } catch {
-    useChecklist.setState((state) => ({ unsaved: rest(state) }));
-    notify(copy.checklist.tickFailed);
-    // This read waits behind the ticks that are still queued.
-    await attempt(() => loadMonth(monthOf(tick.date)), { text: copy.checklist.tickFailed });
+  const { ok } = await attempt(
+    () =>
+      write(async (sql) => {
+        for (const tick of ticks) await writeTick(sql, tick, newId(), now);
+        if (done) await recordTickedDay(sql, date, versionOn(history, date));
+      }),
+    { text: copy.checklist.tickFailed, cause: [date, ...ticks.map((t) => t.stepId)].join() },
+  );
+  if (ok && !done) {
+    const extras = ticks.filter((_, index) => items[index]?.standing !== 'scheduled');
+    useTickOverlay.setState(({ unticked }) => ({ unticked: [...unticked, ...extras] }));
   }
+  // A tick that failed is lifted at once. The read waits behind the ticks that are still queued.
+  if (!ok) lift();
+  await outdate(['history']);
+  lift();
+  return ok;
 }
 
-/**
- * A tap on a step of the list for `shown`. A list that `followsClock` may be stale: if the date
- * has changed, the tap ticks the step for the new day.
- */
-export async function tapStep(
-  shown: Day,
+/** Runs a change of a routine on a day, if that day can be changed. A month in memory needs no wait. */
+async function change(
+  date: Day,
+  today: Day,
   slot: Slot,
-  stepId: string,
-  followsClock = false,
+  apply: (history: History, items: DayItem[]) => Promise<unknown>,
 ): Promise<void> {
-  const today = syncClock();
-  const date = followsClock ? today : shown;
   if (!isEditable(date, today)) {
-    return notify(date > today ? copy.checklist.future : copy.checklist.tooOld);
+    return notify({ text: date > today ? copy.checklist.future : copy.checklist.tooOld });
   }
-  const item = selectItems(useChecklist.getState(), date, slot).find((i) => i.stepId === stepId);
-  if (!item) return;
-  const done = date !== shown || !item.done;
-  const addedLater = item.standing === 'addedLater';
-  await setTick({ stepId, date, slot, kind: item.kind, name: item.name, addedLater, done }, today);
+  const month = monthRead(monthOf(date));
+  await attempt(async () => {
+    const history = historyShown(
+      queryClient.getQueryData(month.queryKey) ?? (await queryClient.fetchQuery(month)),
+    );
+    await apply(
+      history,
+      itemsOn(history, date).filter((item) => item.slot === slot),
+    );
+  });
+}
+
+/** The date that a tap is meant for. It is today, whatever the screen shows, unless a day is picked. */
+function dateOfTap(view: ChecklistView): [date: Day, today: Day] {
+  const { today } = syncClock();
+  leaveUnattendedDays();
+  return [usePickedDay.getState()[view] ?? today, today];
+}
+
+/** On a screen that still shows another day, the tap ticks the step and never unticks it. */
+export function tapStep({ view, day, slot }: Place, stepId: string): Promise<void> {
+  const [date, today] = dateOfTap(view);
+  return change(date, today, slot, async (history, items) => {
+    const item = items.find((other) => other.stepId === stepId);
+    if (!item) return;
+    const done = date !== day || !item.done;
+    const [last, ...more] = stillOpen(items);
+    const saving = setTicks(history, date, [item], done);
+    if (last === item && more.length === 0) haptics.finished();
+    else haptics.ticked();
+    await saving;
+  });
 }

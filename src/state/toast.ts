@@ -1,17 +1,52 @@
 import { createStore } from './store';
 
+const LIFETIME_MS = 5000;
+/** Long enough to read the message and then reach its button. */
+const LIFETIME_WITH_ACTION_MS = 8000;
+
 export interface ToastMessage {
   text: string;
   detail?: string;
+  action?: { label: string; onPress: () => void };
+  /** What it is about, for `withdraw`. Without it, that is its text. */
+  cause?: string;
 }
 
-/** Held here so that a message outlives the screen that caused it. */
-export const useToast = createStore<{ message: ToastMessage | null }>(() => ({ message: null }));
-
-export function notify(text: string, detail?: string): void {
-  useToast.setState({ message: { text, detail } });
+interface Shown {
+  message: ToastMessage | null;
+  /** The screen that raised it is about to close, and it is meant for the one beneath. */
+  forNextScreen: boolean;
 }
+
+export const useToast = createStore<Shown>(() => ({ message: null, forNextScreen: false }));
+
+let expiry: ReturnType<typeof setTimeout> | undefined;
 
 export function clearToast(): void {
-  useToast.setState({ message: null });
+  clearTimeout(expiry);
+  useToast.setState({ message: null, forNextScreen: false });
+}
+
+export function notify(message: ToastMessage, forNextScreen = false): void {
+  clearTimeout(expiry);
+  expiry = setTimeout(clearToast, message.action ? LIFETIME_WITH_ACTION_MS : LIFETIME_MS);
+  useToast.setState({ message, forNextScreen });
+}
+
+/** Says that an editor has saved, on the screen that it returns to. */
+export function confirmSave(text: string): void {
+  notify({ text }, true);
+}
+
+/** Takes the message down if it is about this. */
+export function withdraw(cause: string): void {
+  const { message } = useToast.getState();
+  if (message && (message.cause ?? message.text) === cause) clearToast();
+}
+
+/** A message belongs to one screen, and goes when the user moves on. */
+export function leaveScreen(): void {
+  const { message, forNextScreen } = useToast.getState();
+  if (forNextScreen) useToast.setState({ forNextScreen: false });
+  else if (message) clearToast();
 }

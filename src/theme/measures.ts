@@ -42,11 +42,10 @@ export const iconSize = { fine: 14, small: 16, button: 18, plain: 20, tab: 22, l
 export const stroke = { hairline: 1, control: 1.5, inset: 2 } as const;
 
 export const motion = {
-  pressScale: 0.98,
+  shrinkTo: 0.98,
   pressHold: 60,
   spring: { damping: 22, stiffness: 140, mass: 1 },
   quick: 120,
-  toast: 5000,
 } as const;
 
 export const cardShadow = (color: string): string => `0px 9px 20px ${color}`;

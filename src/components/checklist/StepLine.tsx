@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { StepKind } from '@/domain/records';
+import type { ProductType } from '@/domain/records';
 import { size, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
 import { StepRail, StepTile, TickCircle } from '../stepParts';
@@ -9,29 +9,29 @@ import { Text } from '../Text';
 interface Props {
   index: number;
   last: boolean;
-  kind: StepKind | null;
+  type: ProductType | null;
   name: string;
   details?: readonly string[];
   done: boolean;
   readOnly?: boolean;
 }
 
-const Detail = memo(function Detail({ text }: { text: string }): ReactElement {
+function Detail({ text }: { text: string }): ReactElement {
   return (
     <Text variant="small" tone="secondary">
       {text}
     </Text>
   );
-});
+}
 
 /** How one step of a checklist looks. */
 export function StepLine(props: Props): ReactElement {
-  const { index, last, kind, name, details = [], done, readOnly } = props;
+  const { index, last, type, name, details = [], done, readOnly } = props;
   const cramped = useCramped();
   return (
     <View style={styles.row}>
       {!cramped && <StepRail index={index} last={last} />}
-      {!cramped && <StepTile kind={kind} />}
+      {!cramped && <StepTile type={type} />}
       <View style={styles.words}>
         <Text variant="strong" tone={done ? 'secondary' : 'text'}>
           {name}

@@ -4,7 +4,7 @@ import { copy } from '@/copy';
 import type { Outcome } from '@/state/attempt';
 import { Button } from '../Button';
 import { Guarded } from '../Guarded';
-import { fixed, Row } from '../layout';
+import { common, Row } from '../layout';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import type { Form } from './useForm';
@@ -35,7 +35,7 @@ export function EditorFrame<Draft, Saved>(props: Props<Draft, Saved>): ReactElem
   };
 
   const cancel = (
-    <Button kind="quiet" label={copy.cancel} style={fixed.start} onPress={navigation.goBack} />
+    <Button kind="quiet" label={copy.cancel} style={common.start} onPress={navigation.goBack} />
   );
   const screen = (
     <Screen

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { copy } from '@/copy';
 import type { Source } from '@/domain/records';
 import { Button } from '../Button';
-import { fixed, Row } from '../layout';
+import { common, Row } from '../layout';
 
 export function AddButtons({ source }: { source: Source }): ReactElement {
   const { navigate } = useNavigation();
@@ -12,13 +12,13 @@ export function AddButtons({ source }: { source: Source }): ReactElement {
       <Button
         icon="create-outline"
         label={copy.journal.addNote}
-        style={fixed.grow}
+        style={common.grow}
         onPress={() => navigate('NoteEditor', { source })}
       />
       <Button
         icon="camera-outline"
         label={copy.journal.addPhoto}
-        style={fixed.grow}
+        style={common.grow}
         onPress={() => navigate('PhotoEditor', { source })}
       />
     </Row>

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc } from '@/domain/dates';
 import { thumbnailName } from '@/domain/photos';
 import { isPhoto, type JournalEntry } from '@/domain/records';
 import { size, space } from '@/theme/measures';
-import { fixed, Stack, useSurface } from '../layout';
+import { common, Stack, useSurface } from '../layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { StoredImage } from './StoredImage';
@@ -21,7 +20,7 @@ export function entryHeading(entry: JournalEntry): string {
   return [format.date(asUtc(entry.date)), tag].filter(Boolean).join(' · ');
 }
 
-function Entry({ entry }: { entry: JournalEntry }): ReactElement {
+export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
   const { navigate } = useNavigation();
   const photo = isPhoto(entry);
   const text = photo ? entry.caption : entry.body;
@@ -44,7 +43,7 @@ function Entry({ entry }: { entry: JournalEntry }): ReactElement {
           style={styles.thumbnail}
         />
       )}
-      <Stack gap="xs" style={fixed.fill}>
+      <Stack gap="xs" style={common.fill}>
         <Text variant="small" tone="secondary">
           {entryHeading(entry)}
         </Text>
@@ -53,9 +52,6 @@ function Entry({ entry }: { entry: JournalEntry }): ReactElement {
     </Tappable>
   );
 }
-
-/** A save reads every entry afresh, so entries are compared by their fields. */
-export const EntryCard = memo(Entry, (before, after) => shallow(before.entry, after.entry));
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md },

@@ -6,7 +6,7 @@ import { closePhotoFile, openPhotoFile } from '@/device/photoFiles';
 import { themed } from '@/theme/colors';
 import { radius, space } from '@/theme/measures';
 import { Icon } from '../Icon';
-import { fixed } from '../layout';
+import { common } from '../layout';
 import { Text } from '../Text';
 
 /** The file's address: undefined while it opens, null if it is missing. */
@@ -52,7 +52,7 @@ export function StoredImage({ fileName, label, fit, style }: Props): ReactElemen
       {uri === null && (
         <>
           <Icon name="image-outline" tone="onWash" />
-          <Text variant="tiny" tone="onWash" style={fixed.centerText}>
+          <Text variant="tiny" tone="onWash" style={common.centerText}>
             {copy.photo.missing}
           </Text>
         </>

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { Chips } from '@/components/Chips';
+import { DateField } from '@/components/DateField';
 import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
-import { Field, Labelled } from '@/components/Field';
-import { Row } from '@/components/layout';
-import { Picker } from '@/components/Picker';
+import { Field } from '@/components/Field';
 import { copy } from '@/copy';
 import { MOODS } from '@/domain/records';
 import { TEXT_RULES, type NoteDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useChecklist } from '@/state/checklist';
+import { useToday } from '@/state/clock';
 import { addNote, changeNote, deleteNote } from '@/state/notes';
 
 export function NoteEditor({ route: { params } }: ScreenProps<'NoteEditor'>): ReactElement {
   const { note } = params;
-  const today = useChecklist((state) => state.today);
+  const today = useToday();
   const form = useForm<NoteDraft>({
     date: note?.date ?? today,
     body: note?.body ?? '',
@@ -39,17 +38,7 @@ export function NoteEditor({ route: { params } }: ScreenProps<'NoteEditor'>): Re
         }
       }
     >
-      <Labelled label={copy.note.date} problem={problems.date}>
-        <Row>
-          <Picker
-            mode="date"
-            label={copy.note.date}
-            value={draft.date}
-            latest={today}
-            onChange={(date) => change({ date })}
-          />
-        </Row>
-      </Labelled>
+      <DateField value={draft.date} problem={problems.date} onChange={(date) => change({ date })} />
       <Field
         multiline
         label={copy.note.body}

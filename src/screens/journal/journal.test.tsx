@@ -1,4 +1,4 @@
-import { begin, jan } from '@test/actions';
+import { begin, jan, photoDraft } from '@test/actions';
 import {
   choose,
   entries,
@@ -7,6 +7,7 @@ import {
   openDay,
   openEntry,
   press,
+  run,
   savePhoto,
   setPicker,
   settle,
@@ -90,10 +91,9 @@ test('a timeline that cannot be read says so, and tries again', async () => {
 
 test('the timeline reads a page at a time, and skips or repeats nothing', async () => {
   await begin();
-  const image = { width: 1, height: 1, full: '', thumbnail: '' };
   for (let n = 0; n < 30; n++)
     await addNote({ date: jan(1 + (n % 4)), body: `${n}`, mood: null }, 'progress');
-  for (let n = 0; n < 15; n++) await addPhoto({ image, caption: '', area: 'face' }, 'progress');
+  for (let n = 0; n < 15; n++) await addPhoto(photoDraft(), 'progress');
   const { result } = renderHook(() => useTimeline('all'));
   for (const length of [20, 40, 45, 45]) {
     await settle();
@@ -102,4 +102,17 @@ test('the timeline reads a page at a time, and skips or repeats nothing', async 
   }
   const dates = result.current.data.map((entry) => entry.date);
   expect(dates).toEqual([...dates].sort().reverse());
+});
+
+test('a page that fails leaves the earlier ones, and is read on another try', async () => {
+  await begin();
+  for (let n = 0; n < 25; n++) await addNote({ date: jan(4), body: `${n}`, mood: null }, 'today');
+  const { result } = renderHook(() => useTimeline('all'));
+  await settle();
+  sqlite.fail(/FROM notes/);
+  await run(result.current.more);
+  expect([result.current.data.length, result.current.error]).toEqual([20, expect.any(Error)]);
+  sqlite.before = undefined;
+  await run(result.current.retry);
+  expect([result.current.data.length, result.current.error]).toEqual([25, null]);
 });

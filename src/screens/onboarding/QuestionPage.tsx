@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { fixed, Row, Stack } from '@/components/layout';
+import { common, Row, Stack } from '@/components/layout';
 import { useSpring } from '@/components/motion';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -33,7 +33,7 @@ function Progress({ page }: { page: number }): ReactElement {
       aria-valuemin={0}
       aria-valuemax={PAGES}
       aria-valuenow={page}
-      style={fixed.fill}
+      style={common.fill}
     >
       <Text variant="label" tone="secondary">
         {label}

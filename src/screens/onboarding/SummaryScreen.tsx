@@ -8,7 +8,7 @@ import { copy } from '@/copy';
 import { starterNames, starterSteps } from '@/copy/starters';
 import { SLOTS } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
-import { chooseReminder, finishOnboarding, useOnboarding } from '@/state/onboarding';
+import { chooseReminder, beginJournal, useOnboarding } from '@/state/onboarding';
 import { QuestionPage } from './QuestionPage';
 
 export function SummaryScreen(): ReactElement {
@@ -20,7 +20,7 @@ export function SummaryScreen(): ReactElement {
       question={copy.onboarding.reminders}
       hint={copy.onboarding.remindersHint}
       action={copy.onboarding.finish}
-      onAction={finishOnboarding}
+      onAction={beginJournal}
     >
       {SLOTS.map((slot) => {
         const kinds = STARTERS[starters[slot]][slot];

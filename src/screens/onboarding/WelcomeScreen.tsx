@@ -30,7 +30,7 @@ function Preview(): ReactElement {
             <StepLine
               key={kind}
               index={index}
-              kind={kind}
+              type={kind}
               name={starterSteps[kind].name}
               last={index === last}
               done={index < last}

@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Guarded } from '@/components/Guarded';
 import { entryHeading } from '@/components/journal/EntryCard';
 import { StoredImage } from '@/components/journal/StoredImage';
-import { fixed, Stack } from '@/components/layout';
+import { common, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { BackButton, Screen, useScrollProps } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
@@ -25,19 +25,19 @@ function Pair({ photos }: { photos: Photo[] }): ReactElement {
   return (
     <View testID="compared" style={styles.pair}>
       {[...photos].sort(oldestFirst).map((photo) => (
-        <Stack key={photo.id} gap="sm" style={fixed.fill}>
+        <Stack key={photo.id} gap="sm" style={common.fill}>
           <StoredImage
             fileName={photo.fileName}
             label={photo.caption ?? copy.photo.title}
             fit="contain"
             style={styles.large}
           />
-          <Text variant="smallStrong" style={fixed.centerText}>
+          <Text variant="smallStrong" style={common.centerText}>
             {entryHeading(photo)}
           </Text>
         </Stack>
       ))}
-      {photos.length === 1 && <View style={[fixed.fill, styles.large, styles.vacant]} />}
+      {photos.length === 1 && <View style={[common.fill, styles.large, styles.vacant]} />}
     </View>
   );
 }
@@ -51,11 +51,8 @@ interface Props {
 function Comparison({ first, second, onChoose }: Props): ReactElement {
   const styles = useStyles();
   const list = useRef<FlashListRef<Photo>>(null);
-  const { data, failed, retry, more } = useTimeline('photos');
-  const others = useMemo(
-    () => data?.filter(isPhoto).filter(({ id }) => id !== first.id),
-    [data, first],
-  );
+  const { data, error, retry, more } = useTimeline('photos');
+  const others = data?.filter(isPhoto).filter(({ id }) => id !== first.id);
 
   return (
     <FlashList
@@ -82,7 +79,7 @@ function Comparison({ first, second, onChoose }: Props): ReactElement {
             fit="cover"
             style={styles.small}
           />
-          <Text variant="tiny" tone="secondary" style={fixed.centerText}>
+          <Text variant="tiny" tone="secondary" style={common.centerText}>
             {format.date(asUtc(item.date))}
           </Text>
         </Tappable>
@@ -93,7 +90,7 @@ function Comparison({ first, second, onChoose }: Props): ReactElement {
             {copy.photo.compare}
           </Text>
           <Pair photos={second ? [first, second] : [first]} />
-          {failed && <LoadFailed retry={retry} />}
+          {error && <LoadFailed retry={retry} />}
           <Text tone="secondary">
             {others?.length === 0 ? copy.photo.compareAlone : copy.photo.compareHint}
           </Text>

@@ -1,28 +1,27 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Button } from '@/components/Button';
-import { Chips } from '@/components/Chips';
 import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
-import { Field, Problem } from '@/components/Field';
-import { fixed, Row } from '@/components/layout';
+import { ProblemLine } from '@/components/Field';
+import { common, Row } from '@/components/layout';
 import { PermissionNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { mayUseCamera } from '@/device/camera';
 import { pickFromLibrary } from '@/device/picker';
 import type { PreparedPhoto, SourceImage } from '@/domain/photos';
-import { AREAS } from '@/domain/records';
-import { TEXT_RULES } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/state/clock';
 import { addPhoto, preparePhoto, type PhotoDraft } from '@/state/photos';
 import { themed, useColors } from '@/theme/colors';
 import { radius, size } from '@/theme/measures';
+import { PhotoFields } from './PhotoFields';
 import { Viewfinder } from './Viewfinder';
 
 function Preview({ image }: { image: PreparedPhoto }): ReactElement {
-  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${image.full}` }), [image]);
+  const source = { uri: `data:image/jpeg;base64,${image.full}` };
   return (
     <Image
       source={source}
@@ -37,7 +36,11 @@ function Preview({ image }: { image: PreparedPhoto }): ReactElement {
 export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement {
   const { source, image = null } = route.params;
   const colors = useColors();
-  const form = useForm<PhotoDraft>({ image: null, caption: '', area: 'face' }, { image });
+  const today = useToday();
+  const form = useForm<PhotoDraft>(
+    { image: null, date: today, caption: '', area: 'face' },
+    { image },
+  );
   const { draft, change, problems } = form;
   const [camera, setCamera] = useState<'closed' | 'open' | 'denied' | 'used'>('closed');
   const [busy, setBusy] = useState(false);
@@ -71,14 +74,14 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
               icon="camera-outline"
               label={camera === 'used' ? copy.photo.retake : copy.photo.camera}
               disabled={busy}
-              style={fixed.grow}
+              style={common.grow}
               onPress={async () => setCamera((await mayUseCamera()) ? 'open' : 'denied')}
             />
             <Button
               icon="images-outline"
               label={copy.photo.library}
               disabled={busy}
-              style={fixed.grow}
+              style={common.grow}
               onPress={() => void take(pickFromLibrary)}
             />
           </Row>
@@ -86,26 +89,8 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
       )}
       {busy && <ActivityIndicator aria-label={copy.photo.preparing} color={colors.accent} />}
       {camera === 'denied' && <PermissionNotice text={copy.photo.cameraDenied} />}
-      <Problem text={problems.image} />
-      {draft.image && camera !== 'open' && (
-        <>
-          <Field
-            label={copy.photo.caption}
-            rule={TEXT_RULES.caption}
-            value={draft.caption}
-            problem={problems.caption}
-            onChangeText={(caption) => change({ caption })}
-          />
-          <Chips
-            role="radio"
-            label={copy.photo.area}
-            options={AREAS}
-            selected={[draft.area]}
-            nameOf={(area) => copy.photo.areas[area]}
-            onPress={(area) => change({ area })}
-          />
-        </>
-      )}
+      <ProblemLine problem={problems.image} />
+      {draft.image && camera !== 'open' && <PhotoFields {...form} />}
     </EditorFrame>
   );
 }

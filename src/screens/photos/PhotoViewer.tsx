@@ -5,7 +5,7 @@ import { useLeaving } from '@/components/editor/useLeaving';
 import { Guarded } from '@/components/Guarded';
 import { entryHeading } from '@/components/journal/EntryCard';
 import { StoredImage } from '@/components/journal/StoredImage';
-import { fixed, Row, Stack } from '@/components/layout';
+import { common, Row, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -16,22 +16,24 @@ import { deletePhoto } from '@/state/photos';
 import { Zoomable } from './Zoomable';
 
 export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
-  const { data: photo, failed, retry } = usePhoto(route.params.id);
+  const { data: photo, error, retry } = usePhoto(route.params.id);
   const { height } = useWindowDimensions();
   const { askToDelete, deleteSheet } = useLeaving(
     false,
-    photo && {
-      title: copy.photo.deleteTitle,
-      body: copy.photo.deleteBody,
-      confirm: copy.photo.deleteConfirm,
-      run: () => deletePhoto(photo),
-    },
+    photo
+      ? {
+          title: copy.photo.deleteTitle,
+          body: copy.photo.deleteBody,
+          confirm: copy.photo.deleteConfirm,
+          run: () => deletePhoto(photo),
+        }
+      : undefined,
   );
 
   return (
     <Guarded top={<BackButton />}>
       <Screen top={<BackButton />} sheet={deleteSheet}>
-        {failed && <LoadFailed retry={retry} />}
+        {error && <LoadFailed retry={retry} />}
         {photo && (
           <>
             <Zoomable height={height * 0.55}>
@@ -39,7 +41,7 @@ export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>): 
                 fileName={photo.fileName}
                 label={photo.caption ?? copy.photo.title}
                 fit="contain"
-                style={fixed.fill}
+                style={common.fill}
               />
             </Zoomable>
             <Stack gap="xs">
@@ -54,14 +56,14 @@ export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>): 
             <Row wrap gap="md">
               <Button
                 icon="create-outline"
-                label={copy.photo.editCaption}
-                style={fixed.grow}
-                onPress={() => navigation.navigate('CaptionEditor', { photo })}
+                label={copy.photo.edit}
+                style={common.grow}
+                onPress={() => navigation.navigate('SavedPhotoEditor', { photo })}
               />
               <Button
                 icon="albums-outline"
                 label={copy.photo.compare}
-                style={fixed.grow}
+                style={common.grow}
                 onPress={() => navigation.navigate('Compare', { photo })}
               />
             </Row>

@@ -2,7 +2,7 @@ import { CameraView, type CameraType } from 'expo-camera';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
-import { fixed, Row, Stack } from '@/components/layout';
+import { common, Row, Stack } from '@/components/layout';
 import { copy } from '@/copy';
 import { takePicture } from '@/device/camera';
 import type { SourceImage } from '@/domain/photos';
@@ -28,10 +28,10 @@ export function Viewfinder({ busy, onCapture, onClose }: Props): ReactElement {
           ref={camera}
           facing={facing}
           animateShutter={false}
-          style={fixed.fill}
+          style={common.fill}
           onCameraReady={() => setReady(true)}
           onMountError={() => {
-            notify(copy.photo.causes.camera);
+            notify({ text: copy.photo.causes.camera });
             onClose();
           }}
         />
@@ -42,7 +42,7 @@ export function Viewfinder({ busy, onCapture, onClose }: Props): ReactElement {
           kind="primary"
           label={copy.photo.shutter}
           disabled={!ready || busy}
-          style={fixed.fill}
+          style={common.fill}
           onPress={() => onCapture(() => takePicture(camera.current))}
         />
         <IconButton

@@ -8,7 +8,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fixed } from '@/components/layout';
+import { common } from '@/components/layout';
 import { motion, radius } from '@/theme/measures';
 
 const MAX_ZOOM = 6;
@@ -79,7 +79,7 @@ export function Zoomable({
           style={styles.frame}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-          <Animated.View testID="zoomed" style={[fixed.fill, transform]}>
+          <Animated.View testID="zoomed" style={[common.fill, transform]}>
             {children}
           </Animated.View>
         </View>

@@ -77,8 +77,9 @@ test.each([
   ['a failing encoder', () => (media.before = failAt('encode')), /out of space/],
 ])('%s is explained, and leaves nothing', async (_name, arrange, cause) => {
   arrange();
-  await press('Add photo', 'Library', 'Save');
+  await press('Add photo', 'Library');
   expect([shows("Couldn't save photo"), shows(cause)]).toEqual([true, true]);
+  await press('Save');
   expect([sqlite.dump().photos, stored(), leftovers()]).toEqual([[], [], NONE]);
 });
 
@@ -106,7 +107,7 @@ test('a cancelled pick and a discarded photo leave nothing', async () => {
 test('the caption can be edited, and deleting removes the bytes', async () => {
   await savePhoto('Week 1');
   await openEntry(0);
-  await press('Edit caption');
+  await press('Edit photo');
   await type('Caption', 'Week one');
   await press('Save');
   expect(shows('Week one')).toBe(true);
@@ -132,9 +133,8 @@ test('a file without a record goes once Today is on screen, and never if the dat
   await launch();
   await settle(5000);
   sqlite.before = undefined;
-  await launch();
   expect(stored()).toHaveLength(3);
-  await settle(5000);
+  await launch();
   expect([stored(), media.under('cache')]).toEqual([
     ['2048x1536', '400x300'],
     ['cache/ExponentAsset-font.ttf'],
@@ -142,9 +142,8 @@ test('a file without a record goes once Today is on screen, and never if the dat
 });
 
 test('a picture chosen while Android closed the app opens in the editor', async () => {
-  await launch();
   const os = jest.replaceProperty(Platform, 'OS', 'android');
-  await settle(5000);
+  await launch();
   os.restore();
   expect(get('radio', 'Face')).toBeChecked();
   await press('Save');

@@ -1,38 +1,36 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
+import { DateField } from '@/components/DateField';
 import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
 import { Field, Labelled } from '@/components/Field';
 import { Row } from '@/components/layout';
-import { Picker } from '@/components/Picker';
 import { copy } from '@/copy';
 import { PRODUCT_TYPES, type Day } from '@/domain/records';
-import { TEXT_RULES, type ProductDraft } from '@/domain/validation';
+import { TEXT_RULES, type Problem, type ProductDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useChecklist } from '@/state/checklist';
-import { deleteProduct, saveProduct } from '@/state/products';
+import { useToday } from '@/state/clock';
+import { deleteProduct, saveProduct, useStepsWith } from '@/state/products';
 
 interface OpenedProps {
   value: Day | null;
+  problem?: Problem;
   onChange: (day: Day | null) => void;
 }
 
-function OpenedOn({ value, onChange }: OpenedProps): ReactElement {
-  const today = useChecklist((state) => state.today);
+function OpenedOn({ value, problem, onChange }: OpenedProps): ReactElement {
+  const today = useToday();
   const { opened, addOpened, clearOpened } = copy.products;
-  return (
+  return value ? (
+    <DateField label={opened} value={value} problem={problem} onChange={onChange}>
+      <Button kind="quiet" label={clearOpened} onPress={() => onChange(null)} />
+    </DateField>
+  ) : (
     <Labelled label={opened}>
-      {value ? (
-        <Row wrap gap="md">
-          <Picker mode="date" label={opened} value={value} onChange={onChange} />
-          <Button kind="quiet" label={clearOpened} onPress={() => onChange(null)} />
-        </Row>
-      ) : (
-        <Row>
-          <Button icon="calendar-outline" label={addOpened} onPress={() => onChange(today)} />
-        </Row>
-      )}
+      <Row>
+        <Button icon="calendar-outline" label={addOpened} onPress={() => onChange(today)} />
+      </Row>
     </Labelled>
   );
 }
@@ -47,9 +45,7 @@ export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'
     notes: product?.notes ?? '',
   });
   const { draft, change, problems } = form;
-  const usedBy = useChecklist((state) => state.steps)
-    .filter((step) => step.products.some(({ id }) => id === product?.id))
-    .map((step) => `${step.name} (${step.slot})`);
+  const usedBy = useStepsWith(product?.id ?? '');
 
   return (
     <EditorFrame
@@ -96,7 +92,11 @@ export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'
         nameOf={(type) => copy.products.types[type]}
         onPress={(type) => change({ type })}
       />
-      <OpenedOn value={draft.openedOn} onChange={(openedOn) => change({ openedOn })} />
+      <OpenedOn
+        value={draft.openedOn}
+        problem={problems.openedOn}
+        onChange={(openedOn) => change({ openedOn })}
+      />
       <Field
         multiline
         label={copy.products.notes}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
-import { fixed, Row, Stack, useSurface } from '@/components/layout';
+import { common, Row, Stack, useSurface } from '@/components/layout';
 import { EmptyState, LoadFailed } from '@/components/Notice';
 import { BackButton, Screen, useScrollProps } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useProducts } from '@/state/products';
 import { space } from '@/theme/measures';
 
-function ProductRow({ product }: { product: Product }): ReactElement {
+function LibraryLine({ product }: { product: Product }): ReactElement {
   const { navigate } = useNavigation();
   const details = [product.brand, copy.products.types[product.type]].filter(Boolean).join(' · ');
   return (
@@ -26,7 +26,7 @@ function ProductRow({ product }: { product: Product }): ReactElement {
       style={[useSurface().card, styles.product]}
       onPress={() => navigate('ProductEditor', { product })}
     >
-      <View style={fixed.fill}>
+      <View style={common.fill}>
         <Text variant="strong">{product.name}</Text>
         <Text variant="small" tone="secondary">
           {details}
@@ -37,12 +37,12 @@ function ProductRow({ product }: { product: Product }): ReactElement {
   );
 }
 
-const renderProduct = ({ item }: { item: Product }): ReactElement => <ProductRow product={item} />;
+const renderProduct = ({ item }: { item: Product }): ReactElement => <LibraryLine product={item} />;
 
 export function ProductLibrary({ navigation }: ScreenProps<'ProductLibrary'>): ReactElement {
-  const { data: products, failed, retry } = useProducts();
+  const { data: products, error, retry } = useProducts();
   const [query, setQuery] = useState('');
-  const matches = useMemo(() => search(products ?? [], query), [products, query]);
+  const matches = search(products ?? [], query);
   const empty = products?.length === 0;
   const add = {
     label: copy.products.newTitle,
@@ -70,7 +70,7 @@ export function ProductLibrary({ navigation }: ScreenProps<'ProductLibrary'>): R
             <Text variant="page" heading={1}>
               {copy.products.library}
             </Text>
-            {failed && <LoadFailed retry={retry} />}
+            {error && <LoadFailed retry={retry} />}
             {empty ? (
               <EmptyState title={copy.products.emptyTitle} body={copy.products.emptyBody}>
                 <Button kind="primary" {...add} />

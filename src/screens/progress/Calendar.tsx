@@ -1,32 +1,29 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '@/components/Button';
-import { Card, fixed, Row, Stack } from '@/components/layout';
+import { Card, common, Row, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc, monthOf, shiftMonth } from '@/domain/dates';
+import { countFullDays, markersOf } from '@/domain/month';
 import { WEEKDAYS, type Month } from '@/domain/records';
-import { useChecklist, useMonth } from '@/state/checklist';
-import { selectMarkers, type Markers } from '@/state/days';
+import { useToday } from '@/state/clock';
+import { useHistory } from '@/state/history';
 import { useProgress } from '@/state/progress';
-import { size, space } from '@/theme/measures';
-import { Marks } from './Marks';
+import { space } from '@/theme/measures';
+import { Marker } from './Marker';
 import { MonthGrid } from './MonthGrid';
 
 const STATUSES = ['full', 'partial', 'none', 'unscheduled'] as const;
-const SAMPLE = { width: size.marker, height: size.marker };
 
-const Legend = memo(function Legend(): ReactElement {
+function Legend(): ReactElement {
   return (
     <Row wrap gap="md" style={styles.legend}>
       {STATUSES.map((status) => (
         <Row key={status} gap="xs">
-          <View style={SAMPLE}>
-            <Marks marks={[{ status, x: 0, y: 0 }]} {...SAMPLE} />
-          </View>
+          <Marker status={status} />
           <Text variant="small" tone="secondary">
             {copy.calendar.legend[status]}
           </Text>
@@ -34,9 +31,9 @@ const Legend = memo(function Legend(): ReactElement {
       ))}
     </Row>
   );
-});
+}
 
-const Weekdays = memo(function Weekdays(): ReactElement {
+function Weekdays(): ReactElement {
   return (
     <View aria-hidden style={styles.week}>
       {WEEKDAYS.map((weekday) => (
@@ -46,25 +43,21 @@ const Weekdays = memo(function Weekdays(): ReactElement {
       ))}
     </View>
   );
-});
-
-function useMarkers(month: Month): Markers {
-  return useChecklist(useShallow((state) => selectMarkers(state, month)));
 }
 
-/** Reads a month and works out its markers, so that paging to it waits for neither. */
+/** Reads a month, so that paging to it does not wait. */
 function ReadAhead({ month }: { month: Month }): null {
-  useMonth(month);
-  useMarkers(month);
+  useHistory(month);
   return null;
 }
 
 export function Calendar(): ReactElement {
   const shown = useProgress((state) => state.month);
-  const today = useChecklist((state) => state.today);
+  const today = useToday();
   const month = shown ?? monthOf(today);
-  const { ready, failed, retry } = useMonth(month);
-  const markers = useMarkers(month);
+  const { data: history, error, retry } = useHistory(month);
+  const markers = history && markersOf(history, month);
+  const fullDays = markers && countFullDays(markers);
 
   const page = (by: number): void => {
     const next = shiftMonth(month, by);
@@ -75,7 +68,7 @@ export function Calendar(): ReactElement {
     <Stack>
       <Card gap="sm" style={styles.card}>
         <Row style={styles.title}>
-          <Text variant="strong" heading={2} aria-live="polite" style={fixed.fill}>
+          <Text variant="strong" heading={2} aria-live="polite" style={common.fill}>
             {format.month(asUtc(`${month}-01`))}
           </Text>
           <IconButton icon="chevron-back" label={copy.calendar.previous} onPress={() => page(-1)} />
@@ -91,12 +84,10 @@ export function Calendar(): ReactElement {
         <Legend />
       </Card>
       <ReadAhead month={shiftMonth(month, -1)} />
-      {failed ? (
+      {error ? (
         <LoadFailed retry={retry} />
       ) : (
-        <Text>
-          {ready ? copy.calendar.fullDays(markers.filter((m) => m === 'full').length) : '\u00a0'}
-        </Text>
+        <Text>{fullDays !== undefined ? copy.calendar.fullDays(fullDays) : '\u00a0'}</Text>
       )}
     </Stack>
   );

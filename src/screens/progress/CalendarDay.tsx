@@ -1,24 +1,27 @@
-import { memo, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc } from '@/domain/dates';
+import type { DayStatus } from '@/domain/history';
 import type { Day } from '@/domain/records';
-import type { DayStatus } from '@/domain/schedule';
+import { pickDay } from '@/state/pickedDay';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
+import { Marker } from './Marker';
 
 interface Props {
   day: Day;
   today: Day;
   status: DayStatus | null;
-  onOpen: (day: Day) => void;
 }
 
-export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement {
-  const { day, today, status, onOpen } = props;
+export function CalendarDay({ day, today, status }: Props): ReactElement {
   const styles = useStyles();
+  const { navigate } = useNavigation();
   const date = format.fullDay(asUtc(day));
   const isToday = day === today;
   return (
@@ -26,7 +29,10 @@ export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement
       testID={`day-${day}`}
       aria-label={status ? `${date}, ${copy.calendar.spoken[status]}` : date}
       style={[styles.day, isToday && styles.today]}
-      onPress={() => onOpen(day)}
+      onPress={() => {
+        pickDay('record', day);
+        navigate('DayDetail');
+      }}
     >
       <Text
         variant={isToday ? 'dayStrong' : 'day'}
@@ -34,18 +40,20 @@ export const CalendarDay = memo(function CalendarDay(props: Props): ReactElement
       >
         {Number(day.slice(8))}
       </Text>
+      {status ? <Marker status={status} /> : <View style={styles.noMarker} />}
     </Tappable>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   day: {
     flex: 1,
     alignItems: 'center',
+    gap: space.tiny,
     paddingTop: space.xs,
-    // Room for the marker, which the grid draws.
-    paddingBottom: space.tiny + size.marker + size.markerInset,
+    paddingBottom: size.markerInset,
     borderRadius: radius.tile,
   },
   today: { backgroundColor: colors.wash },
+  noMarker: { height: size.marker },
 }));

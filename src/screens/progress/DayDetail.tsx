@@ -11,15 +11,16 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc, isEditable, monthOf } from '@/domain/dates';
 import { SLOTS, type Day } from '@/domain/records';
-import type { ScreenProps } from '@/navigation/routes';
-import { useChecklist, useMonth } from '@/state/checklist';
+import { useToday } from '@/state/clock';
+import { useHistory } from '@/state/history';
+import { useShownDay } from '@/state/pickedDay';
 import { useDayEntries } from '@/state/journal';
 
 function Entries({ day }: { day: Day }): ReactElement {
-  const { data, failed, retry } = useDayEntries(day);
+  const { data, error, retry } = useDayEntries(day);
   return (
     <Section label={copy.journal.title}>
-      {failed && <LoadFailed retry={retry} />}
+      {error && <LoadFailed retry={retry} />}
       {data?.length === 0 && <Text tone="secondary">{copy.journal.emptyDay}</Text>}
       {data?.map((entry) => (
         <EntryCard key={entry.id} entry={entry} />
@@ -28,10 +29,10 @@ function Entries({ day }: { day: Day }): ReactElement {
   );
 }
 
-export function DayDetail({ route }: ScreenProps<'DayDetail'>): ReactElement {
-  const { day } = route.params;
-  const today = useChecklist((state) => state.today);
-  const { ready, failed, retry } = useMonth(monthOf(day));
+export function DayDetail(): ReactElement {
+  const day = useShownDay('record');
+  const today = useToday();
+  const { error, retry } = useHistory(monthOf(day));
   const readOnly = !isEditable(day, today);
   return (
     <Guarded top={<BackButton />}>
@@ -43,11 +44,10 @@ export function DayDetail({ route }: ScreenProps<'DayDetail'>): ReactElement {
           <Text tone="secondary">{format.date(asUtc(day))}</Text>
         </View>
         {readOnly && <Notice text={day > today ? copy.checklist.future : copy.checklist.tooOld} />}
-        {failed && <LoadFailed retry={retry} />}
-        {ready &&
-          SLOTS.map((slot) => (
-            <RoutineSection key={slot} day={day} slot={slot} view="record" readOnly={readOnly} />
-          ))}
+        {error && <LoadFailed retry={retry} />}
+        {SLOTS.map((slot) => (
+          <RoutineSection key={slot} day={day} slot={slot} view="record" />
+        ))}
         <Entries day={day} />
       </Screen>
     </Guarded>

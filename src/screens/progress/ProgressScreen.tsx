@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Guarded } from '@/components/Guarded';
 import { AddButtons } from '@/components/journal/AddButtons';
 import { EntryCard } from '@/components/journal/EntryCard';
-import { fixed, Stack } from '@/components/layout';
+import { common, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { Screen, useScrollProps } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
@@ -33,8 +33,7 @@ function Filter(): ReactElement {
   );
 }
 
-/** Memoised, so that a page of entries does not redraw the calendar. */
-const Header = memo(function Header(): ReactElement {
+function Header(): ReactElement {
   return (
     <Stack>
       <Text variant="page" heading={1}>
@@ -45,11 +44,11 @@ const Header = memo(function Header(): ReactElement {
       <Filter />
     </Stack>
   );
-});
+}
 
 function Timeline(): ReactElement {
   const filter = useProgress((state) => state.filter);
-  const { data, failed, retry, more } = useTimeline(filter);
+  const { data, error, retry, more } = useTimeline(filter);
   return (
     <FlashList
       {...useScrollProps()}
@@ -63,9 +62,9 @@ function Timeline(): ReactElement {
       ListHeaderComponent={
         <Stack>
           <Header />
-          {failed && <LoadFailed retry={retry} />}
+          {error && <LoadFailed retry={retry} />}
           {data?.length === 0 && (
-            <Text tone="secondary" style={[fixed.centerText, styles.empty]}>
+            <Text tone="secondary" style={[common.centerText, styles.empty]}>
               {copy.journal.empty[filter]}
             </Text>
           )}

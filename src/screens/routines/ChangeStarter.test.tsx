@@ -16,7 +16,8 @@ import {
 import { checklist, choose, dayName, launch, press, screen, shows, tab } from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
 import { saveProduct } from '@/state/products';
-import { changeStarter, moveStep } from '@/state/routines';
+import { changeStarter } from '@/state/starters';
+import { moveStep } from '@/state/steps';
 
 async function preview(starter, slot = 'AM') {
   await launch();
@@ -137,7 +138,8 @@ describe('matching', () => {
     await editStep('Cleanse', { name: 'Wash' });
     await tap(jan(4), 'Wash');
     await remove('Wash');
-    await addStep('Wash');
+    await addStep('Foam');
+    await editStep('Foam', { name: 'Wash' });
     await changeStarter('AM', 'basic');
     expect(names()).toEqual(['Cleanse', 'Moisturize', 'Sunscreen', 'Wash']);
   });

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { useLeaving } from '@/components/editor/useLeaving';
-import { Card, fixed, Row, Stack } from '@/components/layout';
+import { Card, common, Row, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { StarterChooser } from '@/components/StarterChooser';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { planStarter, type StarterPlan } from '@/domain/starters';
+import type { StarterPlan } from '@/domain/starters';
 import type { ScreenProps } from '@/navigation/routes';
-import { useChecklist } from '@/state/checklist';
-import { changeStarter, useAllSteps } from '@/state/routines';
+import { useRoutines } from '@/state/routines';
+import { changeStarter, useStarterPlan } from '@/state/starters';
 
 const PARTS = { kept: 'secondary', added: 'done', removed: 'danger' } as const;
 
@@ -36,15 +36,15 @@ function Changes({ plan }: { plan: StarterPlan }): ReactElement {
 
 export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'>): ReactElement {
   const { slot } = route.params;
-  const [starter, setStarter] = useState(useChecklist((state) => state.starters[slot]));
-  const { data: steps, failed, retry } = useAllSteps(slot);
+  const [starter, setStarter] = useState(useRoutines((state) => state.starters[slot]));
+  const { data: plan, error, retry } = useStarterPlan(slot, starter);
   const { finish } = useLeaving(false);
 
   // The button follows the list of changes, so that it is never pressed with the list out of view.
   return (
     <Screen
       top={
-        <Button kind="quiet" label={copy.cancel} style={fixed.start} onPress={navigation.goBack} />
+        <Button kind="quiet" label={copy.cancel} style={common.start} onPress={navigation.goBack} />
       }
     >
       <Stack gap="sm">
@@ -59,10 +59,10 @@ export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'
         blankNote={copy.starter.blankChange}
         onChange={setStarter}
       />
-      {failed && <LoadFailed retry={retry} />}
-      {steps && (
+      {error && <LoadFailed retry={retry} />}
+      {plan && (
         <>
-          <Changes plan={planStarter(steps, slot, starter, (kind) => kind)} />
+          <Changes plan={plan} />
           <Button
             kind="primary"
             label={copy.starter.use}

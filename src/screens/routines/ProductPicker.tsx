@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { toggled } from '@/components/Chips';
 import { Field, Labelled } from '@/components/Field';
-import { Card, fixed } from '@/components/layout';
+import { Card, common } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { TickCircle } from '@/components/stepParts';
 import { Tappable } from '@/components/Tappable';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function ProductPicker({ selected, onChange, onNew }: Props): ReactElement {
-  const { data: products = [], failed, retry } = useProducts();
+  const { data: products = [], error, retry } = useProducts();
   const [query, setQuery] = useState('');
   const matches = search(products, query);
   const first = matches.slice(0, MOST_LISTED);
@@ -36,7 +36,7 @@ export function ProductPicker({ selected, onChange, onNew }: Props): ReactElemen
   return (
     <Labelled label={copy.step.products}>
       <Button icon="add" label={copy.products.newTitle} onPress={onNew} />
-      {failed && <LoadFailed retry={retry} />}
+      {error && <LoadFailed retry={retry} />}
       {products.length > MOST_LISTED && (
         <Field label={copy.products.search} value={query} onChangeText={setQuery} />
       )}
@@ -51,7 +51,7 @@ export function ProductPicker({ selected, onChange, onNew }: Props): ReactElemen
               style={styles.product}
               onPress={() => onChange(toggled(selected, id))}
             >
-              <View style={fixed.fill}>
+              <View style={common.fill}>
                 <Text variant="control">{name}</Text>
                 {brand && (
                   <Text variant="small" tone="secondary">

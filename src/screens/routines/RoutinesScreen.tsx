@@ -4,9 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
-import { Card, fixed, Row, Stack } from '@/components/layout';
+import { Card, common, Row, Stack } from '@/components/layout';
 import { EmptyState } from '@/components/Notice';
 import { Screen, useScrollProps } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
@@ -15,10 +14,11 @@ import { copy } from '@/copy';
 import { starterNames } from '@/copy/starters';
 import { SLOTS, type Slot, type Step } from '@/domain/records';
 import type { TabRoutes } from '@/navigation/routes';
-import { useChecklist } from '@/state/checklist';
-import { changeStarter, moveStep } from '@/state/routines';
+import { useStepsOf, useRoutines } from '@/state/routines';
+import { changeStarter } from '@/state/starters';
+import { moveStep } from '@/state/steps';
 import { motion, size, space } from '@/theme/measures';
-import { StepCard } from './StepCard';
+import { RoutineLine } from './RoutineLine';
 
 function StarterOffer({ slot }: { slot: Slot }): ReactElement {
   return (
@@ -38,8 +38,8 @@ function StarterOffer({ slot }: { slot: Slot }): ReactElement {
 
 function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }): ReactElement {
   const { navigate } = useNavigation();
-  const starter = useChecklist((state) => state.starters[slot]);
-  const saved = useChecklist(useShallow((state) => state.steps.filter((s) => s.slot === slot)));
+  const starter = useRoutines((state) => state.starters[slot]);
+  const saved = useStepsOf(slot);
   // The order as dropped, until it is saved.
   const [dropped, setDropped] = useState<Step[] | null>(null);
   const steps = dropped ?? saved;
@@ -55,7 +55,7 @@ function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }
   return (
     <DraggableFlatList
       {...useScrollProps()}
-      containerStyle={fixed.fill}
+      containerStyle={common.fill}
       data={steps}
       keyExtractor={(step) => step.id}
       animationConfig={motion.spring}
@@ -63,7 +63,7 @@ function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }
       activationDistance={space.sm}
       onDragEnd={onDragEnd}
       renderItem={({ item, drag, isActive }) => (
-        <StepCard
+        <RoutineLine
           step={item}
           first={item === steps[0]}
           last={item === steps.at(-1)}
@@ -96,13 +96,13 @@ function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }
             kind="compact"
             icon="add"
             label={copy.routines.addStep}
-            style={fixed.grow}
+            style={common.grow}
             onPress={() => navigate('StepEditor', { slot })}
           />
           <Button
             icon="flask-outline"
             label={copy.products.library}
-            style={fixed.grow}
+            style={common.grow}
             onPress={() => navigate('ProductLibrary')}
           />
         </Row>

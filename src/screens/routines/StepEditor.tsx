@@ -5,14 +5,21 @@ import { useForm } from '@/components/editor/useForm';
 import { Field } from '@/components/Field';
 import { copy } from '@/copy';
 import { WEEKDAYS } from '@/domain/records';
-import { TEXT_RULES, weekdaysProblem, type StepDraft } from '@/domain/validation';
+import { TEXT_RULES, type StepDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
-import { deleteStep, saveStep } from '@/state/routines';
+import { useWasEverTicked } from '@/state/history';
+import { useStepsOf } from '@/state/routines';
+import { deleteStep, saveStep } from '@/state/steps';
 import { ProductPicker } from './ProductPicker';
 
 export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): ReactElement {
   const { slot, step, attach } = route.params;
+  const routine = useStepsOf(slot);
+  const ticked = useWasEverTicked(step?.id ?? '');
   const form = useForm<StepDraft>({
+    kind: step?.kind ?? null,
+    rhythm: step?.rhythm ?? null,
+    place: step ? routine.findIndex(({ id }) => id === step.id) : routine.length,
     name: step?.name ?? '',
     activeDays: step?.activeDays ?? WEEKDAYS,
     productIds: step?.products.map((product) => product.id) ?? [],
@@ -33,7 +40,7 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
       removal={
         step && {
           title: copy.step.deleteTitle(step.name),
-          body: copy.step.deleteBody,
+          body: ticked ? copy.step.deleteBody : copy.step.deleteUntickedBody,
           confirm: copy.step.deleteConfirm,
           run: () => deleteStep(slot, step.id),
         }
@@ -54,7 +61,7 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
         selected={draft.activeDays}
         nameOf={copy.weekday}
         textOf={copy.weekdayShort}
-        problem={weekdaysProblem(draft.activeDays)}
+        problem={problems.repeat}
         onPress={(day) => change({ activeDays: toggled(draft.activeDays, day) })}
       />
       <ProductPicker

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card, fixed, Row, Stack, useSurface } from '@/components/layout';
+import { Card, common, Row, Stack, useSurface } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
 import { Screen } from '@/components/Screen';
@@ -45,7 +45,7 @@ function Privacy(): ReactElement {
     <Section label={copy.settings.privacy}>
       <Card gap="xs">
         <Row>
-          <Text variant="strong" style={fixed.fill}>
+          <Text variant="strong" style={common.fill}>
             {copy.lock.toggle}
           </Text>
           <Toggle label={copy.lock.toggle} value={enabled} onChange={setLockEnabled} />

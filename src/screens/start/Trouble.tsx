@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
-import { fixed } from '@/components/layout';
+import { common } from '@/components/layout';
 import { EmptyState } from '@/components/Notice';
 import { copy } from '@/copy';
 import { space } from '@/theme/measures';
@@ -15,7 +15,7 @@ interface Props {
 /** Stands in for the whole app, so it depends on neither navigation nor the database. */
 export function Trouble({ cause, onRetry }: Props): ReactElement {
   return (
-    <SafeAreaView role="main" style={fixed.fill}>
+    <SafeAreaView role="main" style={common.fill}>
       <ScrollView contentContainerStyle={styles.content}>
         <EmptyState heading={1} {...copy.start[cause]}>
           <Button kind="primary" label={copy.tryAgain} onPress={onRetry} />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
-import { fixed, Row } from '@/components/layout';
+import { common, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { asUtc, shiftDay } from '@/domain/dates';
 import type { Day } from '@/domain/records';
-import { pickDay } from '@/state/today';
+import { pickDay } from '@/state/pickedDay';
 import { useCramped } from '@/theme/type';
 
 export function DateSwitcher({ day, today }: { day: Day; today: Day }): ReactElement {
@@ -16,7 +16,7 @@ export function DateSwitcher({ day, today }: { day: Day; today: Day }): ReactEle
   const named = { [today]: copy.today.title, [shiftDay(today, -1)]: copy.today.yesterday }[day];
   return (
     <Row wrap={cramped} spread>
-      <View aria-live="polite" style={cramped ? { width: '100%' } : fixed.fill}>
+      <View aria-live="polite" style={cramped ? { width: '100%' } : common.fill}>
         <Text variant="page" heading={1}>
           {named ?? format.weekday(date)}
         </Text>
@@ -26,13 +26,13 @@ export function DateSwitcher({ day, today }: { day: Day; today: Day }): ReactEle
         <IconButton
           icon="chevron-back"
           label={copy.today.previous}
-          onPress={() => pickDay(shiftDay(day, -1))}
+          onPress={() => pickDay('plan', shiftDay(day, -1))}
         />
         <IconButton
           icon="chevron-forward"
           label={copy.today.next}
           disabled={day === today}
-          onPress={() => pickDay(shiftDay(day, 1))}
+          onPress={() => pickDay('plan', shiftDay(day, 1))}
         />
       </Row>
     </Row>

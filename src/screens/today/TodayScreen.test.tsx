@@ -23,6 +23,7 @@ import { impactAsync, notificationAsync } from 'expo-haptics';
 import { ScrollView } from 'react-native';
 import * as line from '@/components/checklist/StepLine';
 import * as text from '@/components/Text';
+import { logError } from '@/device/log';
 
 const ticks = () =>
   sqlite.rows('SELECT * FROM completions').map((row) => `${row.date} ${row.stepNameSnapshot}`);
@@ -117,7 +118,7 @@ test("a tick redraws only its row and its section's count", async () => {
   texts.mockClear();
   await tick('Serum, AM');
   expect(rows.mock.calls.map(([props]) => props.name)).toEqual(['Serum']);
-  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['Serum', '2 of 4 done']);
+  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 'Serum']);
 });
 
 test('a tick has a light haptic, and finishing a routine a success one', async () => {
@@ -146,6 +147,26 @@ describe.each(['America/New_York', 'Europe/Berlin', 'Pacific/Auckland'])('in %s'
     expect(ticks()).toEqual(['2027-01-31 Cleanse', '2027-02-01 Cleanse']);
     expect(get('checkbox', 'Cleanse, AM')).toBeChecked();
   });
+});
+
+test('a picked day ends at midnight', async () => {
+  setClock(jan(4), '23:58');
+  await onboard();
+  await press('Previous day');
+  await settle(2 * 60_000);
+  expect(get('button', 'Next day')).toBeDisabled();
+});
+
+test('a tick that reports a failure is read again', async () => {
+  await onboard();
+  sqlite.before = (source) => {
+    if (source !== 'COMMIT') return;
+    sqlite.rows('COMMIT; BEGIN');
+    throw new Error('The answer was lost');
+  };
+  await tick('Cleanse, AM');
+  expect([ticks(), shows('1 of 3 done')]).toEqual([['2027-01-04 Cleanse'], true]);
+  expect(logError).toHaveBeenCalledWith(new Error('The answer was lost'));
 });
 
 test('a picked day ends on leaving the tab, and after five minutes away', async () => {

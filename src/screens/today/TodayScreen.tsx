@@ -4,12 +4,14 @@ import { Button } from '@/components/Button';
 import { RoutineSection } from '@/components/checklist/RoutineSection';
 import { AddButtons } from '@/components/journal/AddButtons';
 import { LoadFailed, Notice } from '@/components/Notice';
-import { BackButton, Screen, useBottomClearance } from '@/components/Screen';
+import { BackButton, Screen, useCoveredBottom } from '@/components/Screen';
 import { copy } from '@/copy';
 import { isEditable, monthOf } from '@/domain/dates';
 import { SLOTS, type Slot } from '@/domain/records';
-import { useChecklist, useMonth } from '@/state/checklist';
-import { pickDay, selectIsSmallHours } from '@/state/today';
+import { useToday } from '@/state/clock';
+import { useHistory } from '@/state/history';
+import { pickDay, useShownDay } from '@/state/pickedDay';
+import { useIsSmallHours } from '@/state/today';
 import { DateSwitcher } from './DateSwitcher';
 import { LastNightLink } from './LastNightLink';
 import { useRevealSlot } from './useRevealSlot';
@@ -21,12 +23,12 @@ function RoutinesLink({ slot }: { slot: Slot }): ReactElement {
 }
 
 export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElement {
-  const today = useChecklist((state) => state.today);
-  const picked = useChecklist((state) => state.picked);
-  const smallHours = useChecklist(selectIsSmallHours);
-  const day = picked ?? today;
-  const { ready, failed, retry } = useMonth(monthOf(day));
-  const { ref, measure } = useRevealSlot(useBottomClearance());
+  const today = useToday();
+  const smallHours = useIsSmallHours();
+  const day = useShownDay('plan');
+  const picked = day !== today;
+  const { data: ready, error, retry } = useHistory(monthOf(day));
+  const { ref, measure } = useRevealSlot(useCoveredBottom());
   const editable = isEditable(day, today);
 
   return (
@@ -36,10 +38,10 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
         <Notice
           calm={editable}
           text={editable ? copy.today.earlierDay : copy.checklist.tooOld}
-          action={{ label: copy.today.backToToday, onPress: () => pickDay(null) }}
+          action={{ label: copy.today.backToToday, onPress: () => pickDay('plan', null) }}
         />
       )}
-      {failed && <LoadFailed retry={retry} />}
+      {error && <LoadFailed retry={retry} />}
       {ready &&
         SLOTS.map((slot) => (
           <RoutineSection
@@ -47,8 +49,6 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
             day={day}
             slot={slot}
             view="plan"
-            readOnly={!editable}
-            followsClock={!picked}
             onLayout={measure(slot)}
             whenEmpty={!overDraft && <RoutinesLink slot={slot} />}
           >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { Card, fixed, Row } from '@/components/layout';
+import { Card, common, Row } from '@/components/layout';
 import { StepTile } from '@/components/stepParts';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
@@ -11,7 +11,7 @@ import { webOnly } from '@/components/webOnly';
 import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
 import { WEEKDAYS, type Step } from '@/domain/records';
-import { moveStep } from '@/state/routines';
+import { moveStep } from '@/state/steps';
 import { themed } from '@/theme/colors';
 import { size, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
@@ -24,7 +24,7 @@ interface Props {
   onDrag: () => void;
 }
 
-export function StepCard({ step, first, last, lifted, onDrag }: Props): ReactElement {
+export function RoutineLine({ step, first, last, lifted, onDrag }: Props): ReactElement {
   const styles = useStyles();
   const cramped = useCramped();
   const { navigate } = useNavigation();
@@ -35,7 +35,7 @@ export function StepCard({ step, first, last, lifted, onDrag }: Props): ReactEle
     details.unshift(activeDays.map(copy.weekdayShort).join(', '));
 
   return (
-    <Card gap="xs" testID="step-card" style={[styles.card, lifted && styles.lifted]}>
+    <Card gap="xs" testID="routine-line" style={[styles.card, lifted && styles.lifted]}>
       <Row gap="xs">
         <Tappable
           aria-label={copy.edit(name)}
@@ -43,8 +43,8 @@ export function StepCard({ step, first, last, lifted, onDrag }: Props): ReactEle
           style={styles.edit}
           onPress={() => navigate('StepEditor', { slot, step })}
         >
-          {!cramped && <StepTile kind={kind} />}
-          <View style={fixed.fill}>
+          {!cramped && <StepTile type={kind} />}
+          <View style={common.fill}>
             <Text variant="strong">{name}</Text>
             {details.map((detail, index) => (
               <Text key={index} variant="small" tone="onWash">
@@ -67,7 +67,7 @@ export function StepCard({ step, first, last, lifted, onDrag }: Props): ReactEle
         </Pressable>
       </Row>
       <Row gap="xs" wrap={cramped} style={styles.foot}>
-        <Text variant="small" tone="secondary" style={cramped ? styles.fullWidth : fixed.fill}>
+        <Text variant="small" tone="secondary" style={cramped ? styles.fullWidth : common.fill}>
           {guidance ? `${guidance.purpose} ${guidance.how}` : copy.routines.ownStep}
         </Text>
         <IconButton

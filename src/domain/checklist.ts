@@ -1,0 +1,43 @@
+import { isEditable } from './dates';
+import { itemsOn, routineOn, tally, type DayItem, type History, type Tally } from './history';
+import type { Day, Slot } from './records';
+
+/** `plan` is Today's list. `record` is Day detail's, with every tick under its saved name. */
+export type ChecklistView = 'plan' | 'record';
+
+/** One routine on one day, as it is shown. */
+export interface Checklist {
+  items: DayItem[];
+  count: Tally;
+  /** False if the routine had no steps at all, rather than none on this day. */
+  hasSteps: boolean;
+  /** A day before onboarding on which nothing was ticked. */
+  beforeStart: boolean;
+  editable: boolean;
+}
+
+export function checklistOn(
+  history: History,
+  day: Day,
+  slot: Slot,
+  view: ChecklistView,
+): Checklist {
+  const { today, onboardedOn } = history;
+  const wholeDay = itemsOn(history, day);
+  const items = wholeDay.filter((item) => item.slot === slot);
+  const underCurrentName = view === 'plan' && day === today;
+  return {
+    items: items
+      .filter((item) => view === 'record' || item.standing !== 'dropped')
+      .map((item) => (underCurrentName ? item : { ...item, name: item.tickedAs })),
+    count: tally(items),
+    hasSteps: routineOn(history, day).some((step) => step.slot === slot),
+    beforeStart: day < onboardedOn && day < today && !wholeDay.some((item) => item.done),
+    editable: isEditable(day, today),
+  };
+}
+
+/** The steps that the day scheduled and that are still to do. */
+export function stillOpen(items: readonly DayItem[]): DayItem[] {
+  return items.filter((item) => item.standing === 'scheduled' && !item.done);
+}

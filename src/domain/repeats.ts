@@ -1,0 +1,18 @@
+import { daysBetween, shiftDay, weekdayOf } from './dates';
+import type { Day, Rhythm, Step } from './records';
+
+export const RHYTHM_DAYS = { fewest: 2, most: 30 } as const;
+
+export function isDue(
+  { activeDays, rhythm }: Pick<Step, 'activeDays' | 'rhythm'>,
+  day: Day,
+): boolean {
+  if (!rhythm) return activeDays.includes(weekdayOf(day));
+  return day >= rhythm.from && daysBetween(rhythm.from, day) % rhythm.days === 0;
+}
+
+/** The first day of the rhythm that is not before `today`. */
+export function nextDue({ days, from }: Rhythm, today: Day): Day {
+  const beats = Math.max(0, Math.ceil(daysBetween(from, today) / days));
+  return shiftDay(from, beats * days);
+}

@@ -1,0 +1,29 @@
+import { WEEKDAYS, type ProductType, type Slot, type Step, type StepKind } from './records';
+
+/** The type that gives a step its icon: its starter's, else that of its first product. */
+export function typeOf({ kind, products }: Step): ProductType | null {
+  return kind ?? products[0]?.type ?? null;
+}
+
+export function blankStep(id: string, slot: Slot, name: string, kind: StepKind | null): Step {
+  const repeat = { activeDays: WEEKDAYS, rhythm: null };
+  return { id, slot, name, kind, ...repeat, position: 0, archived: false, products: [] };
+}
+
+export function inUse(steps: readonly Step[]): Step[] {
+  return steps.filter((step) => !step.archived);
+}
+
+/**
+ * A routine, archived steps included, with `step` at this place among those in use. The others keep
+ * their order, so that an archived step comes back to where it was.
+ */
+export function withStepAt(routine: readonly Step[], step: Step, place: number): Step[] {
+  if (inUse(routine)[place]?.id === step.id) {
+    return routine.map((other) => (other.id === step.id ? step : other));
+  }
+  const others = routine.filter(({ id }) => id !== step.id);
+  const follower = inUse(others)[Math.max(0, place)];
+  others.splice(follower ? others.indexOf(follower) : others.length, 0, step);
+  return others;
+}

@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { afterPaint } from '@/device/clock';
+import { logError } from '@/device/log';
+import { interruptedPick } from '@/device/picker';
+import { hasDraft } from '@/state/drafts';
+import { preparePhoto, sweepPhotos } from '@/state/photos';
+import { onReminderTap, rescheduleReminders } from '@/state/reminders';
+import { revealReminder } from '@/state/today';
+import type { ScreenProps } from './routes';
+
+type Navigation = ScreenProps<'Tabs'>['navigation'];
+
+function answerReminderTaps(navigation: Navigation): () => void {
+  return onReminderTap((slot) => {
+    revealReminder(slot);
+    if (hasDraft()) navigation.navigate('TodayOverDraft');
+    else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
+  });
+}
+
+async function reopenInterruptedPick(navigation: Navigation): Promise<void> {
+  const image = await preparePhoto(interruptedPick);
+  if (image) navigation.navigate('PhotoEditor', { source: 'today', image });
+}
+
+/** What follows Today's first paint. A job that fails loses nothing: the next start repeats it. */
+export function useStartUpJobs(navigation: Navigation): void {
+  useEffect(() => {
+    let mounted = true;
+    let stopListening: (() => void) | undefined;
+
+    // In this order: what the user waits for comes first, and the sweep would clear a picked file.
+    const jobs = [
+      afterPaint,
+      async () => void (stopListening = answerReminderTaps(navigation)),
+      () => reopenInterruptedPick(navigation),
+      rescheduleReminders,
+      sweepPhotos,
+    ];
+    const runJobs = async (): Promise<void> => {
+      for (const job of jobs) if (mounted) await job().catch(logError);
+    };
+    void runJobs();
+
+    return () => {
+      mounted = false;
+      stopListening?.();
+    };
+  }, [navigation]);
+}

@@ -1,0 +1,48 @@
+import { useShallow } from 'zustand/react/shallow';
+import { wasEverTicked } from '@/db/completions';
+import { readMonth } from '@/db/history';
+import { checklistOn, type Checklist, type ChecklistView } from '@/domain/checklist';
+import { monthOf } from '@/domain/dates';
+import type { History, MonthRecords, SavedTick } from '@/domain/history';
+import type { Day, Month, Slot } from '@/domain/records';
+import { useClock, useToday } from './clock';
+import { keyedRead, useRead, type Answer, type Read } from './queries';
+import { useRoutines } from './routines';
+import { useSettings } from './settings';
+import { useTickOverlay, withOverlay } from './tickOverlay';
+
+export function monthRead(month: Month): Read<MonthRecords> {
+  return keyedRead(['history', 'month', month], (sql) => readMonth(sql, month));
+}
+
+/** A month as it is saved. */
+export function useHistory(month: Month): Answer<History> {
+  const { data, error, retry } = useRead(monthRead(month));
+  const today = useToday();
+  const steps = useRoutines((state) => state.steps);
+  const onboardedOn = useSettings((state) => state.onboardedOn) ?? today;
+  return { data: data && { ...data, today, steps, onboardedOn }, error, retry };
+}
+
+/** For actions: a month as the screens show it at this moment, with the ticks that still wait. */
+export function historyShown(records: MonthRecords): History {
+  const { today } = useClock.getState();
+  const { steps } = useRoutines.getState();
+  const onboardedOn = useSettings.getState().onboardedOn ?? today;
+  const { unticked, waiting } = useTickOverlay.getState();
+  return withOverlay({ ...records, today, steps, onboardedOn }, unticked, waiting);
+}
+
+/** One routine on one day, with the ticks that still wait. Undefined until its month is read. */
+export function useChecklist(day: Day, slot: Slot, view: ChecklistView): Checklist | undefined {
+  const { data: history } = useHistory(monthOf(day));
+  const here = (tick: SavedTick): boolean => tick.date === day && tick.slot === slot;
+  const unticked = useTickOverlay(useShallow((state) => state.unticked.filter(here)));
+  const waiting = useTickOverlay(useShallow((state) => state.waiting.filter(here)));
+  return history && checklistOn(withOverlay(history, unticked, waiting), day, slot, view);
+}
+
+export function useWasEverTicked(stepId: string): boolean | undefined {
+  return useRead(keyedRead(['history', 'ticked', stepId], (sql) => wasEverTicked(sql, stepId)))
+    .data;
+}

@@ -1,0 +1,62 @@
+import {
+  notifyManager,
+  QueryCache,
+  QueryClient,
+  queryOptions,
+  useQuery,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { read, write } from '@/db/connection';
+import type { Sql } from '@/db/sql';
+import { logError } from '@/device/log';
+
+/** The first part of every query's key. A write names the topics that it outdates. */
+export type Topic = 'history' | 'steps' | 'products' | 'journal' | 'drafts';
+
+type Key = readonly [Topic, ...string[]];
+export type Read<T> = UseQueryOptions<T, Error, T, Key>;
+
+/** Only this app changes the database, so an answer holds until a write outdates it. */
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: logError }),
+  defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+});
+
+// The default waits for a timer, which on a phone is the next frame.
+notifyManager.setScheduler(queueMicrotask);
+
+export function keyedRead<T>(queryKey: Key, task: (sql: Sql) => Promise<T>): Read<T> {
+  return queryOptions({ queryKey, queryFn: () => read(task) });
+}
+
+export interface Answer<T> {
+  /** The latest answer. It stays while a newer one loads, and if that fails. */
+  data: T | undefined;
+  error: Error | null;
+  retry: () => void;
+}
+
+export function useRead<T>(options: Read<T>): Answer<T> {
+  const { data, error, refetch } = useQuery(options, queryClient);
+  return { data, error, retry: () => void refetch() };
+}
+
+/** Reads again what is on screen and forgets the rest, so that no screen opens on an old answer. */
+export async function outdate(topics: readonly Topic[]): Promise<void> {
+  await Promise.all(
+    topics.map((topic) => {
+      queryClient.removeQueries({ queryKey: [topic], type: 'inactive' });
+      return queryClient.invalidateQueries({ queryKey: [topic] });
+    }),
+  );
+}
+
+/** One transaction. It resolves once the screens have what it changed. */
+export async function save<T>(
+  outdated: readonly Topic[],
+  task: (sql: Sql) => Promise<T>,
+): Promise<T> {
+  const result = await write(task);
+  await outdate(outdated);
+  return result;
+}

@@ -1,0 +1,35 @@
+import { starterSteps } from '@/copy/starters';
+import { writeRoutine } from '@/db/routines';
+import type { Sql } from '@/db/sql';
+import { readAllSteps, writeSteps } from '@/db/steps';
+import { timestamp } from '@/device/clock';
+import { newId } from '@/device/ids';
+import type { Slot, StarterKey, Step } from '@/domain/records';
+import { planStarter, STARTERS, type StarterPlan } from '@/domain/starters';
+import { blankStep } from '@/domain/steps';
+import { attempt, type Outcome } from './attempt';
+import { keyedRead, useRead, type Answer } from './queries';
+import { editRoutines } from './routines';
+
+function offeredBy(starter: StarterKey, slot: Slot): Step[] {
+  return STARTERS[starter][slot].map((kind) =>
+    blankStep(newId(), slot, starterSteps[kind].name, kind),
+  );
+}
+
+/** Creates the routine from a starter, or changes it to one. Call it inside a transaction. */
+export async function applyStarter(sql: Sql, slot: Slot, starterKey: StarterKey): Promise<void> {
+  await writeRoutine(sql, { id: newId(), slot, starterKey, createdAt: timestamp() });
+  const plan = planStarter(await readAllSteps(sql, slot), offeredBy(starterKey, slot));
+  await writeSteps(sql, plan.steps, timestamp());
+}
+
+export function changeStarter(slot: Slot, starter: StarterKey): Promise<Outcome> {
+  return attempt(() => editRoutines((sql) => applyStarter(sql, slot, starter)));
+}
+
+/** What changing to this starter would do. */
+export function useStarterPlan(slot: Slot, starter: StarterKey): Answer<StarterPlan> {
+  const { data, ...rest } = useRead(keyedRead(['steps', slot], (sql) => readAllSteps(sql, slot)));
+  return { data: data && planStarter(data, offeredBy(starter, slot)), ...rest };
+}
