@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { StillnessContext, useSystemStillness } from '@/components/motion';
 import { applySystemTheme, startOver } from '@/device/system';
 import { Navigation } from '@/navigation/Navigation';
 import { Trouble } from '@/screens/start/Trouble';
+import { useGuardedWindow } from '@/state/lock';
 import { useSettings } from '@/state/settings';
 import { openApp, usePhase } from '@/state/start';
 import { palettes, SchemeContext } from '@/theme/colors';
@@ -29,6 +31,9 @@ export function App(): ReactElement | null {
   const { page } = palettes[scheme];
   const waiting = phase === 'opening' || !(fontsLoaded || fontError);
 
+  const barStyle = scheme === 'dark' ? 'light' : 'dark';
+
+  useGuardedWindow();
   useEffect(() => {
     if (waiting) return;
     applySystemTheme(choice, page);
@@ -40,7 +45,8 @@ export function App(): ReactElement | null {
     <SchemeContext value={scheme}>
       <StillnessContext value={reduceMotion}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: page }}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <StatusBar style={barStyle} />
+          <NavigationBar style={barStyle} />
           <View style={styles.column}>
             <ErrorBoundary FallbackComponent={Crashed}>
               {phase === 'ready' ? (

@@ -38,6 +38,8 @@ const config: ExpoConfig = {
   plugins: [
     // First in the list runs last, so it can undo what the others add.
     './plugins/withDeviceOnlyData',
+    // Built with Xcode 27, an app without a scene manifest stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {

@@ -90,8 +90,12 @@ test('no scanner, push service or update service is built in', () => {
 
 test('iOS excludes Documents from backups at each launch, before the app starts', () => {
   expect(ios('AppDelegate.swift')).toMatch(
-    /didFinishLaunchingWithOptions[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*startReactNative/,
+    /didFinishLaunchingWithOptions[^]*\.documentDirectory[^]*isExcludedFromBackup = true[^]*reactNativeFactory = factory/,
   );
+});
+
+test('iOS has a scene manifest', () => {
+  expect(ios('Info.plist')).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
 });
 
 test('iOS has no microphone or push entitlement', () => {

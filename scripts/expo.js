@@ -1,4 +1,6 @@
-// Expo's CLI without telemetry, and without its online checks and account.
+// Expo's CLI without telemetry. It is offline, and so has no account, unless `--online` is given.
+const online = process.argv.includes('--online');
+process.argv = process.argv.filter((argument) => argument !== '--online');
 process.env.EXPO_NO_TELEMETRY = '1';
-process.env.EXPO_OFFLINE ??= '1';
+if (!online) process.env.EXPO_OFFLINE ??= '1';
 require('expo/bin/cli');

@@ -14,6 +14,7 @@ import { moveStep } from '@/state/steps';
 import { chooseTheme, useSettings } from '@/state/settings';
 import { openApp } from '@/state/start';
 import { useTickOverlay } from '@/state/tickOverlay';
+import { tickAll } from '@/state/ticks';
 import { clearToast, useToast } from '@/state/toast';
 import {
   addStep,
@@ -60,6 +61,7 @@ async function failEachStatement(action) {
       expect(await everything()).not.toEqual(before);
       return;
     }
+    expect(statements).toBeGreaterThanOrEqual(failing);
     expect(await everything()).toEqual(before);
     expect(useToast.getState().message.text).toMatch(/^Couldn't save/);
   }
@@ -76,6 +78,9 @@ test.each(
   Object.entries({
     ticking: () => tapOn(jan(5), step('Moisturize').id),
     unticking: () => tapOn(jan(5), step('Cleanse').id),
+    'ticking all': () => tickAll({ view: 'plan', day: jan(5), slot: 'AM' }),
+    "adding a step's product": () =>
+      saveProduct(productDraft('Oil'), undefined, step('Moisturize').id),
     'adding a step': () => addStep('Toner', { productIds: [product.id] }),
     'changing a step': () => editStep('Cleanse', { name: 'Wash', productIds: [] }),
     'archiving a step': () => remove('Cleanse'),
@@ -107,7 +112,7 @@ test.each(
   await editStep('Cleanse', { productIds: [product.id] });
   await tap(jan(5), 'Cleanse');
   await addNote(noteDraft('Old'), 'progress');
-  await addPhoto(photoDraft(), 'progress');
+  await addPhoto(photoDraft({ date: jan(5) }), 'progress');
   [photo, note] = await read((sql) => readJournalPage(sql, 'all', 2));
   await changeReminder('AM', { enabled: true });
   await failEachStatement(action);

@@ -1,14 +1,18 @@
 // Drives the real screens by their accessible names.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { watchDevice } from '@/state/lifecycle';
 import { openApp } from '@/state/start';
 import { resetStores } from '@/state/store';
 import { App } from '../App';
+import { auth } from './standIns/authentication';
 
 export { screen };
 
 let listeners = [];
 let mounted;
+let stopWatching;
 
 beforeEach(() => {
   listeners = [];
@@ -18,6 +22,8 @@ beforeEach(() => {
     return { remove: () => (listeners = listeners.filter((other) => other !== listener)) };
   };
 });
+
+afterEach(() => stopWatching?.());
 
 /** Lets promises, renders and timers run. */
 export async function settle(ms = 50) {
@@ -32,8 +38,18 @@ export async function run(action) {
 /** A cold start: only the database and the files are as they were. */
 export async function launch() {
   mounted?.unmount();
+  stopWatching?.();
   resetStores();
   void openApp();
+  stopWatching = watchDevice();
+  mounted = render(<App />);
+  await settle();
+}
+
+/** Android rebuilds the activity: a new window and new screens, with all module state kept. */
+export async function rebuildActivity() {
+  mounted.unmount();
+  auth.covered = false;
   mounted = render(<App />);
   await settle();
 }
@@ -48,8 +64,10 @@ export async function awayFor(ms) {
   await appState('active');
 }
 
-export const get = (role, name) => screen.getByRole(role, { name });
-export const find = (role, name) => screen.queryByRole(role, { name });
+const onThisPhone = (role) => (role === 'tab' && Platform.OS === 'ios' ? 'button' : role);
+
+export const get = (role, name) => screen.getByRole(onThisPhone(role), { name });
+export const find = (role, name) => screen.queryByRole(onThisPhone(role), { name });
 export const shows = (text) => screen.queryAllByText(text).length > 0;
 export const routine = (slot) => within(screen.getByTestId(`routine-${slot}`));
 export const labels = (nodes) => nodes.map((node) => node.props.accessibilityLabel);
@@ -88,9 +106,14 @@ export async function type(name, text) {
 }
 
 /** What the system's picker reports when the user sets it. */
-export function setPicker(name, iso) {
-  const picker = screen.UNSAFE_getAllByProps({ 'aria-label': name })[0];
-  return run(() => picker.props.onValueChange({}, new Date(iso)));
+export async function setPicker(name, iso) {
+  let picker;
+  if (Platform.OS === 'ios') picker = screen.UNSAFE_getAllByProps({ 'aria-label': name })[0].props;
+  else {
+    await press(new RegExp(`^${name}, `));
+    [picker] = DateTimePickerAndroid.open.mock.lastCall;
+  }
+  await run(() => picker.onValueChange({}, new Date(iso)));
 }
 
 export async function toSummary(am = 'Basic', pm = 'Blank') {

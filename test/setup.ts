@@ -21,11 +21,20 @@ jest.mock(
   () => jest.requireActual('./standIns/authentication').localAuthentication,
 );
 jest.mock(
-  'expo-screen-capture',
+  '../node_modules/expo-screen-capture/build/ExpoScreenCapture',
   () => jest.requireActual('./standIns/authentication').screenCapture,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-haptics');
+jest.mock('../node_modules/expo-navigation-bar/src/ExpoNavigationBar', () => ({
+  setStyle: jest.fn(),
+  setHidden: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@/device/log');
 jest.mock(
   'react-native-safe-area-context',

@@ -48,19 +48,17 @@ interface IconButtonProps {
   icon: IconName;
   onPress: () => void;
   disabled?: boolean;
-  /** Without its ring. */
-  bare?: boolean;
 }
 
-export function IconButton({ label, icon, bare, ...rest }: IconButtonProps): ReactElement {
+export function IconButton({ label, icon, ...rest }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
       aria-label={label}
-      style={[styles.round, !bare && styles.ring, rest.disabled && styles.off]}
+      style={[styles.round, styles.ring, rest.disabled && styles.off]}
       {...rest}
     >
-      <Icon name={icon} tone={bare ? 'secondary' : 'text'} />
+      <Icon name={icon} />
     </Tappable>
   );
 }

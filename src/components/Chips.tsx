@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { haptics } from '@/device/haptics';
-import type { Problem } from '@/domain/validation';
 import { themed } from '@/theme/colors';
 import { radius, size, space, stroke } from '@/theme/measures';
 import { Labelled } from './Field';
@@ -17,45 +16,47 @@ interface Props<T> {
   /** What the chip shows, if shorter than its name. */
   textOf?: (option: T) => string;
   onPress: (option: T) => void;
-  problem?: Problem;
 }
 
-export function Chips<T extends string | number>(props: Props<T>): ReactElement {
-  const { label, role, options, selected, nameOf, textOf = nameOf, onPress, problem } = props;
+export function ChipGroup<T extends string | number>(props: Props<T>): ReactElement {
+  const { label, role, options, selected, nameOf, textOf = nameOf, onPress } = props;
   const styles = useStyles();
   const short = props.textOf !== undefined;
   return (
-    <Labelled label={label} problem={problem}>
-      <Row
-        wrap
-        gap={short ? 'xs' : 'sm'}
-        role={role === 'radio' ? 'radiogroup' : 'group'}
-        aria-label={label}
-      >
-        {options.map((option) => {
-          const on = selected.includes(option);
-          return (
-            <Tappable
-              key={option}
-              role={role}
-              aria-label={nameOf(option)}
-              aria-checked={on}
-              style={[styles.chip, short && styles.short, on && styles.on]}
-              onPress={() => {
-                haptics.chose();
-                onPress(option);
-              }}
-            >
-              <Text
-                variant={short ? 'smallStrong' : 'control'}
-                tone={on ? 'onAccent' : 'secondary'}
-              >
-                {textOf(option)}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </Row>
+    <Row
+      wrap
+      gap={short ? 'xs' : 'sm'}
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+    >
+      {options.map((option) => {
+        const on = selected.includes(option);
+        return (
+          <Tappable
+            key={option}
+            role={role}
+            aria-label={nameOf(option)}
+            aria-checked={on}
+            style={[styles.chip, short && styles.short, on && styles.on]}
+            onPress={() => {
+              haptics.chose();
+              onPress(option);
+            }}
+          >
+            <Text variant={short ? 'smallStrong' : 'control'} tone={on ? 'onAccent' : 'secondary'}>
+              {textOf(option)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function Chips<T extends string | number>(props: Props<T>): ReactElement {
+  return (
+    <Labelled label={props.label}>
+      <ChipGroup {...props} />
     </Labelled>
   );
 }

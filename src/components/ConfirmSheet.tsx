@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { common } from './layout';
 import { useSpring } from './motion';
 import { Text } from './Text';
+import { useMeantPress } from './useMeantPress';
 import { webOnly } from './webOnly';
 
 export interface Question {
@@ -27,12 +28,13 @@ export function ConfirmSheet(props: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useSpring(0, 80);
+  const pressScrim = useMeantPress(props.onDismiss);
   const question = useRef<View>(null);
   useEffect(() => (question.current ? lendFocus(question.current) : undefined), []);
 
   return (
     <View role="dialog" aria-modal aria-label={props.title} style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} style={common.fill} onPress={props.onDismiss} />
+      <Pressable aria-hidden tabIndex={-1} style={common.fill} onPress={pressScrim} />
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
         <ScrollView
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.wide }]}

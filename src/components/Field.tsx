@@ -1,19 +1,30 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { explain } from '@/copy/problems';
 import { lengthOf } from '@/domain/text';
 import { lengthProblem, type Problem, type TextRule } from '@/domain/validation';
 import { themed, useColors } from '@/theme/colors';
 import { radius, size, space, stroke } from '@/theme/measures';
 import { type } from '@/theme/type';
-import { Row, Stack } from './layout';
+import { useAnnouncement } from './announce';
+import { Row } from './layout';
+import { ScrollToContext } from './Scroll';
 import { Text } from './Text';
 
 export function ProblemLine({ problem }: { problem?: Problem }): ReactElement | null {
-  if (!problem) return null;
+  const text = problem && explain(problem);
+  useAnnouncement(text, true);
+  if (!text) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="small" tone="danger">
-      {explain(problem)}
+    <Text role="alert" variant="small" tone="danger">
+      {text}
     </Text>
   );
 }
@@ -21,14 +32,28 @@ export function ProblemLine({ problem }: { problem?: Problem }): ReactElement | 
 interface LabelledProps {
   label: string;
   aside?: string;
+  /** Why a save was refused. A form's first one is scrolled into view, and gets `onRefused`. */
   problem?: Problem;
+  onRefused?: () => void;
+  /** What would refuse a save, shown as the user types. */
+  warning?: Problem;
   children: ReactNode;
 }
 
 /** A control with its label above and its problem below. */
-export function Labelled({ label, aside, problem, children }: LabelledProps): ReactElement {
+export function Labelled(props: LabelledProps): ReactElement {
+  const { label, aside, problem, onRefused, warning, children } = props;
+  const scrollTo = useContext(ScrollToContext);
+  const ref = useRef<View>(null);
+  const reveal = useEffectEvent(() => {
+    if (ref.current && scrollTo(ref.current)) onRefused?.();
+  });
+  useEffect(() => {
+    if (problem) reveal();
+  }, [problem]);
+
   return (
-    <Stack gap="sm">
+    <View ref={ref} collapsable={false} style={useStyles().labelled}>
       <Row spread wrap>
         <Text variant="smallStrong">{label}</Text>
         {aside && (
@@ -38,8 +63,8 @@ export function Labelled({ label, aside, problem, children }: LabelledProps): Re
         )}
       </Row>
       {children}
-      <ProblemLine problem={problem} />
-    </Stack>
+      <ProblemLine problem={problem ?? warning} />
+    </View>
   );
 }
 
@@ -55,25 +80,26 @@ export function Field({ label, rule, problem, ...input }: Props): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const ref = useRef<TextInput>(null);
-  const shown = problem ?? (rule && lengthProblem(rule, input.value));
-
-  // Focus brings a field that blocks saving into view.
-  useEffect(() => {
-    if (problem) ref.current?.focus();
-  }, [problem]);
+  const warning = rule && lengthProblem(rule, input.value);
 
   return (
     <Labelled
       label={label}
       aside={rule && `${lengthOf(rule.tidy(input.value))} / ${rule.max}`}
-      problem={shown}
+      problem={problem}
+      warning={warning}
+      onRefused={() => ref.current?.focus()}
     >
       <TextInput
         ref={ref}
         aria-label={label}
         autoComplete="off"
         cursorColor={colors.accent}
-        style={[styles.input, input.multiline && styles.tall, !!shown && styles.invalid]}
+        style={[
+          styles.input,
+          input.multiline && styles.tall,
+          (problem ?? warning) && styles.invalid,
+        ]}
         {...input}
       />
     </Labelled>
@@ -81,8 +107,11 @@ export function Field({ label, rule, problem, ...input }: Props): ReactElement {
 }
 
 const useStyles = themed((colors) => ({
+  labelled: { gap: space.sm },
   input: {
     ...type.input.style,
+    // On iOS a line height sets a single line low in its field.
+    lineHeight: undefined,
     minHeight: size.segmented,
     paddingHorizontal: space.block,
     paddingVertical: space.md,
@@ -92,6 +121,11 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
     color: colors.text,
   },
-  tall: { minHeight: size.noteField.min, maxHeight: size.noteField.max, textAlignVertical: 'top' },
+  tall: {
+    lineHeight: type.input.style.lineHeight,
+    minHeight: size.noteField.min,
+    maxHeight: size.noteField.max,
+    textAlignVertical: 'top',
+  },
   invalid: { borderColor: colors.danger },
 }));

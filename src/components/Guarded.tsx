@@ -1,8 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
-import { unlock, useIsOpen, useLock } from '@/state/lock';
+import { unlock, useJournalAccess, useLock } from '@/state/lock';
 import { Button } from './Button';
+import { common } from './layout';
 import { EmptyState } from './Notice';
 import { Screen } from './Screen';
 
@@ -10,10 +12,12 @@ interface Props {
   /** The way out of the locked screen, and a question that it may raise. */
   top?: ReactNode;
   sheet?: ReactNode;
+  /** What can be done here without unlocking. */
+  otherwise?: ReactNode;
   children: ReactNode;
 }
 
-function Locked({ top, sheet }: Omit<Props, 'children'>): ReactElement {
+function Locked({ top, sheet, otherwise }: Omit<Props, 'children'>): ReactElement {
   const focused = useIsFocused();
   const due = useLock(({ locked, away, prompted }) => locked && !away && !prompted);
   useEffect(() => {
@@ -24,12 +28,25 @@ function Locked({ top, sheet }: Omit<Props, 'children'>): ReactElement {
     <Screen top={top} sheet={sheet}>
       <EmptyState heading={1} title={copy.lock.title} body={copy.lock.body}>
         <Button kind="primary" label={copy.lock.unlock} onPress={unlock} />
+        {otherwise}
       </EmptyState>
     </Screen>
   );
 }
 
-/** Mounts its screen only while the journal is open. State that must survive belongs above it. */
-export function Guarded({ children, ...frame }: Props): ReactNode {
-  return useIsOpen() ? children : <Locked {...frame} />;
+/**
+ * Mounts its screen only while the journal is unlocked, so state that must survive belongs above
+ * it. In the background it is hidden but keeps its place, and no frame of it shows on return.
+ */
+export function Guarded({ children, ...frame }: Props): ReactElement {
+  const access = useJournalAccess();
+  if (access === 'locked') return <Locked {...frame} />;
+  const hidden = access === 'hidden';
+  return (
+    <View collapsable={false} aria-hidden={hidden} style={[common.fill, hidden && styles.hidden]}>
+      {children}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { type ReactElement } from 'react';
+import { I18nManager, StyleSheet } from 'react-native';
 import { useColors, type Tone } from '@/theme/colors';
 import { iconSize } from '@/theme/measures';
 
@@ -12,5 +13,16 @@ interface Props {
 }
 
 export function Icon({ name, size = 'plain', tone = 'text' }: Props): ReactElement {
-  return <Ionicons aria-hidden name={name} size={iconSize[size]} color={useColors()[tone]} />;
+  const mirrored = I18nManager.isRTL && /-(back|forward)$/.test(name);
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={iconSize[size]}
+      color={useColors()[tone]}
+      style={mirrored && styles.mirrored}
+    />
+  );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -4,6 +4,7 @@ import { openSystemSettings } from '@/device/system';
 import { notify } from '@/state/toast';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
+import { useAnnouncement } from './announce';
 import { Button } from './Button';
 import { common, Stack } from './layout';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function Notice({ text, calm, action }: Props): ReactElement {
   return (
     <Stack
       gap="xs"
-      aria-live="polite"
+      {...useAnnouncement(text, true)}
       style={[styles.box, calm && styles.calm, action && styles.tight]}
     >
       <Text tone={calm ? 'onWash' : 'notice'}>{text}</Text>

@@ -33,7 +33,7 @@ export function Picker(props: PickerProps): ReactElement {
       />
     );
   }
-  const text = format[mode](options.value);
+  const text = format[mode](value);
   return (
     <Button
       label={text}

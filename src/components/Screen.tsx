@@ -1,20 +1,15 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  View,
-  type ScrollViewProps,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { copy } from '@/copy';
+import { noteTouch } from '@/state/pickedDay';
 import { themed } from '@/theme/colors';
-import { size, space } from '@/theme/measures';
+import { space } from '@/theme/measures';
 import { IconButton } from './Button';
+import { useKeyboardRoom } from './keyboard';
 import { common } from './layout';
+import { Scroll, useCoveredBottom } from './Scroll';
 import { ToastHost } from './ToastHost';
 import { webOnly } from './webOnly';
 
@@ -25,38 +20,7 @@ interface Props {
   /** Stays below the content. */
   footer?: ReactNode;
   sheet?: ReactNode;
-  /** The child is a list that scrolls by itself, and takes `useScrollProps()`. */
-  list?: boolean;
   gutter?: number;
-  scroll?: Pick<ScrollViewProps, 'onLayout'> & { ref: Ref<ScrollView> };
-}
-
-function useInTabs(): boolean {
-  return useContext(BottomTabBarHeightContext) !== undefined;
-}
-
-/** How much of the bottom edge the home bar and the floating tab bar cover. */
-export function useCoveredBottom(): number {
-  const inTabs = useInTabs();
-  return useSafeAreaInsets().bottom + space.block + (inTabs ? size.tabBar + space.md : 0);
-}
-
-type ScrollProps = Pick<
-  ScrollViewProps,
-  'keyboardShouldPersistTaps' | 'automaticallyAdjustKeyboardInsets'
-> & { contentContainerStyle: ViewStyle };
-
-export function useScrollProps(gutter: number = space.gutter): ScrollProps {
-  return {
-    keyboardShouldPersistTaps: 'handled',
-    // iOS: makes room for the keyboard, and scrolls the focused field clear of it.
-    automaticallyAdjustKeyboardInsets: true,
-    contentContainerStyle: {
-      paddingHorizontal: gutter,
-      paddingTop: space.block,
-      paddingBottom: useCoveredBottom(),
-    },
-  };
 }
 
 export function BackButton(): ReactElement {
@@ -64,54 +28,64 @@ export function BackButton(): ReactElement {
   return <IconButton label={copy.back} icon="chevron-back" onPress={navigation.goBack} />;
 }
 
-/** The frame of every screen: safe areas, scrolling, the keyboard, toasts and sheets. */
-export function Screen(props: Props): ReactElement {
-  const { children, top, footer, sheet, list, gutter = space.gutter, scroll } = props;
+/** Sees every touch, scrolling too, and takes none. */
+function watchTouch(): boolean {
+  noteTouch();
+  return false;
+}
+
+/** The frame of every screen: safe areas, the keyboard, toasts and sheets. */
+export function Frame({
+  children,
+  top,
+  footer,
+  sheet,
+  gutter = space.gutter,
+}: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
-  const inTabs = useInTabs();
-  const clearance = useCoveredBottom();
-  const { contentContainerStyle, ...scrollProps } = useScrollProps(gutter);
+  const covered = useCoveredBottom();
+  const keyboard = useKeyboardRoom();
   const sides = { paddingHorizontal: gutter };
 
   return (
-    <View role="main" style={[styles.page, { paddingTop: insets.top }]}>
-      <KeyboardAvoidingView
-        // Android is edge to edge, so its keyboard does not resize the window.
-        behavior={Platform.OS === 'android' ? 'padding' : undefined}
-        style={common.fill}
+    <View
+      role="main"
+      style={[styles.page, { paddingTop: insets.top }]}
+      onStartShouldSetResponderCapture={watchTouch}
+    >
+      <View
+        testID="frame"
+        style={[common.fill, { paddingBottom: keyboard }]}
         aria-hidden={!!sheet}
         {...webOnly({ inert: !!sheet })}
       >
         {top && <View style={[styles.top, sides]}>{top}</View>}
-        {list ? (
-          children
-        ) : (
-          <ScrollView
-            {...scrollProps}
-            {...scroll}
-            {...webOnly({ tabIndex: 0 })}
-            contentContainerStyle={[contentContainerStyle, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        )}
+        {children}
+        {focused && <ToastHost below={footer ? 0 : covered} />}
         {footer && (
           <View style={[styles.footer, sides, { paddingBottom: insets.bottom + space.wide }]}>
             {footer}
           </View>
         )}
-      </KeyboardAvoidingView>
+      </View>
       {sheet}
-      {focused && <ToastHost bottom={inTabs ? clearance : undefined} />}
     </View>
+  );
+}
+
+/** A frame around a column that scrolls. */
+export function Screen({ children, ...frame }: Props): ReactElement {
+  return (
+    <Frame {...frame}>
+      <Scroll gutter={frame.gutter}>{children}</Scroll>
+    </Frame>
   );
 }
 
 const useStyles = themed((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   top: { paddingTop: space.md, paddingBottom: space.xs },
-  content: { flexGrow: 1, gap: space.block },
   footer: { paddingTop: space.sm },
 }));

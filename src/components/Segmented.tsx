@@ -3,6 +3,8 @@ import { View } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { themed } from '@/theme/colors';
 import { radius, size, space, stroke } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
+import { common } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -18,23 +20,29 @@ interface Props<T extends string> {
 export function Segmented<T extends string>(props: Props<T>): ReactElement {
   const { options, value, names, onChange, setting } = props;
   const styles = useStyles();
+  const cramped = useCramped();
   return (
-    <View role={setting ? 'radiogroup' : 'tablist'} aria-label={setting} style={styles.track}>
+    <View
+      role={setting ? 'radiogroup' : 'tablist'}
+      aria-label={setting}
+      style={[styles.track, cramped && common.wrap]}
+    >
       {options.map((option) => {
         const on = option === value;
         return (
           <Tappable
             key={option}
+            aria-label={names?.[option] ?? option}
             {...(setting
               ? { role: 'radio', 'aria-checked': on }
               : { role: 'tab', 'aria-selected': on })}
-            style={[styles.segment, on && styles.on]}
+            style={[styles.segment, cramped ? common.grow : common.fill, on && styles.on]}
             onPress={() => {
               haptics.chose();
               onChange(option);
             }}
           >
-            <Text variant="control" tone={on ? 'onWash' : 'secondary'}>
+            <Text variant="control" tone={on ? 'onWash' : 'secondary'} style={common.centerText}>
               {names?.[option] ?? option}
             </Text>
           </Tappable>
@@ -47,7 +55,6 @@ export function Segmented<T extends string>(props: Props<T>): ReactElement {
 const useStyles = themed((colors) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     minHeight: size.segmented,
     padding: space.hair,
     borderRadius: size.segmented / 2,
@@ -56,8 +63,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
   },
   segment: {
-    flexGrow: 1,
-    minWidth: '33%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.sm,

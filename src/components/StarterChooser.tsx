@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { starterNames, starterSteps, starterSummaries } from '@/copy/starters';
+import { purposeOf, starterNames, starterSteps, starterSummaries } from '@/copy/starters';
 import { haptics } from '@/device/haptics';
 import { STARTER_KEYS, type Slot, type StarterKey, type StepKind } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
@@ -42,7 +42,7 @@ function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactEleme
           <View style={styles.step}>
             <Text variant="control">{starterSteps[kind].name}</Text>
             <Text variant="small" tone="secondary">
-              {starterSteps[kind][slot].purpose}
+              {purposeOf(kind, slot)}
             </Text>
           </View>
         </Row>
@@ -61,7 +61,7 @@ export function StarterChooser({ slot, value, onChange, blankNote }: Props): Rea
         const kinds = STARTERS[starter][slot];
         const summary = on || kinds.length === 0 ? starterSummaries[starter] : contents(kinds);
         const inside = kinds.length
-          ? kinds.map((kind) => `${starterSteps[kind].name}: ${starterSteps[kind][slot].purpose}`)
+          ? kinds.map((kind) => `${starterSteps[kind].name}: ${purposeOf(kind, slot)}`)
           : [blankNote];
         return (
           <Tappable

@@ -1,5 +1,6 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -8,6 +9,7 @@ import {
 } from 'react-native';
 import { motion, size } from '@/theme/measures';
 import { useStillness } from './motion';
+import { useMeantPress } from './useMeantPress';
 import { webOnly } from './webOnly';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -18,18 +20,22 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: large enough for a thumb, and it shows the press. */
 export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactElement {
   const still = useStillness();
+  const press = useMeantPress(onPress, rest['aria-label']);
 
   // react-native-web answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent): void => {
     if (event.key !== ' ' || role === 'button' || rest.disabled) return;
     event.preventDefault();
-    if (!event.repeat) onPress();
+    if (!event.repeat) press();
   };
 
   return (
     <Pressable
-      role={role}
-      onPress={() => onPress()}
+      // VoiceOver has no trait for a tab.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
+      onPress={press}
+      // Without this, VoiceOver's press would arrive as a touch.
+      onAccessibilityTap={rest.disabled ? undefined : () => press()}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,76 +1,99 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { useToast, type ToastMessage } from '@/state/toast';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, View, type ViewProps } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { arriveAtScreen, clearToast, useToast, type ToastMessage } from '@/state/toast';
 import { themed } from '@/theme/colors';
 import { motion, radius, size, space } from '@/theme/measures';
+import { useAnnouncement } from './announce';
+import { Stack } from './layout';
 import { useStillness } from './motion';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-function Bubble({ text, detail }: ToastMessage): ReactElement {
+type BubbleProps = Pick<ViewProps, 'onLayout'> & { message: ToastMessage };
+
+function Bubble({ message: { text, detail, action }, onLayout }: BubbleProps): ReactElement {
+  const styles = useStyles();
   return (
-    <View role="alert" style={useStyles().bubble}>
-      <Text variant="control" tone="page">
-        {text}
-      </Text>
-      {detail && (
-        <Text variant="small" tone="page">
-          {detail}
+    <View style={styles.bubble} onLayout={onLayout}>
+      <Stack role="alert" gap="xs" style={styles.words}>
+        <Text variant="control" tone="page">
+          {text}
         </Text>
+        {detail && (
+          <Text variant="small" tone="page">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {action && (
+        <Tappable
+          aria-label={action.label}
+          style={styles.action}
+          onPress={() => {
+            clearToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="control" tone="wash">
+            {action.label}
+          </Text>
+        </Tappable>
       )}
     </View>
   );
 }
 
-const config: ToastConfig = {
-  success: ({ text1, text2 }) => (text1 ? <Bubble text={text1} detail={text2} /> : null),
-};
-
 interface Props {
-  /** Shows it this far from the bottom. Without it, it shows at the top, clear of any keyboard. */
-  bottom?: number;
+  /** The room to leave under it, for the bars. */
+  below: number;
 }
 
-function Showing({ message, bottom }: Props & { message: ToastMessage }): ReactElement {
-  const insets = useSafeAreaInsets();
+/** It takes its room from the foot of the content, so it covers nothing and moves no row. */
+function Strip({ message, below }: Props & { message: ToastMessage }): ReactElement {
+  const styles = useStyles();
   const still = useStillness();
+  const [height, setHeight] = useState<number>(size.target);
+  useAnnouncement([message.text, message.detail].filter(Boolean).join(' '), true);
 
   useEffect(() => {
-    Toast.show({ text1: message.text, text2: message.detail, autoHide: false });
-    AccessibilityInfo.announceForAccessibility([message.text, message.detail].join(' '));
+    Keyboard.dismiss();
+    Toast.show({ autoHide: false });
   }, [message]);
 
+  const bubble = (
+    <Bubble message={message} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />
+  );
   return (
-    <View style={useStyles().layer}>
+    <View style={[styles.strip, { height, marginBottom: below }]}>
       <Toast
-        config={config}
+        config={{ success: () => bubble }}
         swipeable={false}
-        position={bottom ? 'bottom' : 'top'}
-        bottomOffset={bottom}
-        topOffset={insets.top + size.target + space.wide}
+        topOffset={0}
         animationConfig={{ type: 'timing', duration: still ? 0 : motion.quick }}
       />
     </View>
   );
 }
 
-/** Mounted by the screen in front, because an iOS modal would hide a host beneath it. */
-export function ToastHost({ bottom }: Props): ReactElement | null {
-  const message = useToast((state) => state.message);
-  return message && <Showing message={message} bottom={bottom} />;
+/** Mounted by the screen in front. The message and its lifetime are the store's. */
+export function ToastHost({ below }: Props): ReactElement | null {
+  const message = useToast((state) => (state.forNextScreen ? null : state.message));
+  const [left] = useState(message);
+  useEffect(() => arriveAtScreen(left), [left]);
+  return message && message !== left ? <Strip message={message} below={below} /> : null;
 }
 
 const useStyles = themed((colors) => ({
-  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  strip: { marginTop: space.sm, overflow: 'hidden' },
   bubble: {
-    pointerEvents: 'none',
     alignSelf: 'stretch',
-    gap: space.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
     marginHorizontal: space.gutter,
-    paddingHorizontal: space.block,
-    paddingVertical: space.md,
     borderRadius: radius.choice,
     backgroundColor: colors.text,
   },
+  words: { flex: 1, paddingHorizontal: space.block, paddingVertical: space.md },
+  action: { justifyContent: 'center', paddingHorizontal: space.block },
 }));

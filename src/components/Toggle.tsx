@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, I18nManager, View } from 'react-native';
 import { haptics } from '@/device/haptics';
 import { themed } from '@/theme/colors';
 import { radius, size } from '@/theme/measures';
+import { Card, common, Row } from './layout';
 import { useSpring } from './motion';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const TRAVEL = size.switchTrack - size.switchThumb - 2 * size.switchInset;
 
 interface Props {
   label: string;
@@ -15,7 +19,8 @@ interface Props {
 /** Moves only when `value` does, so it never shows "on" while a permission is still in question. */
 export function Toggle({ label, value, onChange }: Props): ReactElement {
   const styles = useStyles();
-  const translateX = useSpring(value ? 20 : 0);
+  // Transforms are not mirrored with the layout.
+  const translateX = useSpring(value ? (I18nManager.isRTL ? -TRAVEL : TRAVEL) : 0);
   return (
     <Tappable
       role="switch"
@@ -31,6 +36,22 @@ export function Toggle({ label, value, onChange }: Props): ReactElement {
         <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
       </View>
     </Tappable>
+  );
+}
+
+export function ToggleCard({ hint, ...toggle }: Props & { hint: string }): ReactElement {
+  return (
+    <Card gap="xs">
+      <Row>
+        <Text variant="strong" style={common.fill}>
+          {toggle.label}
+        </Text>
+        <Toggle {...toggle} />
+      </Row>
+      <Text variant="small" tone="secondary">
+        {hint}
+      </Text>
+    </Card>
   );
 }
 

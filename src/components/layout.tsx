@@ -27,6 +27,10 @@ export function Card({ gap = 'md', style, ...rest }: Props): ReactElement {
   return <Stack gap={gap} style={[useSurface().card, style]} {...rest} />;
 }
 
+export function Divider(): ReactElement {
+  return <View style={useSurface().divider} />;
+}
+
 const gaps = StyleSheet.create(
   Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
 );

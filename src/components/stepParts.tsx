@@ -37,16 +37,17 @@ export function StepTile({ type, bare }: TileProps): ReactElement {
 interface RailProps {
   index: number;
   last: boolean;
+  done?: boolean;
 }
 
 /** A step's number, on the thin line that joins it to its neighbours. */
-export function StepRail({ index, last }: RailProps): ReactElement {
+export function StepRail({ index, last, done }: RailProps): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.rail}>
       <View style={[styles.line, index > 0 && styles.drawn]} />
-      <View style={styles.dot}>
-        <Text variant="tiny" tone="secondary" style={styles.number}>
+      <View style={[styles.dot, done && styles.tinted]}>
+        <Text variant="tiny" tone={done ? 'onWash' : 'secondary'} style={styles.number}>
           {index + 1}
         </Text>
       </View>
@@ -56,10 +57,10 @@ export function StepRail({ index, last }: RailProps): ReactElement {
 }
 
 /** The filled circle lies over the ring all the time, so that a tick mounts nothing. */
-export function TickCircle({ on, faded }: { on: boolean; faded?: boolean }): ReactElement {
+export function TickCircle({ on }: { on: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.ring, faded && styles.faded]}>
+    <View style={styles.ring}>
       <View style={on ? styles.filled : styles.unfilled}>
         <Icon name="checkmark" size="button" tone="onAccent" />
       </View>
@@ -112,9 +113,9 @@ const useStyles = themed((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  tinted: { borderColor: colors.wash, backgroundColor: colors.wash },
   number: { flexShrink: 0 },
   ring: { ...circle, borderWidth: stroke.control, borderColor: colors.outline },
   filled: { ...circle, backgroundColor: colors.accent },
   unfilled: { ...circle, opacity: 0 },
-  faded: { opacity: 0.45 },
 }));

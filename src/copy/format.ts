@@ -1,17 +1,38 @@
-const utc = (options: Intl.DateTimeFormatOptions): ((date: Date) => string) => {
-  let formatter: Intl.DateTimeFormat | undefined;
-  return (date) => {
-    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-    return formatter.format(date);
-  };
-};
+import { asUtc } from '@/domain/dates';
+import type { Day, Month, Time } from '@/domain/records';
 
-/** Dates and times in the device's locale. Each reads the Date's UTC fields: see `asUtc`. */
+/** Whatever the locale prefers, the calendar and the digits are those of the grid. */
+const LIKE_THE_GRID = { timeZone: 'UTC', calendar: 'gregory', numberingSystem: 'latn' };
+
+function formatter<T>(
+  options: Intl.DateTimeFormatOptions,
+  toDate: (value: T) => Date,
+): (value: T) => string {
+  let built: Intl.DateTimeFormat | undefined;
+  return (value) => {
+    built ??= new Intl.DateTimeFormat(undefined, { ...options, ...LIKE_THE_GRID });
+    return built.format(toDate(value));
+  };
+}
+
+const ofDay = (day: Day): Date => asUtc(day);
+const ofMonth = (month: Month): Date => asUtc(`${month}-01`);
+const ofTime = (time: Time): Date => asUtc('2001-01-01', time);
+/** 2001 began on a Monday. */
+const ofWeekday = (weekday: number): Date => asUtc(`2001-01-0${weekday}`);
+
+/** Dates and times in the device's locale. */
 export const format = {
-  day: utc({ weekday: 'long', day: 'numeric', month: 'long' }),
-  fullDay: utc({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
-  date: utc({ day: 'numeric', month: 'long', year: 'numeric' }),
-  month: utc({ month: 'long', year: 'numeric' }),
-  weekday: utc({ weekday: 'long' }),
-  time: utc({ hour: 'numeric', minute: '2-digit' }),
+  day: formatter({ weekday: 'long', day: 'numeric', month: 'long' }, ofDay),
+  shortDay: formatter({ weekday: 'short', day: 'numeric', month: 'short' }, ofDay),
+  fullDay: formatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }, ofDay),
+  date: formatter({ day: 'numeric', month: 'long', year: 'numeric' }, ofDay),
+  shortDate: formatter({ day: 'numeric', month: 'short', year: 'numeric' }, ofDay),
+  month: formatter({ month: 'long', year: 'numeric' }, ofMonth),
+  monthName: formatter({ month: 'long' }, ofMonth),
+  shortMonthName: formatter({ month: 'short' }, ofMonth),
+  weekday: formatter({ weekday: 'long' }, ofWeekday),
+  shortWeekday: formatter({ weekday: 'short' }, ofWeekday),
+  weekdayLetter: formatter({ weekday: 'narrow' }, ofWeekday),
+  time: formatter({ hour: 'numeric', minute: '2-digit' }, ofTime),
 };

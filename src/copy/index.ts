@@ -1,7 +1,17 @@
-import type { Step } from '@/domain/records';
+import type { ProductType, Step, StepKind } from '@/domain/records';
 import { count } from './count';
 
-const weekdays = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const productTypes: Record<ProductType, string> = {
+  cleanser: 'Cleanser',
+  toner: 'Toner',
+  serum: 'Serum',
+  treatment: 'Treatment',
+  moisturizer: 'Moisturizer',
+  sunscreen: 'Sunscreen',
+  oil: 'Oil',
+  mask: 'Mask',
+  other: 'Other',
+};
 
 export const copy = {
   appName: 'Skincare Routine Journal',
@@ -15,8 +25,6 @@ export const copy = {
   saveFailed: "Couldn't save that. Nothing was changed. Please try again.",
   loadFailed: "Couldn't load this. Nothing is lost.",
   edit: (name: string): string => `Edit ${name}`,
-  weekday: (day: number): string => weekdays[day - 1] ?? '',
-  weekdayShort: (day: number): string => weekdays[day - 1]?.slice(0, 3) ?? '',
   tabs: { Today: 'Today', Routines: 'Routines', Progress: 'Progress', Settings: 'Settings' },
 
   start: {
@@ -62,6 +70,7 @@ export const copy = {
     changeHint: (slot: string): string =>
       `For your ${slot} routine, from today. Earlier days stay as they are.`,
     use: 'Use this starter',
+    result: 'Your routine will be',
     kept: 'Kept',
     added: 'Added',
     removed: 'Removed',
@@ -79,8 +88,15 @@ export const copy = {
     toRoutines: 'Go to Routines',
     addedLater: 'Added later',
     dropped: 'No longer scheduled',
-    tooOld: 'Read-only. Only today and the 6 days before it can be changed.',
-    future: "Read-only. This day hasn't come yet.",
+    beforeStart: 'Before you began',
+    notTicked: 'Not ticked',
+    readOnly: {
+      past: 'Only the last 7 days can be changed.',
+      future: "This day hasn't come yet.",
+    },
+    tickAll: 'Tick all',
+    tickedAll: (steps: number, slot: string): string => `Ticked ${count(steps, `${slot} step`)}`,
+    undo: 'Undo',
     tickFailed: "Couldn't save that tick. Please try again.",
   },
 
@@ -89,26 +105,49 @@ export const copy = {
     yesterday: 'Yesterday',
     previous: 'Previous day',
     next: 'Next day',
-    earlierDay: 'You are looking at an earlier day.',
+    earlierDay: 'Ticks count for this earlier day.',
     backToToday: 'Back to today',
     lastNight: "Finish last night's routine",
+    pastMidnight: (weekday: string): string =>
+      `It is past midnight, so ticks below count for ${weekday}.`,
   },
 
   routines: {
     addStep: 'Add step',
     emptyHint: 'Begin with a starter, or add steps of your own.',
-    ownStep: 'A step of your own.',
-    moveUp: (name: string): string => `Move up, ${name}`,
-    moveDown: (name: string): string => `Move down, ${name}`,
+  },
+
+  guide: {
+    link: 'How to',
+    title: { AM: 'Your morning, step by step', PM: 'Your evening, step by step' },
+    caution: 'Begin one new product at a time. A label or your clinician comes first.',
+    listedAs: (name: string): string => `In your routine as ${name}`,
+    how: 'How',
+    amount: 'How much',
+    lookFor: 'Look for',
+    add: (kind: StepKind): string => `Add your ${kind}`,
+    use: (product: string): string => `Use ${product}`,
   },
 
   step: {
-    newTitle: 'New step',
-    editTitle: 'Edit step',
+    newTitle: (slot: string): string => `New ${slot} step`,
+    editTitle: (slot: string): string => `Edit ${slot} step`,
     name: 'Step name',
+    stillYour: (kind: StepKind): string => `Still your ${kind} step`,
+    stillYourHint: 'On, it keeps its directions and follows your starter. Off, it is your own.',
+    repeats: 'Repeats',
+    modes: { weekdays: 'On weekdays', rhythm: 'Every few days' },
     days: 'Days',
+    clearDays: 'Clear days',
+    everyDay: 'Every day',
+    fewerDays: 'Fewer days',
+    moreDays: 'More days',
+    nextOn: 'Next on',
+    place: 'Place',
+    after: (name?: string): string => (name ? `After ${name}` : 'First'),
+    moveUp: 'Move up',
+    moveDown: 'Move down',
     products: 'Products',
-    moreProducts: (n: number): string => `Search to find ${n} more.`,
     deleteTitle: (name: string): string => `Delete ${name}?`,
     deleteBody: 'It leaves your routine. Days on which you ticked it will still show it.',
     deleteUntickedBody:
@@ -140,29 +179,35 @@ export const copy = {
       return names.length ? `It will be detached from ${names.join(', ')}.` : 'No step uses it.';
     },
     deleteConfirm: 'Delete product',
-    types: {
-      cleanser: 'Cleanser',
-      toner: 'Toner',
-      serum: 'Serum',
-      treatment: 'Treatment',
-      moisturizer: 'Moisturizer',
-      sunscreen: 'Sunscreen',
-      oil: 'Oil',
-      mask: 'Mask',
-      other: 'Other',
-    },
+    saved: 'Product saved to your library',
+    types: productTypes,
+    details: (brand: string | null, type: ProductType): string =>
+      [brand, productTypes[type]].filter(Boolean).join(' · '),
   },
 
   calendar: {
     previous: 'Previous month',
     next: 'Next month',
+    choose: (month: string): string => `Choose month, ${month}`,
+    previousYear: 'Previous year',
+    nextYear: 'Next year',
+    steps: 'Steps this month',
+    days: (n: number): string => count(n, 'day'),
+    noSteps: 'No step was due or ticked in this month.',
     fullDays: (n: number): string => `Days with every step done this month: ${n}`,
-    legend: { full: 'All done', partial: 'Some', none: 'None', unscheduled: 'Not scheduled' },
+    legend: {
+      full: 'All done',
+      partial: 'Some',
+      none: 'None',
+      unscheduled: 'Not scheduled',
+      entry: 'Journal entry',
+    },
     spoken: {
       full: 'all steps done',
       partial: 'some steps done',
       none: 'no steps done',
       unscheduled: 'not scheduled',
+      entry: 'journal entry',
     },
   },
 
@@ -221,7 +266,10 @@ export const copy = {
       unreadable: "That file isn't a picture that this device can open.",
       storage: 'The device may be out of space. Free some, then try again.',
       camera: "The camera isn't available. Try again, or choose from your library.",
+      library: "The library couldn't hand that picture over. Try again, or choose another.",
     },
+    libraryDenied:
+      'Photo access is off for this app. Allow it in system settings, or use the camera.',
     cameraDenied:
       'Camera access is off for this app. Allow it in system settings, or choose from your library.',
     missing: 'Photo file is missing',
@@ -229,6 +277,7 @@ export const copy = {
     zoomHint: 'Pinch or double-tap to zoom.',
     compare: 'Compare',
     compareHint: 'Choose a photo to see beside this one.',
+    chooseAnother: 'Choose another',
     compareAlone: 'Add a second photo to compare it with this one.',
     deleteTitle: 'Delete this photo?',
     deleteBody: "It is removed from this device. This can't be undone.",

@@ -1,23 +1,27 @@
-interface Guidance {
-  purpose: string;
-  how: string;
-}
+import type { Slot, StepKind } from '@/domain/records';
 
-interface StarterStep {
+interface StarterStep extends Record<Slot, { purpose: string; how: string }> {
   name: string;
-  AM: Guidance;
-  PM: Guidance;
+  /** The few words that stand under it on Today until it has a product. */
+  hint: string;
+  amount: string;
+  lookFor: string;
+  aside?: string;
 }
 
-const sunscreen: Guidance = {
-  purpose: 'Broad spectrum, SPF 30 or higher.',
-  how: 'Put it on last, and again every two hours outdoors.',
+const sunscreen = {
+  purpose: 'Shields your skin from the sun.',
+  how: 'Put it on last, 15 minutes before going out. Repeat every two hours outdoors, and after swimming or sweating.',
 };
 
 /** The starters' steps, by kind. */
-export const starterSteps = {
+export const starterSteps: Record<StepKind, StarterStep> = {
   cleanser: {
     name: 'Cleanse',
+    hint: 'Fingertips, lukewarm water',
+    amount: 'A small amount.',
+    lookFor:
+      'Gentle and non-abrasive, with no alcohol. Creamy for dry skin, a gel or foam for oily skin.',
     AM: {
       purpose: 'A fresh start after the night.',
       how: 'Wash gently with fingertips and lukewarm water, then pat dry.',
@@ -29,17 +33,25 @@ export const starterSteps = {
   },
   serum: {
     name: 'Serum',
+    hint: 'A few drops on damp skin',
+    amount: 'A few drops.',
+    lookFor: 'Hyaluronic acid or glycerin.',
+    aside: 'You can change its days in Routines.',
     AM: {
-      purpose: 'An optional light layer for the day.',
-      how: 'Smooth on a little after cleansing, under your moisturizer.',
+      purpose: 'A light layer of hydration for the day.',
+      how: 'Smooth it onto damp skin after cleansing, under your moisturizer.',
     },
     PM: {
-      purpose: 'An optional light layer for the night.',
-      how: 'Smooth a little onto clean skin, before your moisturizer.',
+      purpose: 'A light layer of hydration for the night.',
+      how: 'Smooth it onto clean, damp skin, before your moisturizer.',
     },
   },
   moisturizer: {
     name: 'Moisturize',
+    hint: 'While skin is still damp',
+    amount: 'A thin layer.',
+    lookFor:
+      'A cream for dry skin, a gel or lotion for oily skin. Fragrance-free if your skin is sensitive.',
     AM: {
       purpose: 'Holds water in through the day.',
       how: 'Apply while your skin is still damp, before sunscreen.',
@@ -49,14 +61,27 @@ export const starterSteps = {
       how: 'Apply last, while your skin is still damp.',
     },
   },
-  sunscreen: { name: 'Sunscreen', AM: sunscreen, PM: sunscreen },
-} satisfies Record<string, StarterStep>;
+  sunscreen: {
+    name: 'Sunscreen',
+    hint: 'Two finger lengths, last',
+    amount: 'Two finger lengths for the face.',
+    lookFor: 'Broad spectrum, SPF 30 or higher.',
+    AM: sunscreen,
+    PM: sunscreen,
+  },
+};
 
 export const starterNames = { basic: 'Basic', hydrating: 'Hydrating', blank: 'Blank' };
 
 /** What a starter's card says once it is open. */
 export const starterSummaries = {
   basic: 'The essentials, and nothing more',
-  hydrating: 'Basic, with a serum for dry days',
+  hydrating: 'Basic, with a hydrating serum',
   blank: 'Add your own steps',
 };
+
+/** What a step is for, as its starter's card says it. */
+export function purposeOf(kind: StepKind, slot: Slot): string {
+  const { aside, [slot]: guidance } = starterSteps[kind];
+  return aside ? `${guidance.purpose} ${aside}` : guidance.purpose;
+}

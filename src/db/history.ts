@@ -1,3 +1,4 @@
+import { FIRST_DAY, rangeOf } from '@/domain/dates';
 import type { MonthRecords, RecordedDay } from '@/domain/history';
 import type { Day, Month, Step } from '@/domain/records';
 import { readFirstTickDay, readTicks } from './completions';
@@ -42,7 +43,7 @@ const DAYS_IN_FORCE = `
   UNION SELECT days.* FROM settings JOIN days ON date = onboardedOn`;
 
 export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
-  const range: [Day, Day] = [`${month}-01`, `${month}-31`];
+  const range = rangeOf(month);
   const [dayRows, stepRows, ticks, firstTickOn] = await Promise.all([
     sql.getAllAsync<Stored<RecordedDay> & { date: Day }>(`${DAYS_IN_FORCE} ORDER BY date`, range),
     sql.getAllAsync<StoredStep & { version: number }>(
@@ -63,4 +64,16 @@ export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
   const versions: Record<number, Step[]> = {};
   for (const { version, ...row } of stepRows) (versions[version] ??= []).push(parseStep(row));
   return { days, versions, ticks, firstTickOn };
+}
+
+/** The earliest date with a tick or an entry, or of onboarding. Unreal dates of format 1 are left out. */
+export async function readFirstRecordDay(sql: Sql): Promise<Day | null> {
+  const firstIn = (table: string): string =>
+    `SELECT min(date) FROM ${table} WHERE date >= ?1 AND length(date) = length(?1)`;
+  const [row] = await sql.getAllAsync<{ day: Day | null }>(
+    `SELECT min(day) AS day FROM (SELECT onboardedOn AS day FROM settings
+     UNION ALL ${['completions', 'notes', 'photos'].map(firstIn).join(' UNION ALL ')})`,
+    [FIRST_DAY],
+  );
+  return row?.day ?? null;
 }

@@ -1,4 +1,11 @@
-import { oldestFirst, type Day, type JournalEntry, type JournalFilter } from '@/domain/records';
+import { rangeOf } from '@/domain/dates';
+import {
+  oldestFirst,
+  type Day,
+  type JournalEntry,
+  type JournalFilter,
+  type Month,
+} from '@/domain/records';
 import type { Sql, SqlValue } from './sql';
 
 const TABLES = { all: ['notes', 'photos'], notes: ['notes'], photos: ['photos'] } as const;
@@ -36,4 +43,15 @@ export async function readJournalPage(
 
 export function readJournalDay(sql: Sql, day: Day): Promise<JournalEntry[]> {
   return newestFirst(sql, 'all', 'date = ?', [day], -1);
+}
+
+/** The days of a month that have a note or a photo. */
+export async function readEntryDays(sql: Sql, month: Month): Promise<Day[]> {
+  const rows = await sql.getAllAsync<{ date: Day }>(
+    TABLES.all
+      .map((table) => `SELECT date FROM ${table} WHERE date BETWEEN ?1 AND ?2`)
+      .join(' UNION '),
+    rangeOf(month),
+  );
+  return rows.map((row) => row.date);
 }

@@ -17,10 +17,17 @@ export async function askForProof(): Promise<Proof> {
   return success ? 'confirmed' : 'refused';
 }
 
-/** Android can hide the app switcher's snapshot only by blocking screenshots too. */
-export function coverAppSwitcher(covered: boolean): Promise<void> {
+let androidTag = 0;
+
+/**
+ * Android can hide the app switcher's snapshot only by blocking screenshots too. The library skips
+ * a tag that it holds, even for a new window, so each call takes a new one and then frees the old.
+ */
+export async function coverAppSwitcher(covered: boolean): Promise<void> {
   if (Platform.OS === 'ios') {
     return covered ? enableAppSwitcherProtectionAsync(1) : disableAppSwitcherProtectionAsync();
   }
-  return covered ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  const old = String(androidTag);
+  if (covered) await preventScreenCaptureAsync(String(++androidTag));
+  await allowScreenCaptureAsync(old);
 }

@@ -8,7 +8,7 @@ import {
   type PreparedPhoto,
   type SourceImage,
 } from '@/domain/photos';
-import { UnreadableImage } from './errors';
+import { PhotoFailure } from './errors';
 
 /** Makes an upright JPEG and its thumbnail. Encoding afresh drops every tag, the location too. */
 export async function encodePhoto(source: SourceImage): Promise<PreparedPhoto> {
@@ -40,7 +40,7 @@ export async function encodePhoto(source: SourceImage): Promise<PreparedPhoto> {
   }
 
   try {
-    const image = await decode().catch(() => Promise.reject(new UnreadableImage()));
+    const image = await decode().catch(() => Promise.reject(new PhotoFailure('unreadable')));
     return {
       ...fitWithin(image, PHOTO_SIDE),
       full: await toJpeg(image, PHOTO_SIDE),

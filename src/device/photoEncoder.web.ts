@@ -8,7 +8,7 @@ import {
   type SourceImage,
 } from '@/domain/photos';
 import { palettes } from '@/theme/colors';
-import { UnreadableImage } from './errors';
+import { PhotoFailure } from './errors';
 
 function draw(image: CanvasImageSource, size: Size): HTMLCanvasElement {
   const canvas = Object.assign(document.createElement('canvas'), size);
@@ -32,7 +32,7 @@ export async function encodePhoto(source: SourceImage): Promise<PreparedPhoto> {
   const image = new Image();
   await new Promise((resolve, reject) => {
     image.onload = resolve;
-    image.onerror = () => reject(new UnreadableImage());
+    image.onerror = () => reject(new PhotoFailure('unreadable'));
     image.src = source.uri;
   }).finally(() => URL.revokeObjectURL(source.uri));
   const size = fitWithin(image, PHOTO_SIDE);

@@ -11,7 +11,7 @@ jest.mock('../../node_modules/expo-notifications/build/NotificationScheduler', (
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => {}),
   requestPermissionsAsync: jest.fn(),
   dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -19,7 +19,19 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
+jest.mock('../../node_modules/expo-notifications/build/NotificationChannelManager', () => ({}));
+jest.mock(
+  '../../node_modules/expo-notifications/build/NotificationChannelGroupManager',
+  () => ({}),
+);
+// Outside a phone the library takes itself for Expo Go, and warns about push.
+jest.mock(
+  '../../node_modules/expo-notifications/build/DevicePushTokenAutoRegistration.fx',
+  () => ({}),
+);
+
 const { scheduler } = jest.requireActual('./reminders');
+const android = Platform.OS === 'android';
 const response = (slot) => ({ notification: { request: { content: { data: { slot } } } } });
 
 test('a reminder is a daily trigger with a fixed identifier and its slot', async () => {
@@ -40,13 +52,18 @@ test('cancelling all also dismisses the delivered ones', async () => {
 });
 
 test('Android has its channel before it asks, and only the status counts', async () => {
-  const os = jest.replaceProperty(Platform, 'OS', 'android');
   Notifications.requestPermissionsAsync.mockImplementation(async () => {
-    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalled();
+    expect(Notifications.setNotificationChannelAsync.mock.calls.length > 0).toBe(android);
     return { granted: true, status: 'denied' };
   });
   expect(await scheduler.requestPermission()).toBe(false);
-  os.restore();
+});
+
+test("a channel that is refused, as in Android's Expo Go, stops no reminder", async () => {
+  Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('null cannot be cast'));
+  Notifications.requestPermissionsAsync.mockResolvedValue({ status: 'granted' });
+  expect(await scheduler.requestPermission()).toBe(true);
+  expect(await scheduler.schedule('AM', '07:30')).toBe('reminder-AM');
 });
 
 test('the tap that started the app is reported and cleared, and so are later ones', () => {

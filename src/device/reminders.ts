@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { copy } from '@/copy';
 import { SLOTS, type Slot } from '@/domain/records';
+import { logError } from './log';
 import type { ReminderScheduler } from './reminderScheduler';
 
 const CHANNEL = 'reminders';
@@ -9,12 +10,13 @@ const CHANNEL = 'reminders';
 /** Fixed, so that scheduling a slot again replaces its reminder. */
 const identifier = (slot: Slot): string => `reminder-${slot}`;
 
+/** Expo Go refuses the channel. Without it, reminders arrive on the library's fallback channel. */
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: copy.reminders.title,
     importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  }).catch(logError);
 }
 
 // Without a handler, nothing shows while the app is in front.

@@ -5,6 +5,14 @@ import type { Day, Slot } from './records';
 /** `plan` is Today's list. `record` is Day detail's, with every tick under its saved name. */
 export type ChecklistView = 'plan' | 'record';
 
+/** Whether a day can be ticked, is history, or is still to come. */
+export type Tense = 'open' | 'past' | 'future';
+
+export function tenseOf(day: Day, today: Day): Tense {
+  if (isEditable(day, today)) return 'open';
+  return day < today ? 'past' : 'future';
+}
+
 /** One routine on one day, as it is shown. */
 export interface Checklist {
   items: DayItem[];
@@ -13,7 +21,7 @@ export interface Checklist {
   hasSteps: boolean;
   /** A day before onboarding on which nothing was ticked. */
   beforeStart: boolean;
-  editable: boolean;
+  tense: Tense;
 }
 
 export function checklistOn(
@@ -33,7 +41,7 @@ export function checklistOn(
     count: tally(items),
     hasSteps: routineOn(history, day).some((step) => step.slot === slot),
     beforeStart: day < onboardedOn && day < today && !wholeDay.some((item) => item.done),
-    editable: isEditable(day, today),
+    tense: tenseOf(day, today),
   };
 }
 

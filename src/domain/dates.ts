@@ -37,6 +37,11 @@ export function daysOf(month: Month): Day[] {
   return Array.from({ length }, (_, i) => `${month}-${String(i + 1).padStart(2, '0')}`);
 }
 
+/** Bounds between which every date of the month sorts. */
+export function rangeOf(month: Month): [first: Day, last: Day] {
+  return [`${month}-01`, `${month}-31`];
+}
+
 /** The month as rows from Monday to Sunday, with null outside it. */
 export function weeksOf(month: Month): (Day | null)[][] {
   const days = daysOf(month);

@@ -1,3 +1,6 @@
+import type { Day } from './records';
+import { dateProblem } from './validation';
+
 export const PHOTO_SIDE = 2048;
 export const THUMBNAIL_SIDE = 400;
 export const JPEG_QUALITY = 0.85;
@@ -12,12 +15,20 @@ export interface Size {
 export interface SourceImage extends Size {
   uri: string;
   fileSize?: number;
+  /** Whatever its file says of when it was taken. */
+  takenAt?: unknown;
 }
 
 /** A photo that is ready to save. It lives in memory only, as base64 JPEGs. */
 export interface PreparedPhoto extends Size {
   full: string;
   thumbnail: string;
+}
+
+/** The calendar day that the camera recorded. A missing, zeroed or future one gives today. */
+export function dayTaken({ takenAt }: SourceImage, today: Day): Day {
+  const day = String(takenAt).slice(0, 10).replace(/[:/]/g, '-');
+  return dateProblem(day, today) ? today : day;
 }
 
 /** The size with its long side at most `side`. Never larger than it was. */

@@ -78,7 +78,7 @@ export function dateProblem(date: Day | null, today: Day, saved?: Day | null): P
   return date > today ? { code: 'futureDate' } : undefined;
 }
 
-export function repeatProblem(
+function repeatProblem(
   { activeDays, rhythm }: Pick<Step, 'activeDays' | 'rhythm'>,
   today: Day,
   saved?: Step,

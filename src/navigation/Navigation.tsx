@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useContext, useEffect, type ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { useStillness } from '@/components/motion';
+import { GuideScreen } from '@/screens/guide/GuideScreen';
 import { NoteEditor } from '@/screens/journal/NoteEditor';
 import { StarterScreen } from '@/screens/onboarding/StarterScreen';
 import { SummaryScreen } from '@/screens/onboarding/SummaryScreen';
@@ -17,7 +18,6 @@ import { ChangeStarter } from '@/screens/routines/ChangeStarter';
 import { StepEditor } from '@/screens/routines/StepEditor';
 import { EraseScreen } from '@/screens/settings/EraseScreen';
 import { TodayOverDraft } from '@/screens/today/TodayScreen';
-import { watchDevice } from '@/state/lifecycle';
 import { useSettings } from '@/state/settings';
 import { palettes, SchemeContext } from '@/theme/colors';
 import type { Routes } from './routes';
@@ -25,28 +25,35 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+/** Rises like a modal. One that iOS presents would lie over the app switcher's blur. */
+const MODAL = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
+
+/** From iOS 26 a swipe anywhere goes back, which is also how a zoomed photo is moved. */
+const ZOOMING = { fullScreenGestureEnabled: false };
+
 /** With Metro's inline requires, `getComponent` loads a screen and its libraries when first opened. */
 export function Navigation(): ReactElement {
   const onboarded = useSettings((state) => state.onboardedOn !== null);
   const scheme = useContext(SchemeContext);
-  const animation = useStillness() ? 'none' : 'default';
+  const stillness = useStillness() ? ({ animation: 'none' } as const) : {};
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: palettes[scheme].page } };
 
-  useEffect(() => watchDevice(), []);
-
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...stillness }}>
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" getComponent={() => Tabs} />
             <Stack.Screen name="DayDetail" getComponent={() => DayDetail} />
+            <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
             <Stack.Screen name="ProductLibrary" getComponent={() => ProductLibrary} />
-            <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewer} />
-            <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+            <Stack.Group screenOptions={ZOOMING}>
+              <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewer} />
+              <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+            </Stack.Group>
             <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
-            <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+            <Stack.Group screenOptions={{ ...MODAL, ...stillness }}>
               <Stack.Screen name="ChangeStarter" getComponent={() => ChangeStarter} />
               <Stack.Screen name="StepEditor" getComponent={() => StepEditor} />
               <Stack.Screen name="ProductEditor" getComponent={() => ProductEditor} />

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PreparedPhoto } from '@/domain/photos';
 import type { Note, Photo, Product, ProductType, Slot, Source, Step } from '@/domain/records';
+import type { Picked } from '@/state/photos';
 
 export type TabRoutes = {
   Today: undefined;
@@ -18,14 +18,21 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   TodayOverDraft: undefined;
   DayDetail: undefined;
+  Guide: { slot: Slot };
   ChangeStarter: { slot: Slot };
   /** `attach` is a product that the product editor has just made for this step. */
   StepEditor: { slot: Slot; step?: Step; attach?: string };
   ProductLibrary: undefined;
-  ProductEditor: { product?: Product; forStep?: { slot: Slot; type: ProductType | null } };
+  /** A new product can be for a saved step, or for the one that is open in the step editor. */
+  ProductEditor: {
+    product?: Product;
+    type?: ProductType | null;
+    savedStepId?: string;
+    draftStepIn?: Slot;
+  };
   NoteEditor: { source: Source; note?: undefined } | { note: Note };
-  PhotoEditor: { source: Source; image?: PreparedPhoto };
-  PhotoViewer: { id: string };
+  PhotoEditor: { source: Source; picked?: Picked };
+  PhotoViewer: { photo: Photo };
   SavedPhotoEditor: { photo: Photo };
   Compare: { photo: Photo };
   Erase: undefined;

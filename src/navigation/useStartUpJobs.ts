@@ -19,8 +19,9 @@ function answerReminderTaps(navigation: Navigation): () => void {
 }
 
 async function reopenInterruptedPick(navigation: Navigation): Promise<void> {
-  const image = await preparePhoto(interruptedPick);
-  if (image) navigation.navigate('PhotoEditor', { source: 'today', image });
+  const source = await interruptedPick();
+  const picked = source && (await preparePhoto(async () => source));
+  if (picked) navigation.navigate('PhotoEditor', { source: 'today', picked });
 }
 
 /** What follows Today's first paint. A job that fails loses nothing: the next start repeats it. */

@@ -6,7 +6,7 @@ import { confirmOwner } from './lock';
 import { sweepPhotos } from './photos';
 import { cancelAllReminders } from './reminders';
 import { resetStores } from './store';
-import { notify } from './toast';
+import { tellNextScreen } from './toast';
 
 /**
  * The part of an erase that lies outside the tables. It is safe to repeat, also after the user has
@@ -29,5 +29,5 @@ export async function eraseEverything(): Promise<void> {
   if (!(await confirmOwner()) || !(await attempt(() => write(clearTables))).ok) return;
   const finished = await finishErase();
   resetStores();
-  if (!finished) notify({ text: copy.erase.unfinished });
+  if (!finished) tellNextScreen(copy.erase.unfinished);
 }

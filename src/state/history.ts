@@ -24,6 +24,16 @@ export function useHistory(month: Month): Answer<History> {
   return { data: data && { ...data, today, steps, onboardedOn }, error, retry };
 }
 
+/** For a screen whose parts read the month themselves: it redraws only if the read fails. */
+export function useMonthError(month: Month): Omit<Answer<unknown>, 'data'> {
+  return useRead({ ...monthRead(month), notifyOnChangeProps: ['error'] });
+}
+
+/** Keeps a month in memory, so that moving to it does not wait. */
+export function useReadAhead(month: Month): void {
+  useRead({ ...monthRead(month), notifyOnChangeProps: [] });
+}
+
 /** For actions: a month as the screens show it at this moment, with the ticks that still wait. */
 export function historyShown(records: MonthRecords): History {
   const { today } = useClock.getState();

@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { read } from '@/db/connection';
-import { readJournalDay, readJournalPage } from '@/db/journal';
+import { readEntryDays, readJournalDay, readJournalPage } from '@/db/journal';
 import { readPhoto } from '@/db/photos';
-import type { Day, JournalEntry, JournalFilter, Photo } from '@/domain/records';
+import type { Day, JournalEntry, JournalFilter, Month, Photo } from '@/domain/records';
 import { keyedRead, queryClient, useRead, type Answer, type Topic } from './queries';
 
 const PAGE_SIZE = 20;
@@ -34,6 +34,10 @@ export function useTimeline(filter: JournalFilter): Answer<JournalEntry[]> & { m
 
 export function useDayEntries(day: Day): Answer<JournalEntry[]> {
   return useRead(keyedRead(['journal', 'day', day], (sql) => readJournalDay(sql, day)));
+}
+
+export function useEntryDays(month: Month): Answer<Day[]> {
+  return useRead(keyedRead(['journal', 'days', month], (sql) => readEntryDays(sql, month)));
 }
 
 /** Null once it is deleted. */

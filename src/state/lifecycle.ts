@@ -1,18 +1,32 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { everyMinute, instant } from '@/device/clock';
-import { coverAppSwitcher } from '@/device/lock';
 import { isFreshVisit, shouldLock, type Instant } from '@/domain/absence';
 import { syncClock, useClock } from './clock';
 import { returnToApp, useLock } from './lock';
-import { checkReminderPermission, rescheduleReminders } from './reminders';
-import { useSettings } from './settings';
+import { leaveEditableDays, leaveUnattendedDays } from './pickedDay';
+import { showMonth } from './progress';
+import { remindersOnResume, rescheduleReminders } from './reminders';
 import { revealNow } from './today';
 
-/** Follows the clock, the time zone and trips to the background. Returns a function that stops. */
+function comeBack(left: Instant): void {
+  const back = instant();
+  returnToApp(shouldLock(left, back));
+  leaveUnattendedDays();
+  if (!isFreshVisit(left, back)) return;
+  revealNow(left.wall);
+  leaveEditableDays();
+  showMonth(null);
+}
+
+/**
+ * Follows the clock, the time zone and trips to the background. Returns a function that stops.
+ * It must run outside React: Android remounts every screen when it rebuilds the activity, and a
+ * crash unmounts them, while the lock has to keep time.
+ */
 export function watchDevice(): () => void {
   let left: Instant | null = null;
 
-  const appState = AppState.addEventListener('change', (status) => {
+  const appState = AppState.addEventListener('change', (status: AppStateStatus) => {
     // `inactive` is not a trip away: Face ID and the notification shade cause it too.
     if (status === 'background') {
       left ??= instant();
@@ -20,26 +34,20 @@ export function watchDevice(): () => void {
     }
     if (status !== 'active') return;
     syncClock();
-    if (left) {
-      const back = instant();
-      returnToApp(shouldLock(left, back));
-      if (isFreshVisit(left, back)) revealNow(left.wall);
-      left = null;
-    }
-    void checkReminderPermission();
+    if (left) comeBack(left);
+    left = null;
+    void remindersOnResume();
   });
-
-  if (useSettings.getState().lockEnabled) void coverAppSwitcher(true);
 
   const stops = [
     () => appState.remove(),
-    everyMinute(syncClock),
-    useClock.subscribe((now, before) => {
-      if (now.today !== before.today) revealNow(Date.now());
-      if (now.zone !== before.zone) void rescheduleReminders();
+    everyMinute(() => {
+      syncClock();
+      leaveUnattendedDays();
     }),
-    useSettings.subscribe((now, before) => {
-      if (now.lockEnabled !== before.lockEnabled) void coverAppSwitcher(now.lockEnabled);
+    useClock.subscribe((now, before) => {
+      if (now.today !== before.today) revealNow(left?.wall ?? Date.now());
+      if (now.zone !== before.zone) void rescheduleReminders();
     }),
   ];
   return () => stops.forEach((stop) => stop());

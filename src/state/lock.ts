@@ -1,16 +1,18 @@
+import { useEffect } from 'react';
 import { copy } from '@/copy';
 import { write } from '@/db/connection';
 import { writeLockEnabled } from '@/db/settings';
 import { NeedsPhone } from '@/device/errors';
-import { askForProof, type Proof } from '@/device/lock';
+import { askForProof, coverAppSwitcher, type Proof } from '@/device/lock';
+import { logError } from '@/device/log';
 import { attempt } from './attempt';
 import { useSettings } from './settings';
 import { createStore } from './store';
-import { notify } from './toast';
+import { notify, tellNextScreen, withdraw } from './toast';
 
 interface Lock {
   locked: boolean;
-  /** In the background. Content is taken down then, so that no frame of it shows on return. */
+  /** In the background. */
   away: boolean;
   /** A prompt was shown since the app locked, so the next one waits for "Unlock". */
   prompted: boolean;
@@ -26,29 +28,39 @@ export const useLock = createStore<Lock>(() => ({
 
 type Answer = Proof | 'needsPhone';
 
+const CAUSE = 'lock';
+
 let prompt: Promise<Answer> | null = null;
 
 /** One prompt at a time: callers that overlap share it. */
 function ask(): Promise<Answer> {
+  withdraw(CAUSE);
   prompt ??= askForProof()
-    .catch((error): Answer => (error instanceof NeedsPhone ? 'needsPhone' : 'refused'))
+    .catch((error): Answer => {
+      if (error instanceof NeedsPhone) return 'needsPhone';
+      logError(error);
+      return 'refused';
+    })
     .finally(() => {
       prompt = null;
     });
   return prompt;
 }
 
-/** With no passcode left there is nothing to ask for, so the journal opens. */
-async function open(): Promise<boolean> {
-  useLock.setState({ prompted: true });
-  const answer = await ask();
-  const opened = answer === 'confirmed' || answer === 'noPasscode';
-  if (opened) useLock.setState({ locked: false, passcodeGone: answer === 'noPasscode' });
-  return opened;
+/** A prompt whose window is gone will never be answered. */
+function forgetPrompt(): void {
+  prompt = null;
 }
 
-export async function unlock(): Promise<void> {
-  if ((await open()) && useLock.getState().passcodeGone) notify({ text: copy.lock.passcodeGone });
+/** With no passcode left there is nothing to ask for, so the journal opens and says so. */
+export async function unlock(): Promise<boolean> {
+  useLock.setState({ prompted: true });
+  const answer = await ask();
+  if (answer !== 'confirmed' && answer !== 'noPasscode') return false;
+  const passcodeGone = answer === 'noPasscode';
+  if (passcodeGone && useLock.getState().locked) tellNextScreen(copy.lock.passcodeGone);
+  useLock.setState({ locked: false, passcodeGone });
+  return true;
 }
 
 export function returnToApp(lock: boolean): void {
@@ -59,8 +71,8 @@ export function returnToApp(lock: boolean): void {
 
 /** With the lock on, asks for authentication even if the journal is open. */
 export async function confirmOwner(): Promise<boolean> {
-  const confirmed = !useSettings.getState().lockEnabled || (await open());
-  if (!confirmed) notify({ text: copy.lock.notConfirmed });
+  const confirmed = !useSettings.getState().lockEnabled || (await unlock());
+  if (!confirmed) notify({ text: copy.lock.notConfirmed, cause: CAUSE });
   return confirmed;
 }
 
@@ -68,7 +80,10 @@ async function mayLock(): Promise<boolean> {
   const answer = await ask();
   if (answer === 'confirmed') return true;
   const { needsPasscode, needsPhone, notConfirmed } = copy.lock;
-  notify({ text: { noPasscode: needsPasscode, needsPhone, refused: notConfirmed }[answer] });
+  notify({
+    text: { noPasscode: needsPasscode, needsPhone, refused: notConfirmed }[answer],
+    cause: CAUSE,
+  });
   return false;
 }
 
@@ -81,8 +96,18 @@ export async function setLockEnabled(lockEnabled: boolean): Promise<void> {
   });
 }
 
-/** Whether saved notes, photos and history may be rendered. */
-export function useIsOpen(): boolean {
+/** Whether saved notes, photos and history may be seen, only be mounted, or neither. */
+export function useJournalAccess(): 'open' | 'hidden' | 'locked' {
   const enabled = useSettings((state) => state.lockEnabled);
-  return useLock(({ locked, away }) => !enabled || !(locked || away));
+  return useLock(({ locked, away }) => {
+    if (!enabled) return 'open';
+    return locked ? 'locked' : away ? 'hidden' : 'open';
+  });
+}
+
+/** For the app's root, which Android mounts again in a new window when it rebuilds the activity. */
+export function useGuardedWindow(): void {
+  const enabled = useSettings((state) => state.lockEnabled);
+  useEffect(() => forgetPrompt(), []);
+  useEffect(() => void coverAppSwitcher(enabled).catch(logError), [enabled]);
 }

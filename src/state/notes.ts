@@ -7,7 +7,7 @@ import { validNote, type NoteDraft } from '@/domain/validation';
 import { attempt, type Outcome } from './attempt';
 import { syncClock } from './clock';
 import { save } from './queries';
-import { confirmSave } from './toast';
+import { tellNextScreen } from './toast';
 
 export function addNote(draft: NoteDraft, source: Source): Promise<Outcome> {
   return attempt(async () => {
@@ -15,7 +15,7 @@ export function addNote(draft: NoteDraft, source: Source): Promise<Outcome> {
     const values = validNote(draft, syncClock().today);
     const note = { ...values, id: newId(), source, createdAt: now, updatedAt: now };
     await save(['journal'], (sql) => writeNote(sql, note));
-    confirmSave(copy.note.saved);
+    tellNextScreen(copy.note.saved);
   });
 }
 
@@ -26,7 +26,7 @@ export function changeNote(saved: Note, draft: NoteDraft): Promise<Outcome> {
       writeNote(sql, { ...saved, ...values, updatedAt: timestamp() }),
     );
     // Under another date it leaves the place where the user found it.
-    if (values.date !== saved.date) confirmSave(copy.note.saved);
+    if (values.date !== saved.date) tellNextScreen(copy.note.saved);
   });
 }
 

@@ -3,7 +3,7 @@ import { copy } from '@/copy';
 import { read } from '@/db/connection';
 import { readPhotoFileNames, removePhoto, writePhoto } from '@/db/photos';
 import { timestamp } from '@/device/clock';
-import { UnreadableImage } from '@/device/errors';
+import { PhotoFailure } from '@/device/errors';
 import { newId } from '@/device/ids';
 import { logError } from '@/device/log';
 import { encodePhoto } from '@/device/photoEncoder';
@@ -15,18 +15,19 @@ import {
   writePhotoFile,
 } from '@/device/photoFiles';
 import {
+  dayTaken,
   filesOf,
   MAX_IMAGE_BYTES,
   thumbnailName,
   type PreparedPhoto,
   type SourceImage,
 } from '@/domain/photos';
-import type { Photo, Source } from '@/domain/records';
+import type { Day, Photo, Source } from '@/domain/records';
 import { InvalidInput, validPhotoDetails, type PhotoDetails } from '@/domain/validation';
 import { attempt, type Outcome } from './attempt';
 import { syncClock } from './clock';
 import { save } from './queries';
-import { confirmSave, notify } from './toast';
+import { tellNextScreen, notify, withdraw } from './toast';
 
 export interface PhotoDraft extends PhotoDetails {
   image: PreparedPhoto | null;
@@ -38,25 +39,38 @@ const inTurn = pLimit(1);
 /** For clean-up that the next start's sweep repeats. */
 const leaveToSweep = logError;
 
-/** Gets a picture and encodes it in memory. Whatever happens, its cached copies are cleared. */
-export function preparePhoto(
+/** A picture that is ready to save, and the day on which it was taken. */
+export interface Picked {
+  image: PreparedPhoto;
+  date: Day;
+}
+
+/**
+ * Gets a picture and encodes it in memory. Whatever happens, its cached copies are cleared. The
+ * picker stays outside the queue: if Android closes the window behind it, it never answers.
+ */
+export async function preparePhoto(
   getSource: () => Promise<SourceImage | undefined>,
-): Promise<PreparedPhoto | undefined> {
+  onDenied?: () => void,
+): Promise<Picked | undefined> {
   const { failed, causes } = copy.photo;
-  return inTurn(async () => {
-    let source: SourceImage | undefined;
-    try {
-      source = await getSource();
-      if (source && (source.fileSize ?? 0) <= MAX_IMAGE_BYTES) return await encodePhoto(source);
-      if (source) notify({ text: failed, detail: causes.tooLarge });
-    } catch (error) {
-      if (error instanceof UnreadableImage) notify({ text: failed, detail: causes.unreadable });
-      else notify({ text: failed, detail: source ? causes.storage : causes.camera });
-    } finally {
-      await clearPhotoCopies().catch(leaveToSweep);
-    }
+  withdraw(failed);
+  let source: SourceImage | undefined;
+  try {
+    const picked = (source = await getSource());
+    if (!picked) return undefined;
+    if ((picked.fileSize ?? 0) > MAX_IMAGE_BYTES) throw new PhotoFailure('tooLarge');
+    const image = await inTurn(() => encodePhoto(picked));
+    return { image, date: dayTaken(picked, syncClock().today) };
+  } catch (error) {
+    if (!(error instanceof PhotoFailure)) logError(error);
+    const reason = error instanceof PhotoFailure ? error.reason : source ? 'storage' : 'camera';
+    if (reason === 'libraryDenied') onDenied?.();
+    else notify({ text: failed, detail: causes[reason] });
     return undefined;
-  });
+  } finally {
+    await inTurn(clearPhotoCopies).catch(leaveToSweep);
+  }
 }
 
 async function removeFiles(fileName: string): Promise<void> {
@@ -85,7 +99,7 @@ export function addPhoto({ image, ...details }: PhotoDraft, source: Source): Pro
       await removeFiles(photo.fileName).catch(leaveToSweep);
       throw error;
     }
-    confirmSave(copy.photo.saved);
+    tellNextScreen(copy.photo.saved);
   };
   return attempt(() => inTurn(store), {
     text: copy.photo.failed,

@@ -5,6 +5,7 @@ import { isEditable } from '@/domain/dates';
 import type { Day } from '@/domain/records';
 import { syncClock, useClock, useToday } from './clock';
 import { createStore } from './store';
+import { withdraw } from './toast';
 
 /** The day that the user opened on Today and in Day detail, or null to follow the clock. */
 export const usePickedDay = createStore<Record<ChecklistView, Day | null>>(() => ({
@@ -24,6 +25,8 @@ export function pickDay(view: ChecklistView, day: Day | null): void {
   const { today } = syncClock();
   const follows = day === null || day === today || (view === 'plan' && day > today);
   touchedAt = instant();
+  // An offer to undo is about the day that is being left.
+  withdraw(view);
   usePickedDay.setState({ [view]: follows ? null : day });
 }
 

@@ -53,6 +53,10 @@ export function saveProduct(
   });
 }
 
+export function attachProduct(stepId: string, productId: string): Promise<Outcome> {
+  return attempt(() => editRoutines((sql) => writeStepProducts(sql, stepId, [productId])));
+}
+
 export function deleteProduct(id: string): Promise<Outcome> {
   return attempt(() => editRoutines((sql) => removeProduct(sql, id), ['products']));
 }

@@ -1,4 +1,8 @@
-import type { JournalFilter, Month } from '@/domain/records';
+import { readFirstRecordDay } from '@/db/history';
+import { monthOf } from '@/domain/dates';
+import type { Day, JournalFilter, Month } from '@/domain/records';
+import { useClock } from './clock';
+import { keyedRead, useRead, type Answer } from './queries';
 import { createStore } from './store';
 
 interface Progress {
@@ -9,3 +13,19 @@ interface Progress {
 
 /** Held outside the screen, so that it survives locking and each part redraws alone. */
 export const useProgress = createStore<Progress>(() => ({ month: null, filter: 'all' }));
+
+/** Null or the current month follows the clock again. */
+export function showMonth(month: Month | null): void {
+  useProgress.setState({
+    month: month && month < monthOf(useClock.getState().today) ? month : null,
+  });
+}
+
+/** Ticks and entries both move it, so it is read each time that it is shown. */
+export function useFirstRecordDay(): Answer<Day | null> {
+  return useRead({
+    ...keyedRead(['history', 'first'], readFirstRecordDay),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}

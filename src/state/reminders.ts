@@ -5,21 +5,34 @@ import { writeReminder } from '@/db/reminders';
 import { NeedsPhone } from '@/device/errors';
 import { logError } from '@/device/log';
 import { scheduler } from '@/device/reminders';
+import { openExactAlarmSettings } from '@/device/system';
 import { DEFAULT_REMINDERS, SLOTS, type Reminder, type Slot } from '@/domain/records';
 import { attempt } from './attempt';
 import { createStore } from './store';
-import { notify } from './toast';
+import { notify, withdraw } from './toast';
 
-export const useReminders = createStore<Record<Slot, Reminder> & { denied: boolean }>(() => ({
+interface Reminders extends Record<Slot, Reminder> {
+  denied: boolean;
+  /** The user was sent to the system's page for exact alarms, and is not back yet. */
+  atAlarmSettings: boolean;
+}
+
+export const useReminders = createStore<Reminders>(() => ({
   ...DEFAULT_REMINDERS,
   denied: false,
+  atAlarmSettings: false,
 }));
+
+const CAUSE = 'reminders';
 
 const inTurn = pLimit(1);
 
 function reportFailure(error: unknown): void {
   if (!(error instanceof NeedsPhone)) logError(error);
-  notify({ text: error instanceof NeedsPhone ? copy.reminders.needsPhone : copy.reminders.failed });
+  notify({
+    text: error instanceof NeedsPhone ? copy.reminders.needsPhone : copy.reminders.failed,
+    cause: CAUSE,
+  });
 }
 
 /** Asks for permission. A refusal shows the banner. */
@@ -58,14 +71,14 @@ async function apply(slot: Slot, change: Partial<Reminder>): Promise<void> {
   useReminders.setState({ [slot]: ok ? after : await tellSystem(slot, before, after) });
 }
 
-export function changeReminder(slot: Slot, change: Partial<Reminder>): Promise<void> {
-  return inTurn(async () => {
-    if (!change.enabled || (await mayRemind())) await apply(slot, change);
-  });
+/** The prompt stays outside the queue: if Android closes its window, it is never answered. */
+export async function changeReminder(slot: Slot, change: Partial<Reminder>): Promise<void> {
+  withdraw(CAUSE);
+  if (!change.enabled || (await mayRemind())) await inTurn(() => apply(slot, change));
 }
 
 /** Switches reminders off if permission was withdrawn, and clears the banner once it is back. */
-export function checkReminderPermission(): Promise<void> {
+function checkReminderPermission(): Promise<void> {
   return inTurn(async () => {
     const state = useReminders.getState();
     const enabled = SLOTS.filter((slot) => state[slot].enabled);
@@ -82,6 +95,18 @@ export async function rescheduleReminders(): Promise<void> {
   await inTurn(async () => {
     for (const slot of SLOTS) await apply(slot, {});
   });
+}
+
+export function allowExactAlarms(): void {
+  useReminders.setState({ atAlarmSettings: true });
+  openExactAlarmSettings();
+}
+
+/** A reminder that was set before exact alarms were allowed stays inexact until it is set again. */
+export function remindersOnResume(): Promise<void> {
+  if (!useReminders.getState().atAlarmSettings) return checkReminderPermission();
+  useReminders.setState({ atAlarmSettings: false });
+  return rescheduleReminders();
 }
 
 export function cancelAllReminders(): Promise<void> {

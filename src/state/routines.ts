@@ -29,6 +29,11 @@ export function useStepsOf(slot: Slot): Step[] {
   return useRoutines((state) => state.steps).filter((step) => step.slot === slot);
 }
 
+/** Whether the routine has a starter step, and so a page of directions. */
+export function useHasGuide(slot: Slot): boolean {
+  return useRoutines((state) => state.steps.some((step) => step.slot === slot && step.kind));
+}
+
 /** One transaction that may change the routines or their products, with effect from today. */
 export async function editRoutines(
   edit: (sql: Sql, today: Day) => Promise<void>,

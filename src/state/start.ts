@@ -14,7 +14,7 @@ import { readRoutines, useRoutines } from './routines';
 import { finishErase } from './erase';
 import { useReminders } from './reminders';
 import { useSettings } from './settings';
-import { notify } from './toast';
+import { tellNextScreen } from './toast';
 
 export type Phase = 'opening' | 'ready' | 'broken' | 'newer' | 'elsewhere';
 
@@ -30,7 +30,7 @@ export async function openApp(): Promise<void> {
       Promise.all([readSettings(sql), readReminders(sql), readRoutines(sql)]),
     );
     if (settings.onboardedOn) await queryClient.fetchQuery(monthRead(monthOf(today)));
-    if (erasePending && !(await finishErase())) notify({ text: copy.erase.unfinished });
+    if (erasePending && !(await finishErase())) tellNextScreen(copy.erase.unfinished);
     useSettings.setState(settings);
     useReminders.setState(reminders);
     useRoutines.setState(routines);

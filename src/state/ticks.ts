@@ -5,8 +5,8 @@ import { recordTickedDay } from '@/db/history';
 import { timestamp } from '@/device/clock';
 import { haptics } from '@/device/haptics';
 import { newId } from '@/device/ids';
-import { stillOpen, type ChecklistView } from '@/domain/checklist';
-import { isEditable, monthOf } from '@/domain/dates';
+import { stillOpen, tenseOf, type ChecklistView } from '@/domain/checklist';
+import { monthOf } from '@/domain/dates';
 import { itemsOn, versionOn, type DayItem, type History, type SavedTick } from '@/domain/history';
 import type { Day, Slot } from '@/domain/records';
 import { attempt } from './attempt';
@@ -67,9 +67,8 @@ async function change(
   slot: Slot,
   apply: (history: History, items: DayItem[]) => Promise<unknown>,
 ): Promise<void> {
-  if (!isEditable(date, today)) {
-    return notify({ text: date > today ? copy.checklist.future : copy.checklist.tooOld });
-  }
+  const tense = tenseOf(date, today);
+  if (tense !== 'open') return notify({ text: copy.checklist.readOnly[tense] });
   const month = monthRead(monthOf(date));
   await attempt(async () => {
     const history = historyShown(
@@ -101,5 +100,23 @@ export function tapStep({ view, day, slot }: Place, stepId: string): Promise<voi
     if (last === item && more.length === 0) haptics.finished();
     else haptics.ticked();
     await saving;
+  });
+}
+
+/** Ticks the scheduled steps that are still open, in one transaction. Undo unticks just those. */
+export function tickAll({ view, slot }: Place): Promise<void> {
+  const [date, today] = dateOfTap(view);
+  return change(date, today, slot, async (history, items) => {
+    const open = stillOpen(items);
+    if (open.length === 0) return;
+    const saving = setTicks(history, date, open, true);
+    haptics.finished();
+    const undo = (): Promise<void> =>
+      change(date, syncClock().today, slot, (later) => setTicks(later, date, open, false));
+    // Said once it is saved. A failure has its own message.
+    if (await saving) {
+      const action = { label: copy.checklist.undo, onPress: () => void undo() };
+      notify({ text: copy.checklist.tickedAll(open.length, slot), action, cause: view });
+    }
   });
 }

@@ -14,7 +14,7 @@ export interface ToastMessage {
 
 interface Shown {
   message: ToastMessage | null;
-  /** The screen that raised it is about to close, and it is meant for the one beneath. */
+  /** The screen that raised it is about to close, and it waits for the next one. */
   forNextScreen: boolean;
 }
 
@@ -33,8 +33,8 @@ export function notify(message: ToastMessage, forNextScreen = false): void {
   useToast.setState({ message, forNextScreen });
 }
 
-/** Says that an editor has saved, on the screen that it returns to. */
-export function confirmSave(text: string): void {
+/** For a screen that is about to close: says it on the screen that follows. */
+export function tellNextScreen(text: string): void {
   notify({ text }, true);
 }
 
@@ -44,9 +44,9 @@ export function withdraw(cause: string): void {
   if (message && (message.cause ?? message.text) === cause) clearToast();
 }
 
-/** A message belongs to one screen, and goes when the user moves on. */
-export function leaveScreen(): void {
+/** A message belongs to one screen. `left` is the one that was up when this screen came in front. */
+export function arriveAtScreen(left: ToastMessage | null): void {
   const { message, forNextScreen } = useToast.getState();
   if (forNextScreen) useToast.setState({ forNextScreen: false });
-  else if (message) clearToast();
+  else if (message && message === left) clearToast();
 }

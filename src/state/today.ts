@@ -1,3 +1,4 @@
+import { shiftDay } from '@/domain/dates';
 import type { Slot } from '@/domain/records';
 import { useClock } from './clock';
 import { pickDay } from './pickedDay';
@@ -25,6 +26,11 @@ export function revealNow(since: number): void {
   pickDay('plan', null);
   const { tappedAt = 0 } = useReveal.getState();
   if (tappedAt <= since) useReveal.setState({ slot: slotForNow() }, true);
+}
+
+export function revealLastNight(): void {
+  pickDay('plan', shiftDay(useClock.getState().today, -1));
+  useReveal.setState({ slot: 'PM' }, true);
 }
 
 /** After midnight, when last night's routine may still be under way. */

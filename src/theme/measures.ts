@@ -30,9 +30,11 @@ export const size = {
   switchThumb: 24,
   switchInset: 3,
   noteField: { min: 140, max: 240 },
+  pickerList: 340,
+  entryDot: 5,
   photoPreview: 300,
-  /** Widths of text: the least for a line beside a button, and the most for a hint and a headline. */
-  line: { aside: 120, hint: 260, headline: 300 },
+  /** Widths of text: a label beside its fact, and the most for a hint and a headline. */
+  line: { factLabel: 72, hint: 260, headline: 300 },
   /** Keeps a phone's proportions on a tablet and in a desktop browser. */
   page: 560,
 } as const;

@@ -32,7 +32,7 @@ function face(fontFamily: string, size: number, line: number, maxScale?: number)
 }
 
 export const type = {
-  welcome: face(SERIF, 42, 44, 1.4),
+  welcome: face(SERIF, 42, 48, 1.4),
   page: face(SERIF, 36, 40, 1.4),
   question: face(SERIF, 32, 36, 1.4),
   sheet: face(SERIF, 26, 30, 1.6),
@@ -47,6 +47,7 @@ export const type = {
   } as TypeStyle,
   tiny: face(SEMIBOLD, 11, 14, 1.25),
   day: face(REGULAR, 14, 18, 1.6),
+  monthTitle: face(SEMIBOLD, 16, 21, 1.5),
   dayStrong: face(SEMIBOLD, 14, 18, 1.6),
 };
 

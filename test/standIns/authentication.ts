@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const initial = () => ({ level: 1, succeeds: true, prompts: 0, covered: false });
 
 /** The phone's passcode prompt and app switcher. Level 1 is a PIN without biometrics. */
@@ -12,7 +14,10 @@ export const localAuthentication = {
   },
 };
 
-export const screenCapture = {
-  enableAppSwitcherProtectionAsync: async () => void (auth.covered = true),
-  disableAppSwitcherProtectionAsync: async () => void (auth.covered = false),
-};
+const cover = (covered) => async () => void (auth.covered = covered);
+
+/** expo-screen-capture's native module. The library's own JavaScript, with its tags, runs on it. */
+export const screenCapture =
+  Platform.OS === 'ios'
+    ? { enableAppSwitcherProtection: cover(true), disableAppSwitcherProtection: cover(false) }
+    : { preventScreenCapture: cover(true), allowScreenCapture: cover(false) };

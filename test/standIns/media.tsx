@@ -9,6 +9,9 @@ const initial = () => ({
   before: undefined as undefined | ((stage: string) => void),
   /** The file that the picker returns, or undefined for a cancel. */
   library: { contents: '4000x3000', fileSize: 3e6 },
+  /** Android closed the window behind the picker: it never answers, and keeps the pick. */
+  pickerOrphaned: false,
+  pendingPick: false,
   cameraAllowed: true,
   diskCached: false,
   unreleased: 0,
@@ -120,14 +123,25 @@ function manipulate(source) {
 
 export const manipulator = { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate } };
 
-async function pick() {
-  media.before?.('pick');
+function picked({ exif }) {
   if (!media.library) return { canceled: true, assets: null };
-  const { contents, fileSize } = media.library;
-  return { canceled: false, assets: [{ ...cached('ImagePicker', contents), fileSize }] };
+  const { contents, fileSize, tags } = media.library;
+  const asset = { ...cached('ImagePicker', contents), fileSize, exif: exif ? tags : null };
+  return { canceled: false, assets: [asset] };
 }
 
-export const picker = { launchImageLibraryAsync: pick, getPendingResultAsync: pick };
+export const picker = {
+  async launchImageLibraryAsync(options) {
+    media.before?.('pick');
+    media.pendingPick = media.pickerOrphaned;
+    return media.pickerOrphaned ? new Promise(() => {}) : picked(options);
+  },
+  async getPendingResultAsync() {
+    const pending = media.pendingPick;
+    media.pendingPick = false;
+    return pending ? picked({ exif: true }) : null;
+  },
+};
 
 export const camera = {
   Camera: { requestCameraPermissionsAsync: async () => ({ granted: media.cameraAllowed }) },

@@ -1,95 +1,115 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { copy } from '@/copy';
-import { isComplete, type DayItem, type Tally } from '@/domain/history';
+import { stillOpen } from '@/domain/checklist';
+import { isComplete, type Tally } from '@/domain/history';
 import { useChecklist } from '@/state/history';
-import { tapStep, type Place } from '@/state/ticks';
+import { useHasGuide } from '@/state/routines';
+import { tickAll, type Place } from '@/state/ticks';
+import { space } from '@/theme/measures';
+import { useAnnouncement } from '../announce';
+import { Button } from '../Button';
+import { GuideLink } from '../GuideLink';
 import { Icon } from '../Icon';
-import { Card, Row, Stack } from '../layout';
+import { Card, Divider, Row, Stack } from '../layout';
 import { SlotHeading } from '../stepParts';
-import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { listCard, StepLine } from './StepLine';
+import { ChecklistItem } from './ChecklistItem';
+import { listCard } from './StepLine';
 
-function Count(count: Tally): ReactElement | null {
-  if (count.total === 0) return null;
-  const complete = isComplete(count);
+function Count({ done, total, beforeStart }: Tally & { beforeStart: boolean }): ReactElement {
+  const complete = isComplete({ done, total });
+  const text = beforeStart ? copy.checklist.beforeStart : copy.checklist.tally(done, total);
   return (
-    <Row gap="xs" aria-live="polite">
+    <Row gap="xs" {...useAnnouncement(text)}>
       {complete && <Icon name="checkmark-circle" size="small" tone="done" />}
       <Text variant="smallStrong" tone={complete ? 'done' : 'secondary'}>
-        {copy.checklist.tally(count.done, count.total)}
+        {text}
       </Text>
     </Row>
   );
 }
 
-interface ItemProps extends Place, DayItem {
-  index: number;
-  last: boolean;
-  readOnly: boolean;
+interface FootProps extends Place {
+  tickable: boolean;
+  finished: boolean;
 }
 
-function Item(props: ItemProps): ReactElement {
-  const { view, day, slot, stepId, type, name, products, done, standing } = props;
-  const { index, last, readOnly } = props;
-  const details = [
-    ...products.map((product) => product.name),
-    ...(standing === 'scheduled' ? [] : [copy.checklist[standing]]),
-  ];
+/** "Tick all" stays once the routine is done, so that the card keeps its height. */
+function Foot({ view, day, slot, tickable, finished }: FootProps): ReactElement | null {
+  const guided = useHasGuide(slot) && view === 'plan';
+  if (!guided && !tickable) return null;
   return (
-    <Tappable
-      role="checkbox"
-      aria-label={[name, slot, ...details].join(', ')}
-      aria-checked={done}
-      disabled={readOnly}
-      onPress={() => void tapStep({ view, day, slot }, stepId)}
-    >
-      <StepLine {...{ index, last, type, name, details, done, readOnly }} />
-    </Tappable>
+    <>
+      <Divider />
+      <Row wrap style={styles.foot}>
+        {guided && <GuideLink slot={slot} />}
+        {tickable && (
+          <Button
+            kind="quiet"
+            icon="checkmark-done"
+            label={copy.checklist.tickAll}
+            aria-label={`${copy.checklist.tickAll}, ${slot}`}
+            disabled={finished}
+            style={styles.atEnd}
+            onPress={() => void tickAll({ view, day, slot })}
+          />
+        )}
+      </Row>
+    </>
   );
 }
 
 interface Props extends Place, Pick<ViewProps, 'onLayout'> {
   /** Shown beside "No steps yet". */
   whenEmpty?: ReactNode;
-  children?: ReactNode;
 }
 
 /** One routine on one day. */
-export function RoutineSection(props: Props): ReactElement | null {
-  const { view, day, slot, whenEmpty, children, onLayout } = props;
+export function RoutineSection({
+  view,
+  day,
+  slot,
+  whenEmpty,
+  onLayout,
+}: Props): ReactElement | null {
   const checklist = useChecklist(day, slot, view);
   if (!checklist) return null;
-  const { items, count, hasSteps, editable } = checklist;
+  const { items, count, hasSteps, beforeStart, tense } = checklist;
 
   return (
     <Stack gap="sm" testID={`routine-${slot}`} onLayout={onLayout}>
       <SlotHeading slot={slot}>
-        <Count {...count} />
+        {count.total > 0 && <Count key={day} {...count} beforeStart={beforeStart} />}
       </SlotHeading>
-      {items.length > 0 ? (
-        <Card style={listCard}>
-          {items.map((item, index) => (
-            <Item
-              key={item.stepId}
-              {...{ ...item, view, day, index }}
-              last={index === items.length - 1}
-              readOnly={!editable}
-            />
-          ))}
-        </Card>
-      ) : (
-        <Card>
-          <Row spread wrap>
+      <Card style={listCard}>
+        {items.map((item, index) => (
+          <ChecklistItem
+            key={item.stepId}
+            {...{ ...item, view, day, index, tense }}
+            last={index === items.length - 1}
+          />
+        ))}
+        {items.length === 0 && (
+          <Row spread wrap style={styles.empty}>
             <Text tone="secondary">
               {hasSteps ? copy.checklist.nothingScheduled : copy.checklist.noSteps}
             </Text>
             {!hasSteps && whenEmpty}
           </Row>
-        </Card>
-      )}
-      {children}
+        )}
+        <Foot
+          {...{ view, day, slot }}
+          tickable={tense === 'open' && items.some((item) => item.standing === 'scheduled')}
+          finished={stillOpen(items).length === 0}
+        />
+      </Card>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: { paddingTop: space.xs, rowGap: 0 },
+  atEnd: { marginStart: 'auto' },
+  empty: { paddingVertical: space.md },
+});

@@ -1,8 +1,11 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { copy } from '@/copy';
+import type { Tense } from '@/domain/checklist';
 import type { ProductType } from '@/domain/records';
 import { size, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
+import { Icon } from '../Icon';
 import { StepRail, StepTile, TickCircle } from '../stepParts';
 import { Text } from '../Text';
 
@@ -11,36 +14,43 @@ interface Props {
   last: boolean;
   type: ProductType | null;
   name: string;
-  details?: readonly string[];
+  /** What stands under the name, a line each. */
+  details?: string;
   done: boolean;
-  readOnly?: boolean;
+  tense?: Tense;
 }
 
-function Detail({ text }: { text: string }): ReactElement {
+function Outcome({ done }: { done: boolean }): ReactElement {
+  const cramped = useCramped();
+  if (done) return <Icon name="checkmark" size="large" tone="accent" />;
+  if (cramped) return <Icon name="remove" size="large" tone="secondary" />;
   return (
     <Text variant="small" tone="secondary">
-      {text}
+      {copy.checklist.notTicked}
     </Text>
   );
 }
 
 /** How one step of a checklist looks. */
 export function StepLine(props: Props): ReactElement {
-  const { index, last, type, name, details = [], done, readOnly } = props;
+  const { index, last, type, name, details, done, tense = 'open' } = props;
   const cramped = useCramped();
   return (
     <View style={styles.row}>
-      {!cramped && <StepRail index={index} last={last} />}
+      {!cramped && <StepRail index={index} last={last} done={done} />}
       {!cramped && <StepTile type={type} />}
       <View style={styles.words}>
-        <Text variant="strong" tone={done ? 'secondary' : 'text'}>
+        <Text variant="strong" tone={done && tense === 'open' ? 'secondary' : 'text'}>
           {name}
         </Text>
-        {details.map((detail, position) => (
-          <Detail key={position} text={detail} />
-        ))}
+        {!!details && (
+          <Text variant="small" tone="secondary">
+            {details}
+          </Text>
+        )}
       </View>
-      <TickCircle on={done} faded={readOnly} />
+      {tense === 'open' && <TickCircle on={done} />}
+      {tense === 'past' && <Outcome done={done} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { Problems } from '@/domain/validation';
 
 export interface Form<Draft> {
@@ -9,8 +10,9 @@ export interface Form<Draft> {
   showProblems: (problems: Problems) => void;
 }
 
-const sameItems = (a: unknown, b: unknown): boolean =>
-  Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((x) => b.includes(x));
+/** Lists are equal in any order. */
+const same = (a: unknown, b: unknown): boolean =>
+  Array.isArray(a) && Array.isArray(b) ? shallow(new Set(a), new Set(b)) : shallow(a, b);
 
 /** An editor's draft. Any change clears the last save's problems, since it may have mended them. */
 export function useForm<Draft extends object>(saved: Draft, start?: Partial<Draft>): Form<Draft> {
@@ -20,9 +22,7 @@ export function useForm<Draft extends object>(saved: Draft, start?: Partial<Draf
   const fields = Object.keys(initial) as (keyof Draft)[];
   return {
     draft,
-    dirty: fields.some(
-      (key) => draft[key] !== initial[key] && !sameItems(draft[key], initial[key]),
-    ),
+    dirty: fields.some((key) => !same(draft[key], initial[key])),
     problems,
     showProblems,
     change: (values) => {

@@ -3,7 +3,6 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
-import { asUtc } from '@/domain/dates';
 import { thumbnailName } from '@/domain/photos';
 import { isPhoto, type JournalEntry } from '@/domain/records';
 import { size, space } from '@/theme/measures';
@@ -17,10 +16,18 @@ export function entryHeading(entry: JournalEntry): string {
   const tag = isPhoto(entry)
     ? copy.photo.areas[entry.area]
     : entry.mood && copy.note.moods[entry.mood];
-  return [format.date(asUtc(entry.date)), tag].filter(Boolean).join(' · ');
+  return [format.date(entry.date), tag].filter(Boolean).join(' · ');
 }
 
-export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
+const SHORT_LINES = 4;
+
+interface Props {
+  entry: JournalEntry;
+  /** All of its text, rather than the first lines. */
+  whole?: boolean;
+}
+
+export function EntryCard({ entry, whole }: Props): ReactElement {
   const { navigate } = useNavigation();
   const photo = isPhoto(entry);
   const text = photo ? entry.caption : entry.body;
@@ -32,7 +39,7 @@ export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
         .join(', ')}
       style={[useSurface().card, styles.card]}
       onPress={() =>
-        photo ? navigate('PhotoViewer', { id: entry.id }) : navigate('NoteEditor', { note: entry })
+        photo ? navigate('PhotoViewer', { photo: entry }) : navigate('NoteEditor', { note: entry })
       }
     >
       {photo && (
@@ -47,7 +54,7 @@ export function EntryCard({ entry }: { entry: JournalEntry }): ReactElement {
         <Text variant="small" tone="secondary">
           {entryHeading(entry)}
         </Text>
-        {text && <Text>{text}</Text>}
+        {text && <Text numberOfLines={whole ? undefined : SHORT_LINES}>{text}</Text>}
       </Stack>
     </Tappable>
   );

@@ -40,6 +40,7 @@ export function StoredImage({ fileName, label, fit, style }: Props): ReactElemen
       {uri && (
         <Image
           source={{ uri }}
+          accessible
           accessibilityLabel={label}
           contentFit={fit}
           cachePolicy="memory"

@@ -9,6 +9,7 @@ import {
   press,
   run,
   savePhoto,
+  screen,
   setPicker,
   settle,
   shows,
@@ -35,6 +36,15 @@ test('check 7: a note from Today has the real date, whichever day is shown', asy
   await tab('Progress');
   expect(entries()[0]).toMatch(/ · Dry, Felt tight after cleansing$/);
   expect(sqlite.dump().notes[1]).toMatchObject({ date: jan(4), mood: 'dry', source: 'today' });
+});
+
+test('a long note is shortened in the timeline, and whole on its day', async () => {
+  await onboard();
+  await tab('Progress');
+  await writeNote('Long');
+  expect(screen.getByText('Long').props.numberOfLines).toBe(4);
+  await openDay(jan(4));
+  expect(screen.getByText('Long').props.numberOfLines).toBeUndefined();
 });
 
 test('editing a note redraws its card and no other', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, I18nManager, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { common, Row, Stack } from '@/components/layout';
 import { useSpring } from '@/components/motion';
@@ -70,5 +70,9 @@ export function QuestionPage(props: Props): ReactElement {
 
 const useStyles = themed((colors) => ({
   track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.hairline },
-  bar: { height: size.thin, transformOrigin: 'left', backgroundColor: colors.accent },
+  bar: {
+    height: size.thin,
+    transformOrigin: I18nManager.isRTL ? 'right' : 'left',
+    backgroundColor: colors.accent,
+  },
 }));

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Card, useSurface } from '@/components/layout';
+import { Card, Divider } from '@/components/layout';
 import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
 import { SlotHeading } from '@/components/stepParts';
 import { Text } from '@/components/Text';
@@ -13,7 +12,6 @@ import { QuestionPage } from './QuestionPage';
 
 export function SummaryScreen(): ReactElement {
   const { starters, reminders } = useOnboarding();
-  const surface = useSurface();
   return (
     <QuestionPage
       page={3}
@@ -36,7 +34,7 @@ export function SummaryScreen(): ReactElement {
                 {kinds.map((kind) => starterSteps[kind].name).join(', ')}
               </Text>
             )}
-            <View style={surface.divider} />
+            <Divider />
             <ReminderRow slot={slot} reminder={reminders[slot]} onChange={chooseReminder} />
           </Card>
         );

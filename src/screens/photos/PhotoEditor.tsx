@@ -25,6 +25,7 @@ function Preview({ image }: { image: PreparedPhoto }): ReactElement {
   return (
     <Image
       source={source}
+      accessible
       accessibilityLabel={copy.photo.newTitle}
       contentFit="contain"
       cachePolicy="none"
@@ -34,24 +35,29 @@ function Preview({ image }: { image: PreparedPhoto }): ReactElement {
 }
 
 export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement {
-  const { source, image = null } = route.params;
+  const { source, picked } = route.params;
   const colors = useColors();
   const today = useToday();
-  const form = useForm<PhotoDraft>(
-    { image: null, date: today, caption: '', area: 'face' },
-    { image },
-  );
+  const form = useForm<PhotoDraft>({ image: null, date: today, caption: '', area: 'face' }, picked);
   const { draft, change, problems } = form;
-  const [camera, setCamera] = useState<'closed' | 'open' | 'denied' | 'used'>('closed');
+  const [camera, setCamera] = useState<'closed' | 'open' | 'used'>('closed');
+  const [denied, setDenied] = useState<'cameraDenied' | 'libraryDenied'>();
   const [busy, setBusy] = useState(false);
 
   const take = async (from: () => Promise<SourceImage | undefined>): Promise<void> => {
+    setDenied(undefined);
     setBusy(true);
-    const prepared = await preparePhoto(from);
+    const prepared = await preparePhoto(from, () => setDenied('libraryDenied'));
     setBusy(false);
     if (!prepared) return;
-    change({ image: prepared });
+    change(prepared);
     setCamera(from === pickFromLibrary ? 'closed' : 'used');
+  };
+
+  const openCamera = async (): Promise<void> => {
+    const allowed = await mayUseCamera();
+    setDenied(allowed ? undefined : 'cameraDenied');
+    if (allowed) setCamera('open');
   };
 
   return (
@@ -75,7 +81,7 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
               label={camera === 'used' ? copy.photo.retake : copy.photo.camera}
               disabled={busy}
               style={common.grow}
-              onPress={async () => setCamera((await mayUseCamera()) ? 'open' : 'denied')}
+              onPress={() => void openCamera()}
             />
             <Button
               icon="images-outline"
@@ -88,7 +94,7 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
         </>
       )}
       {busy && <ActivityIndicator aria-label={copy.photo.preparing} color={colors.accent} />}
-      {camera === 'denied' && <PermissionNotice text={copy.photo.cameraDenied} />}
+      {denied && <PermissionNotice text={copy.photo[denied]} />}
       <ProblemLine problem={problems.image} />
       {draft.image && camera !== 'open' && <PhotoFields {...form} />}
     </EditorFrame>

@@ -1,81 +1,74 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { useLeaving } from '@/components/editor/useLeaving';
 import { Guarded } from '@/components/Guarded';
 import { entryHeading } from '@/components/journal/EntryCard';
-import { StoredImage } from '@/components/journal/StoredImage';
 import { common, Row, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
-import { BackButton, Screen } from '@/components/Screen';
+import { BackButton, Frame } from '@/components/Screen';
+import { Scroll } from '@/components/Scroll';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
 import { usePhoto } from '@/state/journal';
 import { deletePhoto } from '@/state/photos';
-import { Zoomable } from './Zoomable';
+import { space } from '@/theme/measures';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
-  const { data: photo, error, retry } = usePhoto(route.params.id);
-  const { height } = useWindowDimensions();
-  const { askToDelete, deleteSheet } = useLeaving(
-    false,
-    photo
-      ? {
-          title: copy.photo.deleteTitle,
-          body: copy.photo.deleteBody,
-          confirm: copy.photo.deleteConfirm,
-          run: () => deletePhoto(photo),
-        }
-      : undefined,
-  );
+  const { data, error, retry } = usePhoto(route.params.photo.id);
+  const photo = data ?? route.params.photo;
+  const { askToDelete, deleteSheet } = useLeaving(false, {
+    title: copy.photo.deleteTitle,
+    body: copy.photo.deleteBody,
+    confirm: copy.photo.deleteConfirm,
+    run: () => deletePhoto(photo),
+  });
 
   return (
     <Guarded top={<BackButton />}>
-      <Screen top={<BackButton />} sheet={deleteSheet}>
-        {error && <LoadFailed retry={retry} />}
-        {photo && (
-          <>
-            <Zoomable height={height * 0.55}>
-              <StoredImage
-                fileName={photo.fileName}
-                label={photo.caption ?? copy.photo.title}
-                fit="contain"
-                style={common.fill}
-              />
-            </Zoomable>
-            <Stack gap="xs">
-              <Text variant="sheet" heading={1}>
-                {entryHeading(photo)}
-              </Text>
-              {photo.caption && <Text>{photo.caption}</Text>}
-              <Text variant="small" tone="secondary">
-                {copy.photo.zoomHint}
-              </Text>
-            </Stack>
-            <Row wrap gap="md">
-              <Button
-                icon="create-outline"
-                label={copy.photo.edit}
-                style={common.grow}
-                onPress={() => navigation.navigate('SavedPhotoEditor', { photo })}
-              />
-              <Button
-                icon="albums-outline"
-                label={copy.photo.compare}
-                style={common.grow}
-                onPress={() => navigation.navigate('Compare', { photo })}
-              />
-            </Row>
+      <Frame top={<BackButton />} sheet={deleteSheet}>
+        <View style={styles.picture}>
+          <ZoomablePhoto photo={photo} />
+        </View>
+        <Scroll>
+          {error && <LoadFailed retry={retry} />}
+          <Stack gap="xs">
+            <Text variant="sheet" heading={1}>
+              {entryHeading(photo)}
+            </Text>
+            {photo.caption && <Text>{photo.caption}</Text>}
+            <Text variant="small" tone="secondary">
+              {copy.photo.zoomHint}
+            </Text>
+          </Stack>
+          <Row wrap gap="md">
             <Button
-              kind="quietDanger"
-              icon="trash-outline"
-              label={copy.delete}
-              onPress={askToDelete}
+              icon="create-outline"
+              label={copy.photo.edit}
+              style={common.grow}
+              onPress={() => navigation.navigate('SavedPhotoEditor', { photo })}
             />
-          </>
-        )}
-      </Screen>
+            <Button
+              icon="albums-outline"
+              label={copy.photo.compare}
+              style={common.grow}
+              onPress={() => navigation.navigate('Compare', { photo })}
+            />
+          </Row>
+          <Button
+            kind="quietDanger"
+            icon="trash-outline"
+            label={copy.delete}
+            onPress={askToDelete}
+          />
+        </Scroll>
+      </Frame>
     </Guarded>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { height: '55%', paddingTop: space.sm, paddingHorizontal: space.gutter },
+});

@@ -1,12 +1,16 @@
 import {
+  choose,
   entries,
+  erase,
   field,
   get,
   launch,
   onboard,
   openEntry,
   press,
+  rebuildActivity,
   savePhoto,
+  setPicker,
   screen,
   settle,
   shows,
@@ -27,6 +31,10 @@ const NONE = { cache: [], disk: false, held: 0 };
 
 const failAt = (failing) => (stage) => {
   if (stage === failing) throw new Error('No space left on device');
+};
+
+const rejectPick = (code) => (stage) => {
+  if (stage === 'pick') throw Object.assign(new Error('Rejected'), { code });
 };
 
 beforeEach(async () => {
@@ -72,7 +80,16 @@ test('the camera starts at the front, flips, and retakes', async () => {
 test.each([
   ['a file that is no image', () => (media.library.contents = 'words'), /isn't a picture/],
   ['a file over 100 MB', () => (media.library.fileSize = 100_000_001), /over 100 MB/],
-  ['a failing picker', () => (media.before = failAt('pick')), /isn't a picture/],
+  [
+    'a failing picker',
+    () => (media.before = rejectPick('ERR_FAILED_TO_READ_IMAGE')),
+    /couldn't hand/,
+  ],
+  [
+    'a picker with no room',
+    () => (media.before = rejectPick('ERR_FAILED_TO_WRITE_FILE')),
+    /out of space/,
+  ],
   ['a failing decoder', () => (media.before = failAt('decode')), /isn't a picture/],
   ['a failing encoder', () => (media.before = failAt('encode')), /out of space/],
 ])('%s is explained, and leaves nothing', async (_name, arrange, cause) => {
@@ -141,11 +158,56 @@ test('a file without a record goes once Today is on screen, and never if the dat
   ]);
 });
 
-test('a picture chosen while Android closed the app opens in the editor', async () => {
-  const os = jest.replaceProperty(Platform, 'OS', 'android');
-  await launch();
-  os.restore();
-  expect(get('radio', 'Face')).toBeChecked();
+describe('when Android rebuilds the activity behind the picker', () => {
+  beforeEach(async () => {
+    media.pickerOrphaned = true;
+    await press('Add photo', 'Library');
+    media.pickerOrphaned = false;
+  });
+
+  test('the picture opens in the editor there, and photos can still be saved', async () => {
+    await rebuildActivity();
+    if (Platform.OS === 'ios') await press('Add photo', 'Library');
+    await press('Save');
+    expect(stored()).toHaveLength(2);
+  });
+
+  test('Erase does not wait for the picker', async () => {
+    media.library = undefined;
+    await rebuildActivity();
+    await erase();
+    expect(get('button', 'Get started')).toBeVisible();
+  });
+});
+
+test('a refused library is explained, with a link to settings', async () => {
+  media.before = rejectPick('ERR_USER_REJECTED_PERMISSIONS');
+  await press('Add photo', 'Library');
+  expect([shows(/^Photo access is off/), shows("Couldn't save photo")]).toEqual([true, false]);
+  expect(get('button', 'Open settings')).toBeVisible();
+});
+
+test.each([
+  ['2026:11:09 23:59:58', '2026-11-09'],
+  ['0000:00:00 00:00:00', '2027-01-04'],
+  ['2031:01:01 10:00:00', '2027-01-04'],
+  [undefined, '2027-01-04'],
+])('a picture taken at %s is dated %s', async (DateTimeOriginal, date) => {
+  media.library.tags = { DateTimeOriginal };
+  await savePhoto('Week 1');
+  expect(sqlite.dump().photos).toMatchObject([{ date }]);
+});
+
+test('the area is saved, and "Edit photo" changes it and the date', async () => {
+  await press('Add photo', 'Library');
+  await choose('radio', 'Left');
   await press('Save');
-  expect(stored()).toHaveLength(2);
+  expect(sqlite.dump().photos).toMatchObject([{ area: 'left' }]);
+  await openEntry(0);
+  await press('Edit photo');
+  await choose('radio', 'Right');
+  await setPicker('Date', '2026-11-09T12:00Z');
+  await press('Save');
+  expect(sqlite.dump().photos).toMatchObject([{ area: 'right', date: '2026-11-09' }]);
+  expect(shows(/2026 · Right$/)).toBe(true);
 });

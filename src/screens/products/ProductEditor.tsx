@@ -12,6 +12,7 @@ import { TEXT_RULES, type Problem, type ProductDraft } from '@/domain/validation
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/state/clock';
 import { deleteProduct, saveProduct, useStepsWith } from '@/state/products';
+import { tellNextScreen } from '@/state/toast';
 
 interface OpenedProps {
   value: Day | null;
@@ -36,27 +37,32 @@ function OpenedOn({ value, problem, onChange }: OpenedProps): ReactElement {
 }
 
 export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'>): ReactElement {
-  const { product, forStep } = route.params;
+  const { product, type, savedStepId, draftStepIn } = route.params;
   const form = useForm<ProductDraft>({
     name: product?.name ?? '',
     brand: product?.brand ?? '',
-    type: product?.type ?? forStep?.type ?? 'other',
+    type: product?.type ?? type ?? 'other',
     openedOn: product?.openedOn ?? null,
     notes: product?.notes ?? '',
   });
   const { draft, change, problems } = form;
   const usedBy = useStepsWith(product?.id ?? '');
 
+  const leave = (attach: string): void => {
+    if (draftStepIn) {
+      return navigation.popTo('StepEditor', { slot: draftStepIn, attach }, { merge: true });
+    }
+    // In the library, a new name may lie anywhere in a long list, or outside the search.
+    if (!savedStepId && draft.name !== product?.name) tellNextScreen(copy.products.saved);
+    navigation.goBack();
+  };
+
   return (
     <EditorFrame
       title={product ? copy.products.editTitle : copy.products.newTitle}
       form={form}
-      save={(values) => saveProduct(values, product)}
-      onSaved={
-        forStep &&
-        ((attach) =>
-          navigation.popTo('StepEditor', { slot: forStep.slot, attach }, { merge: true }))
-      }
+      save={(values) => saveProduct(values, product, savedStepId)}
+      onSaved={leave}
       removal={
         product && {
           title: copy.products.deleteTitle(product.name),
@@ -89,8 +95,8 @@ export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'
         label={copy.products.type}
         options={PRODUCT_TYPES}
         selected={[draft.type]}
-        nameOf={(type) => copy.products.types[type]}
-        onPress={(type) => change({ type })}
+        nameOf={(option) => copy.products.types[option]}
+        onPress={(option) => change({ type: option })}
       />
       <OpenedOn
         value={draft.openedOn}

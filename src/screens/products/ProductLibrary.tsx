@@ -7,7 +7,8 @@ import { Field } from '@/components/Field';
 import { Icon } from '@/components/Icon';
 import { common, Row, Stack, useSurface } from '@/components/layout';
 import { EmptyState, LoadFailed } from '@/components/Notice';
-import { BackButton, Screen, useScrollProps } from '@/components/Screen';
+import { BackButton, Frame } from '@/components/Screen';
+import { useScrollProps } from '@/components/Scroll';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
@@ -19,7 +20,7 @@ import { space } from '@/theme/measures';
 
 function LibraryLine({ product }: { product: Product }): ReactElement {
   const { navigate } = useNavigation();
-  const details = [product.brand, copy.products.types[product.type]].filter(Boolean).join(' · ');
+  const details = copy.products.details(product.brand, product.type);
   return (
     <Tappable
       aria-label={`${copy.edit(product.name)}, ${details}`}
@@ -42,6 +43,12 @@ const renderProduct = ({ item }: { item: Product }): ReactElement => <LibraryLin
 export function ProductLibrary({ navigation }: ScreenProps<'ProductLibrary'>): ReactElement {
   const { data: products, error, retry } = useProducts();
   const [query, setQuery] = useState('');
+  // A search must not hide the product that has just been added.
+  const [known, setKnown] = useState(products);
+  if (products !== known) {
+    setKnown(products);
+    if (known && products && products.length > known.length) setQuery('');
+  }
   const matches = search(products ?? [], query);
   const empty = products?.length === 0;
   const add = {
@@ -50,8 +57,7 @@ export function ProductLibrary({ navigation }: ScreenProps<'ProductLibrary'>): R
   };
 
   return (
-    <Screen
-      list
+    <Frame
       top={
         <Row spread wrap>
           <BackButton />
@@ -90,7 +96,7 @@ export function ProductLibrary({ navigation }: ScreenProps<'ProductLibrary'>): R
           </Stack>
         }
       />
-    </Screen>
+    </Frame>
   );
 }
 

@@ -1,102 +1,101 @@
-import { type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/components/announce';
 import { IconButton } from '@/components/Button';
-import { Card, common, Row, Stack } from '@/components/layout';
+import { Icon } from '@/components/Icon';
+import { Card, Row, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
-import { asUtc, monthOf, shiftMonth } from '@/domain/dates';
+import { monthOf, shiftMonth } from '@/domain/dates';
 import { countFullDays, markersOf } from '@/domain/month';
-import { WEEKDAYS, type Month } from '@/domain/records';
 import { useToday } from '@/state/clock';
-import { useHistory } from '@/state/history';
-import { useProgress } from '@/state/progress';
+import { useHistory, useReadAhead } from '@/state/history';
+import { useEntryDays } from '@/state/journal';
+import { showMonth, useProgress } from '@/state/progress';
 import { space } from '@/theme/measures';
-import { Marker } from './Marker';
+import { Legend } from './Legend';
 import { MonthGrid } from './MonthGrid';
-
-const STATUSES = ['full', 'partial', 'none', 'unscheduled'] as const;
-
-function Legend(): ReactElement {
-  return (
-    <Row wrap gap="md" style={styles.legend}>
-      {STATUSES.map((status) => (
-        <Row key={status} gap="xs">
-          <Marker status={status} />
-          <Text variant="small" tone="secondary">
-            {copy.calendar.legend[status]}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
-}
-
-function Weekdays(): ReactElement {
-  return (
-    <View aria-hidden style={styles.week}>
-      {WEEKDAYS.map((weekday) => (
-        <Text key={weekday} variant="tiny" tone="secondary" style={styles.weekday}>
-          {copy.weekday(weekday).charAt(0)}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
-/** Reads a month, so that paging to it does not wait. */
-function ReadAhead({ month }: { month: Month }): null {
-  useHistory(month);
-  return null;
-}
+import { MonthPicker } from './MonthPicker';
+import { StepCounts } from './StepCounts';
 
 export function Calendar(): ReactElement {
-  const shown = useProgress((state) => state.month);
   const today = useToday();
-  const month = shown ?? monthOf(today);
+  const month = useProgress((state) => state.month) ?? monthOf(today);
+  const [choosing, setChoosing] = useState(false);
   const { data: history, error, retry } = useHistory(month);
-  const markers = history && markersOf(history, month);
-  const fullDays = markers && countFullDays(markers);
+  const entries = useEntryDays(month);
+  const previous = shiftMonth(month, -1);
+  useReadAhead(previous);
+  useEntryDays(previous);
 
-  const page = (by: number): void => {
-    const next = shiftMonth(month, by);
-    useProgress.setState({ month: next < monthOf(today) ? next : null });
-  };
+  const title = format.month(month);
+  const markers = history && markersOf(history, month);
+  const countLine = markers ? copy.calendar.fullDays(countFullDays(markers)) : '\u00a0';
+  const announcement = useAnnouncement(title);
 
   return (
     <Stack>
       <Card gap="sm" style={styles.card}>
-        <Row style={styles.title}>
-          <Text variant="strong" heading={2} aria-live="polite" style={common.fill}>
-            {format.month(asUtc(`${month}-01`))}
-          </Text>
-          <IconButton icon="chevron-back" label={copy.calendar.previous} onPress={() => page(-1)} />
-          <IconButton
-            icon="chevron-forward"
-            label={copy.calendar.next}
-            disabled={!shown}
-            onPress={() => page(1)}
-          />
+        <Row>
+          <Tappable
+            aria-label={copy.calendar.choose(title)}
+            aria-expanded={choosing}
+            style={styles.title}
+            onPress={() => setChoosing(!choosing)}
+          >
+            <Text variant="monthTitle" {...announcement}>
+              {title}
+            </Text>
+            <Icon name={choosing ? 'chevron-up' : 'chevron-down'} size="small" tone="secondary" />
+          </Tappable>
+          {!choosing && (
+            <Row style={styles.arrows}>
+              <IconButton
+                icon="chevron-back"
+                label={copy.calendar.previous}
+                onPress={() => showMonth(previous)}
+              />
+              <IconButton
+                icon="chevron-forward"
+                label={copy.calendar.next}
+                disabled={month >= monthOf(today)}
+                onPress={() => showMonth(shiftMonth(month, 1))}
+              />
+            </Row>
+          )}
         </Row>
-        <Weekdays />
-        <MonthGrid month={month} today={today} markers={markers} />
-        <Legend />
+        {choosing ? (
+          <MonthPicker
+            shown={month}
+            onChoose={(chosen) => {
+              showMonth(chosen);
+              setChoosing(false);
+            }}
+          />
+        ) : (
+          <>
+            <MonthGrid month={month} today={today} markers={markers} entryDays={entries.data} />
+            <Legend />
+          </>
+        )}
       </Card>
-      <ReadAhead month={shiftMonth(month, -1)} />
-      {error ? (
-        <LoadFailed retry={retry} />
-      ) : (
-        <Text>{fullDays !== undefined ? copy.calendar.fullDays(fullDays) : '\u00a0'}</Text>
-      )}
+      {error ? <LoadFailed retry={retry} /> : <Text>{countLine}</Text>}
+      <StepCounts history={history} month={month} />
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.md },
-  title: { paddingLeft: space.sm },
-  week: { flexDirection: 'row' },
-  weekday: { flex: 1, textAlign: 'center' },
-  legend: { justifyContent: 'center', rowGap: space.xs, paddingBottom: space.xs },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingStart: space.sm,
+  },
+  arrows: { alignSelf: 'flex-start' },
 });

@@ -5,29 +5,30 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
-import { asUtc } from '@/domain/dates';
 import type { DayStatus } from '@/domain/history';
 import type { Day } from '@/domain/records';
 import { pickDay } from '@/state/pickedDay';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
-import { Marker } from './Marker';
+import { EntryDot, Marker } from './Marker';
 
 interface Props {
   day: Day;
   today: Day;
   status: DayStatus | null;
+  hasEntry: boolean;
 }
 
-export function CalendarDay({ day, today, status }: Props): ReactElement {
+export function CalendarDay({ day, today, status, hasEntry }: Props): ReactElement {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const date = format.fullDay(asUtc(day));
+  const { spoken } = copy.calendar;
+  const name = [format.fullDay(day), hasEntry && spoken.entry, status && spoken[status]];
   const isToday = day === today;
   return (
     <Tappable
       testID={`day-${day}`}
-      aria-label={status ? `${date}, ${copy.calendar.spoken[status]}` : date}
+      aria-label={name.filter(Boolean).join(', ')}
       style={[styles.day, isToday && styles.today]}
       onPress={() => {
         pickDay('record', day);
@@ -41,6 +42,11 @@ export function CalendarDay({ day, today, status }: Props): ReactElement {
         {Number(day.slice(8))}
       </Text>
       {status ? <Marker status={status} /> : <View style={styles.noMarker} />}
+      {hasEntry && (
+        <View style={styles.corner}>
+          <EntryDot />
+        </View>
+      )}
     </Tappable>
   );
 }
@@ -55,5 +61,6 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.tile,
   },
   today: { backgroundColor: colors.wash },
+  corner: { position: 'absolute', top: space.xs, end: space.xs },
   noMarker: { height: size.marker },
 }));

@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { DayHeader } from '@/components/checklist/DayHeader';
+import { ReadOnlyLine } from '@/components/checklist/ReadOnlyLine';
 import { RoutineSection } from '@/components/checklist/RoutineSection';
 import { Guarded } from '@/components/Guarded';
 import { EntryCard } from '@/components/journal/EntryCard';
-import { LoadFailed, Notice } from '@/components/Notice';
+import { Stack } from '@/components/layout';
+import { LoadFailed } from '@/components/Notice';
 import { BackButton, Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { format } from '@/copy/format';
-import { asUtc, isEditable, monthOf } from '@/domain/dates';
+import { tenseOf } from '@/domain/checklist';
+import { monthOf } from '@/domain/dates';
 import { SLOTS, type Day } from '@/domain/records';
 import { useToday } from '@/state/clock';
-import { useHistory } from '@/state/history';
-import { useShownDay } from '@/state/pickedDay';
+import { useMonthError } from '@/state/history';
 import { useDayEntries } from '@/state/journal';
+import { useShownDay } from '@/state/pickedDay';
 
 function Entries({ day }: { day: Day }): ReactElement {
   const { data, error, retry } = useDayEntries(day);
@@ -23,33 +25,39 @@ function Entries({ day }: { day: Day }): ReactElement {
       {error && <LoadFailed retry={retry} />}
       {data?.length === 0 && <Text tone="secondary">{copy.journal.emptyDay}</Text>}
       {data?.map((entry) => (
-        <EntryCard key={entry.id} entry={entry} />
+        <EntryCard key={entry.id} entry={entry} whole />
       ))}
     </Section>
   );
 }
 
-export function DayDetail(): ReactElement {
+function DayRecord(): ReactElement {
   const day = useShownDay('record');
-  const today = useToday();
-  const { error, retry } = useHistory(monthOf(day));
-  const readOnly = !isEditable(day, today);
+  const tense = tenseOf(day, useToday());
+  const { error, retry } = useMonthError(monthOf(day));
+  return (
+    <Screen
+      top={
+        <Stack gap="sm">
+          <BackButton />
+          <DayHeader view="record" />
+        </Stack>
+      }
+    >
+      {tense !== 'open' && <ReadOnlyLine tense={tense} />}
+      {error && <LoadFailed retry={retry} />}
+      {SLOTS.map((slot) => (
+        <RoutineSection key={slot} view="record" day={day} slot={slot} />
+      ))}
+      <Entries day={day} />
+    </Screen>
+  );
+}
+
+export function DayDetail(): ReactElement {
   return (
     <Guarded top={<BackButton />}>
-      <Screen top={<BackButton />}>
-        <View>
-          <Text variant="page" heading={1}>
-            {format.weekday(asUtc(day))}
-          </Text>
-          <Text tone="secondary">{format.date(asUtc(day))}</Text>
-        </View>
-        {readOnly && <Notice text={day > today ? copy.checklist.future : copy.checklist.tooOld} />}
-        {error && <LoadFailed retry={retry} />}
-        {SLOTS.map((slot) => (
-          <RoutineSection key={slot} day={day} slot={slot} view="record" />
-        ))}
-        <Entries day={day} />
-      </Screen>
+      <DayRecord />
     </Guarded>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { DayStatus } from '@/domain/history';
-import { useColors, type Tone } from '@/theme/colors';
-import { size } from '@/theme/measures';
+import { themed, useColors, type Tone } from '@/theme/colors';
+import { radius, size } from '@/theme/measures';
 
 // Paths in a box of 12. A hole begins where the disc began.
 const DISC = 'm6 0a6 6 0 1 1 0 12a6 6 0 1 1 0 -12z';
@@ -26,3 +27,17 @@ export function Marker({ status }: { status: DayStatus }): ReactElement {
     </Svg>
   );
 }
+
+/** Says that a day has a note or a photo. */
+export function EntryDot(): ReactElement {
+  return <View style={useStyles().dot} />;
+}
+
+const useStyles = themed((colors) => ({
+  dot: {
+    width: size.entryDot,
+    height: size.entryDot,
+    borderRadius: radius.pill,
+    backgroundColor: colors.notice,
+  },
+}));

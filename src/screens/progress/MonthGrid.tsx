@@ -1,20 +1,42 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { common } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { format } from '@/copy/format';
 import { weeksOf } from '@/domain/dates';
 import type { DayStatus } from '@/domain/history';
-import type { Day, Month } from '@/domain/records';
+import { WEEKDAYS, type Day, type Month } from '@/domain/records';
+import { space } from '@/theme/measures';
 import { CalendarDay } from './CalendarDay';
 
 interface Props {
   month: Month;
   today: Day;
   markers: ReadonlyMap<Day, DayStatus | null> | undefined;
+  entryDays: readonly Day[] | undefined;
 }
 
-export function MonthGrid({ month, today, markers }: Props): ReactElement {
+function WeekdayLetters(): ReactElement {
+  return (
+    <View aria-hidden style={[styles.week, styles.letters]}>
+      {WEEKDAYS.map((weekday) => (
+        <Text
+          key={weekday}
+          variant="tiny"
+          tone="secondary"
+          style={[common.fill, common.centerText]}
+        >
+          {format.weekdayLetter(weekday)}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function MonthGrid({ month, today, markers, entryDays }: Props): ReactElement {
   return (
     <View>
+      <WeekdayLetters />
       {weeksOf(month).map((days, row) => (
         <View key={row} style={styles.week}>
           {days.map((day, column) =>
@@ -24,6 +46,7 @@ export function MonthGrid({ month, today, markers }: Props): ReactElement {
                 day={day}
                 today={today}
                 status={markers?.get(day) ?? null}
+                hasEntry={!!entryDays?.includes(day)}
               />
             ) : (
               <View key={column} style={common.fill} />
@@ -35,4 +58,7 @@ export function MonthGrid({ month, today, markers }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ week: { flexDirection: 'row' } });
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row' },
+  letters: { paddingBottom: space.sm },
+});

@@ -6,7 +6,8 @@ import { AddButtons } from '@/components/journal/AddButtons';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { common, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
-import { Screen, useScrollProps } from '@/components/Screen';
+import { Frame } from '@/components/Screen';
+import { useScrollProps } from '@/components/Scroll';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
@@ -59,10 +60,16 @@ function Timeline(): ReactElement {
       onEndReached={more}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}
+      ListFooterComponent={
+        error && (
+          <View style={styles.entry}>
+            <LoadFailed retry={retry} />
+          </View>
+        )
+      }
       ListHeaderComponent={
         <Stack>
           <Header />
-          {error && <LoadFailed retry={retry} />}
           {data?.length === 0 && (
             <Text tone="secondary" style={[common.centerText, styles.empty]}>
               {copy.journal.empty[filter]}
@@ -77,9 +84,9 @@ function Timeline(): ReactElement {
 export function ProgressScreen(): ReactElement {
   return (
     <Guarded>
-      <Screen list>
+      <Frame>
         <Timeline />
-      </Screen>
+      </Frame>
     </Guarded>
   );
 }

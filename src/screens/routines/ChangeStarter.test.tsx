@@ -94,6 +94,7 @@ test('an empty routine offers starters, and a renamed step keeps its guidance', 
   await press('Go to Routines', 'Start with Hydrating');
   expect(names('PM')).toEqual(['Cleanse', 'Serum', 'Moisturize']);
   await tab('AM');
+  await press('How to, AM');
   expect(shows(/^Broad spectrum, SPF 30 or higher/)).toBe(true);
 });
 

@@ -1,38 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { useLeaving } from '@/components/editor/useLeaving';
-import { Card, common, Row, Stack } from '@/components/layout';
+import { common, Stack } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { StarterChooser } from '@/components/StarterChooser';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import type { StarterPlan } from '@/domain/starters';
 import type { ScreenProps } from '@/navigation/routes';
 import { useRoutines } from '@/state/routines';
 import { changeStarter, useStarterPlan } from '@/state/starters';
-
-const PARTS = { kept: 'secondary', added: 'done', removed: 'danger' } as const;
-
-function Changes({ plan }: { plan: StarterPlan }): ReactElement {
-  return (
-    <Card gap="sm" aria-live="polite">
-      {(['kept', 'added', 'removed'] as const).map((part) => (
-        <Row key={part} spread wrap testID={`plan-${part}`}>
-          <Text variant="label" tone={PARTS[part]}>
-            {copy.starter[part]}
-          </Text>
-          <Text>{plan[part].map((step) => step.name).join(', ') || copy.starter.nothing}</Text>
-        </Row>
-      ))}
-      {plan.removed.length > 0 && (
-        <Text variant="small" tone="secondary">
-          {copy.starter.removedHint}
-        </Text>
-      )}
-    </Card>
-  );
-}
+import { StarterPreview } from './StarterPreview';
 
 export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'>): ReactElement {
   const { slot } = route.params;
@@ -62,7 +40,7 @@ export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'
       {error && <LoadFailed retry={retry} />}
       {plan && (
         <>
-          <Changes plan={plan} />
+          <StarterPreview plan={plan} />
           <Button
             kind="primary"
             label={copy.starter.use}

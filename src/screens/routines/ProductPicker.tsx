@@ -1,79 +1,127 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { Button } from '@/components/Button';
 import { toggled } from '@/components/Chips';
 import { Field, Labelled } from '@/components/Field';
-import { Card, common } from '@/components/layout';
+import { Card, common, Divider } from '@/components/layout';
 import { LoadFailed } from '@/components/Notice';
 import { TickCircle } from '@/components/stepParts';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import type { Product } from '@/domain/records';
 import { search } from '@/domain/text';
-import { useProducts } from '@/state/products';
-import { space } from '@/theme/measures';
+import { useProducts, type ListedProduct } from '@/state/products';
+import { size, space } from '@/theme/measures';
 
 /** A larger library gets a search field. */
-const MOST_LISTED = 12;
+const SEARCH_ABOVE = 8;
+/** How many more rows are drawn each time the list nears its end. */
+const BATCH = 20;
 
-interface Props {
+interface Selection {
   selected: readonly string[];
   onChange: (ids: string[]) => void;
-  onNew: () => void;
 }
 
-export function ProductPicker({ selected, onChange, onNew }: Props): ReactElement {
-  const { data: products = [], error, retry } = useProducts();
+function Choice({ product, selected, onChange }: Selection & { product: Product }): ReactElement {
+  const { id, name, brand, type } = product;
+  const on = selected.includes(id);
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={brand ? `${name}, ${brand}` : name}
+      aria-checked={on}
+      style={styles.product}
+      onPress={() => onChange(toggled(selected, id))}
+    >
+      <View style={common.fill}>
+        <Text variant="control">{name}</Text>
+        <Text variant="small" tone="secondary">
+          {copy.products.details(brand, type)}
+        </Text>
+      </View>
+      <TickCircle on={on} />
+    </Tappable>
+  );
+}
+
+/** The order is fixed on opening, with the attached ones first. Newer products stand below it. */
+function Choices({ products, ...choice }: Selection & { products: ListedProduct[] }): ReactElement {
+  const [library] = useState(() => [
+    ...choice.selected.flatMap((id) => products.filter((product) => product.id === id)),
+    ...products.filter(({ id }) => !choice.selected.includes(id)),
+  ]);
   const [query, setQuery] = useState('');
-  const matches = search(products, query);
-  const first = matches.slice(0, MOST_LISTED);
-  const listed = [
-    ...products.filter((p) => selected.includes(p.id) && !first.includes(p)),
-    ...first,
-  ];
-  const unlisted = matches.slice(MOST_LISTED).filter((p) => !selected.includes(p.id)).length;
+  const [drawn, setDrawn] = useState(choice.selected.length + BATCH);
+  const matches = search(library, query);
+  const known = new Set(library.map(({ id }) => id));
+  const added = products
+    .filter(({ id }) => !known.has(id))
+    .sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+
+  const drawMore: ScrollViewProps['onScroll'] = ({
+    nativeEvent: { contentOffset, contentSize },
+  }) => {
+    if (contentSize.height - contentOffset.y < 2 * size.pickerList && drawn < matches.length) {
+      setDrawn(drawn + BATCH);
+    }
+  };
 
   return (
-    <Labelled label={copy.step.products}>
-      <Button icon="add" label={copy.products.newTitle} onPress={onNew} />
-      {error && <LoadFailed retry={retry} />}
-      {products.length > MOST_LISTED && (
+    <>
+      {library.length > SEARCH_ABOVE && (
         <Field label={copy.products.search} value={query} onChangeText={setQuery} />
       )}
-      {listed.length > 0 && (
-        <Card style={styles.list}>
-          {listed.map(({ id, name, brand }) => (
-            <Tappable
-              key={id}
-              role="checkbox"
-              aria-label={brand ? `${name}, ${brand}` : name}
-              aria-checked={selected.includes(id)}
-              style={styles.product}
-              onPress={() => onChange(toggled(selected, id))}
-            >
-              <View style={common.fill}>
-                <Text variant="control">{name}</Text>
-                {brand && (
-                  <Text variant="small" tone="secondary">
-                    {brand}
-                  </Text>
-                )}
-              </View>
-              <TickCircle on={selected.includes(id)} />
-            </Tappable>
+      <Card style={styles.card}>
+        <ScrollView
+          testID="product-choices"
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={100}
+          style={styles.list}
+          onScroll={drawMore}
+        >
+          {matches.slice(0, drawn).map((product) => (
+            <Choice key={product.id} product={product} {...choice} />
           ))}
-        </Card>
-      )}
-      {(unlisted > 0 || (query !== '' && matches.length === 0)) && (
-        <Text variant="small" tone="secondary">
-          {unlisted > 0 ? copy.step.moreProducts(unlisted) : copy.products.noMatch}
-        </Text>
-      )}
+          {query !== '' && matches.length === 0 && (
+            <Text tone="secondary" style={styles.product}>
+              {copy.products.noMatch}
+            </Text>
+          )}
+        </ScrollView>
+        {library.length > 0 && added.length > 0 && <Divider />}
+        {added.map((product) => (
+          <Choice key={product.id} product={product} {...choice} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function ProductPicker({
+  onNew,
+  ...choice
+}: Selection & { onNew: () => void }): ReactElement {
+  const { data: products, error, retry } = useProducts();
+  return (
+    <Labelled label={copy.step.products}>
+      {error && <LoadFailed retry={retry} />}
+      {!!products?.length && <Choices products={products} {...choice} />}
+      <Button icon="add" label={copy.products.newTitle} onPress={onNew} />
     </Labelled>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 0, paddingVertical: space.xs },
-  product: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  card: { gap: 0, paddingVertical: space.xs, paddingHorizontal: 0 },
+  list: { maxHeight: size.pickerList },
+  product: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.block,
+  },
 });

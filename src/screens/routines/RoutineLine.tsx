@@ -1,20 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { Card, common, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { StepTile } from '@/components/stepParts';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { webOnly } from '@/components/webOnly';
 import { copy } from '@/copy';
-import { starterSteps } from '@/copy/starters';
-import { WEEKDAYS, type Step } from '@/domain/records';
+import { productLine, repeatLine } from '@/copy/steps';
+import type { Step } from '@/domain/records';
+import { typeOf } from '@/domain/steps';
+import { useToday } from '@/state/clock';
 import { moveStep } from '@/state/steps';
 import { themed } from '@/theme/colors';
-import { size, space } from '@/theme/measures';
+import { radius, size, space, stroke } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
+
+const MOVE_UP = { name: 'moveUp', label: copy.step.moveUp };
+const MOVE_DOWN = { name: 'moveDown', label: copy.step.moveDown };
 
 interface Props {
   step: Step;
@@ -24,82 +28,81 @@ interface Props {
   onDrag: () => void;
 }
 
+/** One row of the card that the list's header opens and its footer closes. */
 export function RoutineLine({ step, first, last, lifted, onDrag }: Props): ReactElement {
   const styles = useStyles();
   const cramped = useCramped();
   const { navigate } = useNavigation();
-  const { id, slot, name, kind, activeDays, products } = step;
-  const guidance = kind && starterSteps[kind][slot];
-  const details = products.map((product) => product.name);
-  if (activeDays.length < WEEKDAYS.length)
-    details.unshift(activeDays.map(copy.weekdayShort).join(', '));
+  const { id, slot, name } = step;
+  const products = step.products.map((product) => productLine(product));
+  const repeat = repeatLine(step, useToday());
 
   return (
-    <Card gap="xs" testID="routine-line" style={[styles.card, lifted && styles.lifted]}>
-      <Row gap="xs">
-        <Tappable
-          aria-label={copy.edit(name)}
-          accessibilityHint={details.join(', ')}
-          style={styles.edit}
-          onPress={() => navigate('StepEditor', { slot, step })}
-        >
-          {!cramped && <StepTile type={kind} />}
-          <View style={common.fill}>
-            <Text variant="strong">{name}</Text>
-            {details.map((detail, index) => (
-              <Text key={index} variant="small" tone="onWash">
-                {detail}
+    <View testID="routine-line" style={[styles.row, lifted && styles.lifted]}>
+      <Tappable
+        aria-label={copy.edit(name)}
+        accessibilityHint={[...products, repeat].filter(Boolean).join(', ')}
+        accessibilityActions={[...(first ? [] : [MOVE_UP]), ...(last ? [] : [MOVE_DOWN])]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          void moveStep(slot, id, nativeEvent.actionName === MOVE_UP.name ? -1 : 1)
+        }
+        style={styles.edit}
+        onPress={() => navigate('StepEditor', { slot, step })}
+      >
+        {!cramped && <StepTile type={typeOf(step)} />}
+        <View style={styles.words}>
+          <Text variant="strong">{name}</Text>
+          {products.map((product, index) => (
+            <Text key={index} variant="small" tone="secondary">
+              {product}
+            </Text>
+          ))}
+          {repeat && (
+            <Row gap="xs">
+              <Icon name="repeat" size="fine" tone="onWash" />
+              <Text variant="small" tone="onWash">
+                {repeat}
               </Text>
-            ))}
-          </View>
-          <View style={styles.glyph}>
-            <Icon name="create-outline" tone="secondary" />
-          </View>
-        </Tappable>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          testID={`drag-${name}`}
-          style={[styles.glyph, styles.handle]}
-          onPressIn={onDrag}
-        >
-          <Icon name="reorder-three-outline" size="large" tone="secondary" />
-        </Pressable>
-      </Row>
-      <Row gap="xs" wrap={cramped} style={styles.foot}>
-        <Text variant="small" tone="secondary" style={cramped ? styles.fullWidth : common.fill}>
-          {guidance ? `${guidance.purpose} ${guidance.how}` : copy.routines.ownStep}
-        </Text>
-        <IconButton
-          bare
-          icon="arrow-up"
-          label={copy.routines.moveUp(name)}
-          disabled={first}
-          onPress={() => void moveStep(slot, id, -1)}
-        />
-        <IconButton
-          bare
-          icon="arrow-down"
-          label={copy.routines.moveDown(name)}
-          disabled={last}
-          onPress={() => void moveStep(slot, id, 1)}
-        />
-      </Row>
-    </Card>
+            </Row>
+          )}
+        </View>
+      </Tappable>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID={`drag-${name}`}
+        style={styles.handle}
+        onPressIn={onDrag}
+      >
+        <Icon name="reorder-three-outline" size="large" tone="secondary" />
+      </Pressable>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  card: { marginBottom: space.md, paddingVertical: space.md, paddingRight: space.xs },
-  lifted: { borderColor: colors.accent },
-  edit: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
-  glyph: {
+  row: {
+    flexDirection: 'row',
+    paddingStart: space.inner,
+    paddingEnd: space.xs,
+    borderLeftWidth: stroke.hairline,
+    borderRightWidth: stroke.hairline,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  lifted: { borderRadius: radius.tile, backgroundColor: colors.wash },
+  edit: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.stepRow,
+  },
+  words: { flex: 1, gap: space.hair, paddingVertical: space.sm },
+  handle: {
     width: size.target,
-    height: size.target,
     alignItems: 'center',
     justifyContent: 'center',
+    ...webOnly({ touchAction: 'none', cursor: 'grab' }),
   },
-  handle: webOnly({ touchAction: 'none', cursor: 'grab' }),
-  foot: { justifyContent: 'flex-end' },
-  fullWidth: { width: '100%' },
 }));

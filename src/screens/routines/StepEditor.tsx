@@ -1,27 +1,58 @@
 import { useState, type ReactElement } from 'react';
-import { Chips, toggled } from '@/components/Chips';
 import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
-import { Field } from '@/components/Field';
+import { Field, Labelled } from '@/components/Field';
+import { Card } from '@/components/layout';
+import { ToggleCard } from '@/components/Toggle';
 import { copy } from '@/copy';
-import { WEEKDAYS } from '@/domain/records';
+import { formerName } from '@/copy/steps';
+import { WEEKDAYS, type Step } from '@/domain/records';
 import { TEXT_RULES, type StepDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useWasEverTicked } from '@/state/history';
 import { useStepsOf } from '@/state/routines';
 import { deleteStep, saveStep } from '@/state/steps';
 import { ProductPicker } from './ProductPicker';
+import { RepeatField } from './RepeatField';
+import { Stepper } from './Stepper';
+
+interface PlaceProps {
+  others: readonly Step[];
+  place: number;
+  onChange: (place: number) => void;
+}
+
+function PlaceField({ others, place, onChange }: PlaceProps): ReactElement {
+  return (
+    <Labelled label={copy.step.place}>
+      <Card>
+        <Stepper
+          text={copy.step.after(others[place - 1]?.name)}
+          value={place}
+          least={0}
+          most={others.length}
+          less={{ icon: 'arrow-up', label: copy.step.moveUp }}
+          more={{ icon: 'arrow-down', label: copy.step.moveDown }}
+          onChange={onChange}
+        />
+      </Card>
+    </Labelled>
+  );
+}
 
 export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): ReactElement {
   const { slot, step, attach } = route.params;
-  const routine = useStepsOf(slot);
+  // As it was on opening: a save changes the routine while the editor is still on screen.
+  const [routine] = useState(useStepsOf(slot));
+  const others = routine.filter(({ id }) => id !== step?.id);
   const ticked = useWasEverTicked(step?.id ?? '');
+  const kind = step?.kind ?? null;
   const form = useForm<StepDraft>({
-    kind: step?.kind ?? null,
+    name: step?.name ?? '',
+    kind,
+    activeDays: step?.activeDays ?? WEEKDAYS,
     rhythm: step?.rhythm ?? null,
     place: step ? routine.findIndex(({ id }) => id === step.id) : routine.length,
-    name: step?.name ?? '',
-    activeDays: step?.activeDays ?? WEEKDAYS,
     productIds: step?.products.map((product) => product.id) ?? [],
   });
   const { draft, change, problems } = form;
@@ -34,7 +65,7 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
 
   return (
     <EditorFrame
-      title={step ? copy.step.editTitle : copy.step.newTitle}
+      title={step ? copy.step.editTitle(slot) : copy.step.newTitle(slot)}
       form={form}
       save={(values) => saveStep(slot, values, step?.id)}
       removal={
@@ -54,22 +85,22 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
         problem={problems.name}
         onChangeText={(name) => change({ name })}
       />
-      <Chips
-        role="checkbox"
-        label={copy.step.days}
-        options={WEEKDAYS}
-        selected={draft.activeDays}
-        nameOf={copy.weekday}
-        textOf={copy.weekdayShort}
-        problem={problems.repeat}
-        onPress={(day) => change({ activeDays: toggled(draft.activeDays, day) })}
-      />
+      {kind && (draft.kind === null || formerName(draft)) && (
+        <ToggleCard
+          label={copy.step.stillYour(kind)}
+          hint={copy.step.stillYourHint}
+          value={draft.kind !== null}
+          onChange={(still) => change({ kind: still ? kind : null })}
+        />
+      )}
+      <RepeatField {...form} saved={step?.rhythm ?? null} />
+      {others.length > 0 && (
+        <PlaceField others={others} place={draft.place} onChange={(place) => change({ place })} />
+      )}
       <ProductPicker
         selected={draft.productIds}
         onChange={(productIds) => change({ productIds })}
-        onNew={() =>
-          navigation.navigate('ProductEditor', { forStep: { slot, type: step?.kind ?? null } })
-        }
+        onNew={() => navigation.navigate('ProductEditor', { type: draft.kind, draftStepIn: slot })}
       />
     </EditorFrame>
   );

@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card, common, Row, Stack, useSurface } from '@/components/layout';
+import { Card, Divider, Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
-import { Toggle } from '@/components/Toggle';
+import { ToggleCard } from '@/components/Toggle';
 import { copy } from '@/copy';
-import { mayDelayReminders, openExactAlarmSettings } from '@/device/system';
+import { mayDelayReminders } from '@/device/system';
 import { THEMES } from '@/domain/records';
 import { setLockEnabled, useLock } from '@/state/lock';
-import { changeReminder, useReminders } from '@/state/reminders';
+import { allowExactAlarms, changeReminder, useReminders } from '@/state/reminders';
 import { chooseTheme, useSettings } from '@/state/settings';
 
 function Reminders(): ReactElement {
@@ -23,7 +22,7 @@ function Reminders(): ReactElement {
     <Section label={copy.reminders.title}>
       <Card>
         <ReminderRow slot="AM" reminder={AM} onChange={changeReminder} />
-        <View style={useSurface().divider} />
+        <Divider />
         <ReminderRow slot="PM" reminder={PM} onChange={changeReminder} />
       </Card>
       <ReminderBanner />
@@ -31,7 +30,7 @@ function Reminders(): ReactElement {
         <Notice
           calm
           text={copy.reminders.exactHint}
-          action={{ label: copy.reminders.exact, onPress: openExactAlarmSettings }}
+          action={{ label: copy.reminders.exact, onPress: allowExactAlarms }}
         />
       )}
     </Section>
@@ -43,17 +42,12 @@ function Privacy(): ReactElement {
   const passcodeGone = useLock((state) => state.passcodeGone);
   return (
     <Section label={copy.settings.privacy}>
-      <Card gap="xs">
-        <Row>
-          <Text variant="strong" style={common.fill}>
-            {copy.lock.toggle}
-          </Text>
-          <Toggle label={copy.lock.toggle} value={enabled} onChange={setLockEnabled} />
-        </Row>
-        <Text variant="small" tone="secondary">
-          {copy.lock.hint}
-        </Text>
-      </Card>
+      <ToggleCard
+        label={copy.lock.toggle}
+        hint={copy.lock.hint}
+        value={enabled}
+        onChange={setLockEnabled}
+      />
       {passcodeGone && <Notice text={copy.lock.passcodeGone} />}
     </Section>
   );

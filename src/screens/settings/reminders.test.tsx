@@ -1,12 +1,15 @@
 import {
+  appState,
   awayFor,
   choose,
+  erase,
   field,
   get,
   launch,
   onboard,
   openDay,
   press,
+  rebuildActivity,
   run,
   setPicker,
   shows,
@@ -17,6 +20,7 @@ import {
 import { reminders } from '@test/standIns/scheduler';
 import { sqlite } from '@test/standIns/sqlite';
 import { Linking } from 'react-native';
+import { allowExactAlarms } from '@/state/reminders';
 import { useReveal } from '@/state/today';
 
 const BANNER = /allow them in system settings/;
@@ -77,6 +81,8 @@ describe('in Settings', () => {
     reminders.calls = [];
     await setPicker('AM time', '2001-01-01T09:02Z');
     expect(reminders.calls).toEqual(['cancel AM', 'schedule AM 09:02']);
+    await run(() => reminders.tap('PM'));
+    await tab('Settings');
     const before = sqlite.dump();
     await run(() => reminders.tap('AM'));
     expect(get('tab', 'Today')).toBeSelected();
@@ -102,6 +108,25 @@ describe('in Settings', () => {
     expect([shows(BANNER), reminders.scheduled]).toEqual([true, {}]);
   });
 
+  test('coming back from the page for exact alarms sets them again, once', async () => {
+    await toggle('AM');
+    reminders.calls = [];
+    await run(allowExactAlarms);
+    await awayFor(1000);
+    await awayFor(1000);
+    expect(reminders.calls.filter((call) => call.startsWith('schedule'))).toEqual([
+      'schedule AM 07:30',
+    ]);
+  });
+
+  test('a permission prompt that is never answered does not hold up Erase', async () => {
+    reminders.permitted = new Promise(() => {});
+    await toggle('AM');
+    await rebuildActivity();
+    await erase();
+    expect(get('button', 'Get started')).toBeVisible();
+  });
+
   test('a cold start and a new time zone reschedule, and a resume does not', async () => {
     await toggle('AM');
     const schedules = () => reminders.calls.filter((call) => call.startsWith('schedule')).length;
@@ -122,6 +147,19 @@ describe('a tap', () => {
     reminders.heldTap = 'PM';
     await launch();
     expect(useReveal.getState().slot).toBe('PM');
+  });
+
+  test.each([
+    ['an hour', 3_600_000],
+    ['a day', 86_400_000],
+  ])('on the PM reminder outweighs %s away', async (_name, ms) => {
+    await appState('background');
+    jest.setSystemTime(Date.now() + ms);
+    await run(() => reminders.tap('PM'));
+    await appState('active');
+    expect(useReveal.getState().slot).toBe('PM');
+    await awayFor(ms);
+    expect(useReveal.getState().slot).toBe('AM');
   });
 
   test('leaves another date, and other screens', async () => {

@@ -1,22 +1,55 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
+import { View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { common } from '@/components/layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import { format } from '@/copy/format';
 import { stillOpen } from '@/domain/checklist';
-import { shiftDay } from '@/domain/dates';
+import { shiftDay, weekdayOf } from '@/domain/dates';
 import type { Day } from '@/domain/records';
 import { useChecklist } from '@/state/history';
-import { pickDay } from '@/state/pickedDay';
+import { revealLastNight } from '@/state/today';
+import { themed } from '@/theme/colors';
+import { radius, space } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
 
 export function LastNightLink({ today }: { today: Day }): ReactElement | null {
-  const yesterday = shiftDay(today, -1);
-  const lastNight = useChecklist(yesterday, 'PM', 'plan');
+  const styles = useStyles();
+  const cramped = useCramped();
+  const lastNight = useChecklist(shiftDay(today, -1), 'PM', 'plan');
   if (!lastNight || stillOpen(lastNight.items).length === 0) return null;
+  const hint = copy.today.pastMidnight(format.weekday(weekdayOf(today)));
   return (
-    <Button
-      kind="quiet"
-      icon="moon-outline"
-      label={copy.today.lastNight}
-      onPress={() => pickDay('plan', yesterday)}
-    />
+    <Tappable
+      aria-label={copy.today.lastNight}
+      accessibilityHint={hint}
+      style={styles.card}
+      onPress={revealLastNight}
+    >
+      {!cramped && <Icon name="moon-outline" tone="onWash" />}
+      <View style={common.fill}>
+        <Text variant="control" tone="onWash">
+          {copy.today.lastNight}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {hint}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size="button" tone="onWash" />
+    </Tappable>
   );
 }
+
+const useStyles = themed((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.block,
+    paddingVertical: space.md,
+    borderRadius: radius.choice,
+    backgroundColor: colors.wash,
+  },
+}));

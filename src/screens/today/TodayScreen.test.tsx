@@ -1,4 +1,4 @@
-import { begin, editStep, goTo, jan, remove, setClock, tapAll } from '@test/actions';
+import { addStep, begin, editStep, goTo, jan, remove, setClock, tapAll } from '@test/actions';
 import {
   awayFor,
   checklist,
@@ -81,7 +81,7 @@ test('check 6: 6 days ago can be ticked, and 7 or 8 days ago cannot', async () =
     await press('Previous day');
     await tick('Cleanse, AM');
     expect(get('checkbox', 'Cleanse, AM')).toBeDisabled();
-    expect(shows(/^Read-only/)).toBe(true);
+    expect(shows('Only the last 7 days can be changed.')).toBe(true);
   }
   expect(ticks()).toEqual(['2026-12-29 Cleanse']);
   await press('Back to today');
@@ -118,7 +118,7 @@ test("a tick redraws only its row and its section's count", async () => {
   texts.mockClear();
   await tick('Serum, AM');
   expect(rows.mock.calls.map(([props]) => props.name)).toEqual(['Serum']);
-  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 'Serum']);
+  expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 2, 'Serum']);
 });
 
 test('a tick has a light haptic, and finishing a routine a success one', async () => {
@@ -199,7 +199,7 @@ test("until 04:00, a link opens last night's unfinished PM routine", async () =>
 
 test.each([
   ['16:59', 0],
-  ['17:00', 584],
+  ['17:00', 588],
 ])('at %s Today opens scrolled to %i', async (time, y) => {
   await begin('hydrating', 'hydrating');
   setClock(jan(4), time);
@@ -209,6 +209,7 @@ test.each([
   layout(screen.UNSAFE_getByType(ScrollView), 0, 500);
   layout(screen.getByTestId('routine-AM'), 100, 480);
   layout(screen.getByTestId('routine-PM'), 600, 480);
+  await settle();
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y, animated: false });
 });
 
@@ -246,4 +247,40 @@ test('Day detail is read-only for future and old days', async () => {
     expect(get('checkbox', 'Cleanse, AM')).toBeDisabled();
     await press('Back');
   }
+});
+
+describe('Tick all', () => {
+  beforeEach(async () => {
+    await begin('basic', 'basic');
+    goTo(jan(5));
+    await addStep('Toner');
+    await launch();
+  });
+
+  test('ticks the scheduled steps in one transaction, and Undo puts back what was there', async () => {
+    await press('Previous day');
+    await tick('Moisturize, AM');
+    const before = sqlite.dump();
+    const statements = [];
+    sqlite.before = (source) => void statements.push(source);
+    await press('Tick all, AM');
+    expect(ticks().sort()).toEqual(
+      ['Cleanse', 'Moisturize', 'Sunscreen'].map((name) => `${jan(4)} ${name}`),
+    );
+    expect(statements.filter((source) => source === 'COMMIT')).toHaveLength(1);
+    expect(get('button', 'Tick all, AM')).toBeDisabled();
+    await press('Undo');
+    expect([sqlite.dump(), shows('1 of 3 done'), find('button', 'Undo')]).toEqual([
+      before,
+      true,
+      null,
+    ]);
+  });
+
+  test('is for days that can be changed, and its Undo stays with its day', async () => {
+    await press('Tick all, PM', 'Previous day');
+    expect(find('button', 'Undo')).toBeNull();
+    await press(...Array(6).fill('Previous day'));
+    expect(find('button', 'Tick all, AM')).toBeNull();
+  });
 });

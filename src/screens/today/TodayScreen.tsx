@@ -1,18 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
+import { DayHeader } from '@/components/checklist/DayHeader';
 import { RoutineSection } from '@/components/checklist/RoutineSection';
 import { AddButtons } from '@/components/journal/AddButtons';
-import { LoadFailed, Notice } from '@/components/Notice';
-import { BackButton, Screen, useCoveredBottom } from '@/components/Screen';
+import { Stack } from '@/components/layout';
+import { LoadFailed } from '@/components/Notice';
+import { BackButton, Frame } from '@/components/Screen';
+import { Scroll } from '@/components/Scroll';
 import { copy } from '@/copy';
 import { isEditable, monthOf } from '@/domain/dates';
 import { SLOTS, type Slot } from '@/domain/records';
 import { useToday } from '@/state/clock';
-import { useHistory } from '@/state/history';
-import { pickDay, useShownDay } from '@/state/pickedDay';
+import { useMonthError } from '@/state/history';
+import { useShownDay } from '@/state/pickedDay';
 import { useIsSmallHours } from '@/state/today';
-import { DateSwitcher } from './DateSwitcher';
+import { themed } from '@/theme/colors';
+import { radius, space } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
+import { EarlierDayLine } from './EarlierDayLine';
 import { LastNightLink } from './LastNightLink';
 import { useRevealSlot } from './useRevealSlot';
 
@@ -23,40 +29,50 @@ function RoutinesLink({ slot }: { slot: Slot }): ReactElement {
 }
 
 export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElement {
+  const styles = useStyles();
+  const cramped = useCramped();
   const today = useToday();
-  const smallHours = useIsSmallHours();
   const day = useShownDay('plan');
-  const picked = day !== today;
-  const { data: ready, error, retry } = useHistory(monthOf(day));
-  const { ref, measure } = useRevealSlot(useCoveredBottom());
-  const editable = isEditable(day, today);
+  const smallHours = useIsSmallHours();
+  const { error, retry } = useMonthError(monthOf(day));
+  const { scroll, measure } = useRevealSlot();
+  const earlier = day !== today;
+
+  // It stays in view with the date, unless large text would leave the list no room.
+  const aboutTheDay = earlier ? (
+    <EarlierDayLine editable={isEditable(day, today)} />
+  ) : (
+    smallHours && <LastNightLink today={today} />
+  );
 
   return (
-    <Screen top={overDraft && <BackButton />} scroll={{ ref, onLayout: measure('viewport') }}>
-      <DateSwitcher day={day} today={today} />
-      {picked && (
-        <Notice
-          calm={editable}
-          text={editable ? copy.today.earlierDay : copy.checklist.tooOld}
-          action={{ label: copy.today.backToToday, onPress: () => pickDay('plan', null) }}
-        />
-      )}
-      {error && <LoadFailed retry={retry} />}
-      {ready &&
-        SLOTS.map((slot) => (
+    <Frame
+      top={
+        <Stack gap="sm">
+          {overDraft && <BackButton />}
+          <Stack gap={earlier ? 'tiny' : 'md'} style={[styles.header, earlier && styles.earlier]}>
+            <DayHeader view="plan" />
+            {!cramped && aboutTheDay}
+          </Stack>
+        </Stack>
+      }
+    >
+      <Scroll {...scroll}>
+        {cramped && aboutTheDay}
+        {error && <LoadFailed retry={retry} />}
+        {SLOTS.map((slot) => (
           <RoutineSection
             key={slot}
+            view="plan"
             day={day}
             slot={slot}
-            view="plan"
-            onLayout={measure(slot)}
+            onLayout={(event) => measure(slot, event)}
             whenEmpty={!overDraft && <RoutinesLink slot={slot} />}
-          >
-            {slot === 'PM' && smallHours && !picked && <LastNightLink today={today} />}
-          </RoutineSection>
+          />
         ))}
-      {ready && !overDraft && <AddButtons source="today" />}
-    </Screen>
+        {!overDraft && <AddButtons source="today" />}
+      </Scroll>
+    </Frame>
   );
 }
 
@@ -64,3 +80,13 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
 export function TodayOverDraft(): ReactElement {
   return <TodayScreen overDraft />;
 }
+
+const useStyles = themed((colors) => ({
+  header: {
+    marginHorizontal: -space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+  },
+  earlier: { backgroundColor: colors.wash },
+}));

@@ -1,43 +1,63 @@
-import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
+import { useCoveredBottom, type Scroll } from '@/components/Scroll';
 import type { Slot } from '@/domain/records';
 import { useReveal } from '@/state/today';
 import { space } from '@/theme/measures';
 
-type OnLayout = (event: LayoutChangeEvent) => void;
+type Part = Slot | 'viewport';
 
 interface Reveal {
-  ref: RefObject<ScrollView | null>;
-  measure: (part: Slot | 'viewport') => OnLayout;
+  scroll: ComponentProps<typeof Scroll>;
+  measure: (part: Part, event: LayoutChangeEvent) => void;
 }
 
-/** Scrolls just far enough to bring the requested routine into view, once it has been laid out. */
-export function useRevealSlot(bottomClearance: number): Reveal {
+/**
+ * Brings the requested routine into view once it has been laid out. A PM routine that does not fit
+ * is scrolled to its heading, with room added below so that the scroll cannot end in a row.
+ */
+export function useRevealSlot(): Reveal {
   const request = useReveal();
-  const ref = useRef<ScrollView>(null);
-  const layouts = useRef<Partial<Record<Slot | 'viewport', LayoutRectangle>>>({});
+  const covered = useCoveredBottom();
+  const scrollRef = useRef<ScrollView>(null);
+  const layouts = useRef<Partial<Record<Part, LayoutRectangle>>>({});
   const answered = useRef<typeof request>(null);
+  const [stop, setStop] = useState<{ y: number; minHeight?: number }>();
 
-  const reveal = useCallback(() => {
-    const { viewport, [request.slot]: section } = layouts.current;
-    if (answered.current === request || !viewport?.height || !section?.height) return;
+  const reveal = (): void => {
+    const { viewport, AM, PM } = layouts.current;
+    if (answered.current === request || !viewport?.height || !AM?.height || !PM?.height) return;
     answered.current = request;
-    const overflow = section.y + section.height + bottomClearance - viewport.height;
-    const y = request.slot === 'AM' ? 0 : Math.max(0, Math.min(overflow, section.y - space.block));
-    ref.current?.scrollTo({ y, animated: false });
-  }, [request, bottomClearance]);
-
-  // A frame later, so that a change of date has been laid out first.
-  useEffect(() => {
-    const frame = requestAnimationFrame(reveal);
-    return () => cancelAnimationFrame(frame);
-  }, [reveal]);
-
-  return {
-    ref,
-    measure: (part) => (event) => {
-      layouts.current[part] = event.nativeEvent.layout;
-      reveal();
-    },
+    // The browser reports no layout for a view that has only moved.
+    const top = AM.y + AM.height + space.block;
+    const fits = top + PM.height + covered <= viewport.height;
+    const y = top - space.sm;
+    setStop(request.slot === 'AM' || fits ? { y: 0 } : { y, minHeight: y + viewport.height });
   };
+
+  // A frame later each time, so that a change of date, and then the room, has been laid out.
+  const revealRequest = useEffectEvent(reveal);
+  useEffect(() => inNextFrame(() => revealRequest()), [request]);
+  useEffect(
+    () => stop && inNextFrame(() => scrollRef.current?.scrollTo({ y: stop.y, animated: false })),
+    [stop],
+  );
+
+  const measure: Reveal['measure'] = (part, event) => {
+    layouts.current[part] = event.nativeEvent.layout;
+    reveal();
+  };
+  return {
+    scroll: {
+      scrollRef,
+      minHeight: stop?.minHeight,
+      onLayout: (event) => measure('viewport', event),
+    },
+    measure,
+  };
+}
+
+function inNextFrame(callback: () => void): () => void {
+  const frame = requestAnimationFrame(callback);
+  return () => cancelAnimationFrame(frame);
 }

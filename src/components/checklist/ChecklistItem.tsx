@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { copy } from '@/copy';
+import { starterSteps } from '@/copy/starters';
+import { formerName, productLine } from '@/copy/steps';
+import type { Tense } from '@/domain/checklist';
+import type { DayItem } from '@/domain/history';
+import { tapStep, type Place } from '@/state/ticks';
+import { Tappable } from '../Tappable';
+import { StepLine } from './StepLine';
+
+interface Props extends Place, DayItem {
+  index: number;
+  last: boolean;
+  tense: Tense;
+}
+
+export function ChecklistItem(props: Props): ReactElement {
+  const { view, day, slot, stepId, kind, type, name, products, done, standing } = props;
+  const { index, last, tense } = props;
+  const facts = [
+    ...products.map((product) => productLine(product, view === 'record')),
+    ...(standing === 'scheduled' ? [] : [copy.checklist[standing]]),
+  ].join('\n');
+  const guided = view === 'plan' && tense === 'open' && !facts && !formerName({ kind, name });
+  const hint = guided && kind ? starterSteps[kind].hint : undefined;
+
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={[name, slot, ...facts.split('\n')].filter(Boolean).join(', ')}
+      accessibilityHint={hint}
+      aria-checked={done}
+      disabled={tense !== 'open'}
+      onPress={() => void tapStep({ view, day, slot }, stepId)}
+    >
+      <StepLine {...{ index, last, type, name, done, tense }} details={hint ?? facts} />
+    </Tappable>
+  );
+}

@@ -1,0 +1,31 @@
+import { useId } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { isStray, type Press } from '@/domain/taps';
+import { noteTouch } from '@/state/pickedDay';
+
+let last: Press | undefined;
+
+function isMeant(control: string, event?: GestureResponderEvent): boolean {
+  const native: { pageX?: number; pageY?: number; detail?: number } = event?.nativeEvent ?? {};
+  const { pageX, pageY, detail } = native;
+  // A keyboard's or a screen reader's press has no place, or in the browser no click count.
+  if (!event || pageX === undefined || pageY === undefined || detail === 0) return true;
+  const press = { control, at: event.timeStamp, x: pageX, y: pageY };
+  if (last && isStray(press, last)) return false;
+  last = press;
+  return true;
+}
+
+/** Wraps a control's action so that the stray half of a double tap never reaches it. */
+export function useMeantPress(
+  onPress: () => void,
+  name = '',
+): (event?: GestureResponderEvent) => void {
+  // A control that changes its name is another control.
+  const control = useId() + name;
+  return (event) => {
+    if (!isMeant(control, event)) return;
+    noteTouch();
+    onPress();
+  };
+}

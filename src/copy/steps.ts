@@ -1,0 +1,38 @@
+import { shiftDay } from '@/domain/dates';
+import { WEEKDAYS, type Day, type ProductLabel, type Step } from '@/domain/records';
+import { nextDue } from '@/domain/repeats';
+import { nameKey } from '@/domain/text';
+import { format } from './format';
+import { starterSteps } from './starters';
+
+export const everyFewDays = (days: number): string => `Every ${days} days`;
+
+/** When a step repeats, unless that is every day. */
+export function repeatLine({ activeDays, rhythm }: Step, today: Day): string | undefined {
+  if (rhythm) {
+    const next = nextDue(rhythm, today);
+    const near = { [today]: 'today', [shiftDay(today, 1)]: 'tomorrow' }[next];
+    return `${everyFewDays(rhythm.days)}, next ${near ?? `on ${format.shortDay(next)}`}`;
+  }
+  if (activeDays.length === WEEKDAYS.length) return undefined;
+  if (activeDays.length > 1) return activeDays.map(format.shortWeekday).join(', ');
+  return `Every ${activeDays.map(format.weekday).join()}`;
+}
+
+/** A product's name, and its brand where that is needed to tell it from another. */
+export function productLine(product: ProductLabel, withBrand = false): string {
+  const { name, brand, hasNamesake } = product;
+  return brand && (withBrand || hasNamesake) ? `${name} · ${brand}` : name;
+}
+
+/** The starter's name for a step that the user has renamed. */
+export function formerName({ kind, name }: Pick<Step, 'kind' | 'name'>): string | undefined {
+  const original = kind && starterSteps[kind].name;
+  return original && nameKey(original) !== nameKey(name) ? original : undefined;
+}
+
+/** "Eye cream, your Sunscreen" */
+export function bothNames(step: Step): string {
+  const former = formerName(step);
+  return former ? `${step.name}, your ${former}` : step.name;
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Card, common, Row, Stack } from '@/components/layout';
+import { StepTile } from '@/components/stepParts';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { purposeOf, starterSteps } from '@/copy/starters';
+import { formerName, productLine } from '@/copy/steps';
+import type { Step, StepKind } from '@/domain/records';
+import { attachProduct, useProducts } from '@/state/products';
+import { size, space } from '@/theme/measures';
+import { useTextScale } from '@/theme/textScale';
+import { useCramped } from '@/theme/type';
+
+interface Props {
+  step: Step;
+  kind: StepKind;
+}
+
+function Fact({ label, text }: { label: string; text: string }): ReactElement {
+  const cramped = useCramped();
+  const width = size.line.factLabel * useTextScale();
+  return (
+    <View style={!cramped && styles.fact}>
+      <Text variant="smallStrong" tone="secondary" style={!cramped && { width }}>
+        {label}
+      </Text>
+      <Text style={!cramped && common.fill}>{text}</Text>
+    </View>
+  );
+}
+
+/** The library's newest product of this type is offered too: one cleanser often serves both routines. */
+function ProductOffer({ step, kind }: Props): ReactElement {
+  const { navigate } = useNavigation();
+  const [owned] = (useProducts().data ?? [])
+    .filter((product) => product.type === kind)
+    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
+  return (
+    <Stack gap="xs">
+      <Button
+        icon="add"
+        label={copy.guide.add(kind)}
+        onPress={() => navigate('ProductEditor', { type: kind, savedStepId: step.id })}
+      />
+      {owned && (
+        <Button
+          kind="quiet"
+          label={copy.guide.use(owned.name)}
+          onPress={() => void attachProduct(step.id, owned.id)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+/** Headed by the starter's name for the step, whatever the user calls it. */
+export function GuideCard({ step, kind }: Props): ReactElement {
+  const cramped = useCramped();
+  const { name, amount, lookFor, [step.slot]: guidance } = starterSteps[kind];
+  return (
+    <Card>
+      <Row gap="md">
+        {!cramped && <StepTile type={kind} />}
+        <View style={common.fill}>
+          <Text variant="sheet" heading={2}>
+            {name}
+          </Text>
+          {formerName(step) && (
+            <Text variant="smallStrong" tone="onWash">
+              {copy.guide.listedAs(step.name)}
+            </Text>
+          )}
+          <Text variant="small" tone="secondary">
+            {purposeOf(kind, step.slot)}
+          </Text>
+        </View>
+      </Row>
+      <Stack gap="sm">
+        <Fact label={copy.guide.how} text={guidance.how} />
+        <Fact label={copy.guide.amount} text={amount} />
+        <Fact label={copy.guide.lookFor} text={lookFor} />
+      </Stack>
+      {step.products.map((product) => (
+        <Row key={product.id}>
+          <Icon name="checkmark-circle" size="button" tone="accent" />
+          <Text variant="control" tone="onWash">
+            {productLine(product)}
+          </Text>
+        </Row>
+      ))}
+      {step.products.length === 0 && <ProductOffer step={step} kind={kind} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+});

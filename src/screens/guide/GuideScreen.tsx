@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Stack } from '@/components/layout';
+import { BackButton, Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import type { ScreenProps } from '@/navigation/routes';
+import { useStepsOf } from '@/state/routines';
+import { GuideCard } from './GuideCard';
+
+export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
+  const { slot } = route.params;
+  const steps = useStepsOf(slot);
+  return (
+    <Screen top={<BackButton />}>
+      <Stack gap="xs">
+        <Text variant="question" heading={1}>
+          {copy.guide.title[slot]}
+        </Text>
+        <Text tone="secondary">{copy.guide.caution}</Text>
+      </Stack>
+      {steps.map((step) => step.kind && <GuideCard key={step.id} step={step} kind={step.kind} />)}
+    </Screen>
+  );
+}

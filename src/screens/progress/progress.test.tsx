@@ -1,0 +1,58 @@
+import { addStep, begin, editStep, goTo, jan, remove, tap } from '@test/actions';
+import { dayName, get, launch, openDay, press, screen, shows, tab } from '@test/screens';
+import { addNote } from '@/state/notes';
+
+async function openProgress() {
+  await launch();
+  await tab('Progress');
+}
+
+test('a month five years ago takes seven taps, and the picker stops at the first record', async () => {
+  await begin();
+  await addNote({ date: '2022-03-09', body: 'Long ago', mood: null }, 'progress');
+  await openProgress();
+  await press(/^Choose month/);
+  expect(get('button', 'February')).toBeDisabled();
+  expect(get('button', 'Next year')).toBeDisabled();
+  await press(...Array(5).fill('Previous year'));
+  expect(get('button', 'Previous year')).toBeDisabled();
+  expect(get('button', 'February')).toBeDisabled();
+  await press('March');
+  expect(dayName('2022-03-09')).toMatch(/2022, journal entry$/);
+  expect(dayName('2022-03-10')).toMatch(/2022$/);
+});
+
+test('a new entry gets its dot at once, named before the marker', async () => {
+  await begin();
+  await tap(jan(4), 'Cleanse');
+  await openProgress();
+  await press('Add photo', 'Library', 'Save');
+  expect(dayName(jan(4))).toMatch(/2027, journal entry, some steps done$/);
+});
+
+test('"Steps this month" is closed at first, and lists archived, renamed and unticked steps once', async () => {
+  await begin();
+  await tap(jan(4), 'Cleanse', 'Sunscreen');
+  goTo(jan(5));
+  await editStep('Cleanse', { name: 'Wash' });
+  await remove('Sunscreen');
+  await addStep('Later', { rhythm: { days: 2, from: '2027-02-01' } });
+  await tap(jan(5), 'Wash');
+  await openProgress();
+  expect(get('button', 'Steps this month')).toBeCollapsed();
+  await press('Steps this month');
+  const rows = screen.getAllByTestId('step-count');
+  const expected = ['WashAM2 days', 'MoisturizeAM0 days', 'SunscreenAM1 day'];
+  expect(rows).toHaveLength(3);
+  rows.forEach((row, index) => expect(row).toHaveTextContent(expected[index]));
+});
+
+test('a day from before the journal began says so, until it is ticked', async () => {
+  await begin();
+  await tap(jan(3), 'Cleanse');
+  await openProgress();
+  await openDay(jan(2));
+  expect([shows('Before you began'), shows(/of 3 done/)]).toEqual([true, false]);
+  await press('Next day');
+  expect([shows('Yesterday'), shows('1 of 3 done')]).toEqual([true, true]);
+});

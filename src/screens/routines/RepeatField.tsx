@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { ChipGroup, toggled } from '@/components/Chips';
+import type { Form } from '@/components/editor/useForm';
+import { Labelled } from '@/components/Field';
+import { Card, common, Divider, Row } from '@/components/layout';
+import { Picker } from '@/components/Picker';
+import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { format } from '@/copy/format';
+import { everyFewDays } from '@/copy/steps';
+import { WEEKDAYS, type Rhythm } from '@/domain/records';
+import { nextDue, RHYTHM_DAYS } from '@/domain/repeats';
+import type { StepDraft } from '@/domain/validation';
+import { useToday } from '@/state/clock';
+import { Stepper } from './Stepper';
+
+const MODES = ['weekdays', 'rhythm'] as const;
+
+interface WeekdaysProps {
+  days: readonly number[];
+  onChange: (days: readonly number[]) => void;
+}
+
+function Weekdays({ days, onChange }: WeekdaysProps): ReactElement {
+  const all = days.length === WEEKDAYS.length;
+  return (
+    <>
+      <ChipGroup
+        role="checkbox"
+        label={copy.step.days}
+        options={WEEKDAYS}
+        selected={days}
+        nameOf={format.weekday}
+        textOf={format.shortWeekday}
+        onPress={(day) => onChange(toggled(days, day))}
+      />
+      <Button
+        kind="quiet"
+        label={all ? copy.step.clearDays : copy.step.everyDay}
+        style={common.start}
+        onPress={() => onChange(all ? [] : WEEKDAYS)}
+      />
+    </>
+  );
+}
+
+interface RhythmProps {
+  rhythm: Rhythm;
+  /** It is the saved one, whose first date may be long past. */
+  untouched: boolean;
+  onChange: (rhythm: Rhythm) => void;
+}
+
+function FewDays({ rhythm, untouched, onChange }: RhythmProps): ReactElement {
+  const today = useToday();
+  const next = untouched ? nextDue(rhythm, today) : rhythm.from;
+  return (
+    <Card>
+      <Stepper
+        text={everyFewDays(rhythm.days)}
+        value={rhythm.days}
+        least={RHYTHM_DAYS.fewest}
+        most={RHYTHM_DAYS.most}
+        less={{ icon: 'remove', label: copy.step.fewerDays }}
+        more={{ icon: 'add', label: copy.step.moreDays }}
+        onChange={(days) => onChange({ days, from: next })}
+      />
+      <Divider />
+      <Row spread wrap>
+        <Text>{copy.step.nextOn}</Text>
+        <Picker
+          mode="date"
+          label={copy.step.nextOn}
+          value={next}
+          earliest={today}
+          onChange={(from) => onChange({ days: rhythm.days, from })}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+interface Props extends Form<StepDraft> {
+  saved: Rhythm | null;
+}
+
+export function RepeatField({ draft, change, problems, saved }: Props): ReactElement {
+  const today = useToday();
+  const { activeDays, rhythm } = draft;
+  const firstRhythm = rhythm ?? saved ?? { days: RHYTHM_DAYS.fewest, from: today };
+  return (
+    <Labelled label={copy.step.repeats} problem={problems.repeat}>
+      <Segmented
+        setting={copy.step.repeats}
+        options={MODES}
+        names={copy.step.modes}
+        value={rhythm ? 'rhythm' : 'weekdays'}
+        onChange={(mode) => change({ rhythm: mode === 'rhythm' ? firstRhythm : null })}
+      />
+      {rhythm ? (
+        <FewDays
+          rhythm={rhythm}
+          untouched={rhythm === saved}
+          onChange={(changed) => change({ rhythm: changed })}
+        />
+      ) : (
+        <Weekdays days={activeDays} onChange={(days) => change({ activeDays: days })} />
+      )}
+    </Labelled>
+  );
+}
