@@ -9,10 +9,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { StillnessContext, useSystemStillness } from '@/components/motion';
 import { applySystemTheme, startOver } from '@/device/system';
 import { Navigation } from '@/navigation/Navigation';
-import { Trouble } from '@/screens/start/Trouble';
+import { Replacing, Trouble } from '@/screens/start/Trouble';
 import { useGuardedWindow } from '@/state/lock';
 import { useSettings } from '@/state/settings';
-import { openApp, usePhase } from '@/state/start';
+import { openApp, useStart } from '@/state/start';
 import { palettes, SchemeContext } from '@/theme/colors';
 import { size } from '@/theme/measures';
 import { fonts } from '@/theme/type';
@@ -21,9 +21,18 @@ function Crashed({ resetErrorBoundary }: FallbackProps): ReactElement {
   return <Trouble cause="crashed" onRetry={resetErrorBoundary} />;
 }
 
+function Phase(): ReactElement {
+  const { phase, opening } = useStart();
+  if (phase === 'replacing') return <Replacing />;
+  if (phase === 'newer' || phase === 'elsewhere') {
+    return <Trouble cause={phase} onRetry={() => startOver(openApp)} />;
+  }
+  return <Navigation key={opening} opened={phase === 'ready'} />;
+}
+
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fonts);
-  const phase = usePhase();
+  const { phase } = useStart();
   const reduceMotion = useSystemStillness();
   const choice = useSettings((state) => state.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -49,11 +58,7 @@ export function App(): ReactElement | null {
           <NavigationBar style={barStyle} />
           <View style={styles.column}>
             <ErrorBoundary FallbackComponent={Crashed}>
-              {phase === 'ready' ? (
-                <Navigation />
-              ) : (
-                <Trouble cause={phase} onRetry={() => startOver(openApp)} />
-              )}
+              <Phase />
             </ErrorBoundary>
           </View>
         </SafeAreaProvider>

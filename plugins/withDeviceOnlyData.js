@@ -1,5 +1,5 @@
-// Keeps the user's data on the device: no cloud backup, no device transfer, no push, and no
-// network in an Android release.
+// Keeps the user's data on the device: no cloud backup, no push, and no network in an Android
+// release.
 const fs = require('node:fs');
 const path = require('node:path');
 const {
@@ -17,14 +17,12 @@ const EXCLUDE_ALL = ['root', 'file', 'database', 'sharedpref', 'external']
   .join('\n');
 
 const ANDROID_FILES = {
+  // With no rule for it, the owner's own phone-to-phone transfer takes everything.
   'main/res/xml/data_extraction_rules.xml': `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
   <cloud-backup>
 ${EXCLUDE_ALL}
   </cloud-backup>
-  <device-transfer>
-${EXCLUDE_ALL}
-  </device-transfer>
 </data-extraction-rules>
 `,
   // Merged into release builds only. Debug builds need the network to reach Metro.

@@ -10,8 +10,8 @@ jest.mock(
 );
 jest.mock('../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('@/device/reminders', () => jest.requireActual('./standIns/scheduler'));
-jest.mock('expo-file-system', () => jest.requireActual('./standIns/media').fileSystem);
-jest.mock('expo-file-system/legacy', () => jest.requireActual('./standIns/media').legacyFiles);
+jest.mock('expo-file-system', () => jest.requireActual('./standIns/fileSystem').fileSystem);
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./standIns/fileSystem').legacyFiles);
 jest.mock('expo-image', () => jest.requireActual('./standIns/media').image);
 jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/media').manipulator);
 jest.mock('expo-image-picker', () => jest.requireActual('./standIns/media').picker);

@@ -29,7 +29,9 @@ beforeEach(async () => {
 afterEach(() => jest.restoreAllMocks());
 
 test('every format version has a fixture', () => {
-  expect(fs.readdirSync('test/fixtures')).toEqual(MIGRATIONS.map((_, n) => `version-${n + 1}.db`));
+  expect(fs.readdirSync('test/fixtures').filter((name) => name.endsWith('.db'))).toEqual(
+    MIGRATIONS.map((_, n) => `version-${n + 1}.db`),
+  );
 });
 
 test('a version 1 database opens whole', async () => {

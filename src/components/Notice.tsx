@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { copy } from '@/copy';
 import { openSystemSettings } from '@/device/system';
+import { isDamage, type Answer } from '@/state/queries';
 import { notify } from '@/state/toast';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
@@ -38,8 +40,17 @@ export function PermissionNotice({ text }: { text: string }): ReactElement {
   return <Notice text={text} action={{ label: copy.openSettings, onPress }} />;
 }
 
-export function LoadFailed({ retry }: { retry: () => void }): ReactElement {
-  return <Notice text={copy.loadFailed} action={{ label: copy.tryAgain, onPress: retry }} />;
+export function LoadFailed({ error, retry }: Omit<Answer<unknown>, 'data'>): ReactElement | null {
+  const { navigate } = useNavigation();
+  if (!error) return null;
+  return isDamage(error) ? (
+    <Notice
+      text={copy.damaged}
+      action={{ label: copy.seeOptions, onPress: () => navigate('Recovery') }}
+    />
+  ) : (
+    <Notice text={copy.loadFailed} action={{ label: copy.tryAgain, onPress: retry }} />
+  );
 }
 
 interface EmptyProps {

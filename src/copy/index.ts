@@ -1,5 +1,6 @@
 import type { ProductType, Step, StepKind } from '@/domain/records';
 import { count } from './count';
+import { data } from './data';
 
 const productTypes: Record<ProductType, string> = {
   cleanser: 'Cleanser',
@@ -14,6 +15,7 @@ const productTypes: Record<ProductType, string> = {
 };
 
 export const copy = {
+  ...data,
   appName: 'Skincare Routine Journal',
   back: 'Back',
   save: 'Save',
@@ -23,28 +25,9 @@ export const copy = {
   openSettings: 'Open settings',
   siteSettings: "Open this site's settings from your browser's address bar.",
   saveFailed: "Couldn't save that. Nothing was changed. Please try again.",
-  loadFailed: "Couldn't load this. Nothing is lost.",
+  loadFailed: "Couldn't load this.",
   edit: (name: string): string => `Edit ${name}`,
   tabs: { Today: 'Today', Routines: 'Routines', Progress: 'Progress', Settings: 'Settings' },
-
-  start: {
-    broken: {
-      title: "Your journal won't open",
-      body: 'Nothing has been erased. Check that the device has free space, then try again.',
-    },
-    newer: {
-      title: 'This journal needs a newer app',
-      body: 'It was saved by a later version. Update the app to open it. Nothing has been changed.',
-    },
-    elsewhere: {
-      title: 'Open in another tab',
-      body: 'Your journal works in one tab at a time. Close the other tab, then try again.',
-    },
-    crashed: {
-      title: 'Something went wrong',
-      body: 'Everything that you saved is still on this device.',
-    },
-  },
 
   onboarding: {
     headline: 'A quiet place for your daily routine.',
@@ -230,6 +213,8 @@ export const copy = {
     editTitle: 'Edit note',
     body: 'Note',
     mood: 'Mood (optional)',
+    resumed: 'You were writing this when the app closed.',
+    startAfresh: 'Write a new note',
     saved: 'Note saved to your journal',
     deleteTitle: 'Delete this note?',
     deleteBody: "This can't be undone.",
@@ -324,18 +309,10 @@ export const copy = {
     privacy: 'Privacy',
     theme: 'Theme',
     themes: { system: 'System', light: 'Light', dark: 'Dark' },
+    data: 'Your data',
     about: 'About',
     aboutTitle: 'Your data stays on this device',
     aboutBody:
-      'There is no account, and the app sends nothing anywhere. Your routines, notes and photos are in no cloud backup, so they are lost if you lose this phone or remove the app.',
-  },
-
-  erase: {
-    title: 'Erase all data',
-    body: "This removes your routines, history, products, notes, photos and reminders from this device. There is no backup, so it can't be undone.",
-    word: 'ERASE',
-    field: 'Type ERASE to confirm',
-    confirm: 'Erase everything',
-    unfinished: "Some files couldn't be removed yet. The app will finish at its next start.",
+      'There is no account, and the app sends nothing anywhere. Your routines, notes and photos are in no cloud backup, so save a copy before you change phones or remove the app.',
   },
 };

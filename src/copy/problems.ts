@@ -11,6 +11,7 @@ const PLAIN: Record<PlainProblem, string> = {
   noPhoto: 'Take or choose a photo first.',
   unrealDate: 'Choose a date from 1900 to today.',
   futureDate: 'Choose today or an earlier date.',
+  wrongWord: 'Type just the word ERASE.',
   pastDate: 'Choose today or a later date.',
 };
 

@@ -1,54 +1,87 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 import pLimit from 'p-limit';
-import type { Day } from '@/domain/records';
-import { migrate } from './migrations';
+import { assertSound, isDamage } from './damage';
+import { PRAGMAS, sessionOn } from './session';
 import type { Sql } from './sql';
 
-/**
- * With a rollback journal and secure_delete, deleted text is gone from the files at commit.
- * A write-ahead log would keep it. The cache may grow to 16 MB, so that ten years fit in it when
- * Erase all rewrites every page.
- */
-const PRAGMAS = `
-  PRAGMA journal_mode = DELETE;
-  PRAGMA synchronous = FULL;
-  PRAGMA secure_delete = ON;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA cache_size = -16000;
-  PRAGMA foreign_keys = ON;`;
+export const DATABASE_NAME = 'journal.db';
 
 /** Everything passes through one queue: overlapping transactions on a connection would merge. */
 const inTurn = pLimit(1);
 let database: SQLiteDatabase | undefined;
 
-export function openDatabase(today: Day): Promise<void> {
-  return inTurn(async () => {
-    const previous = database;
-    database = undefined;
-    await previous?.closeAsync();
-    database = await openDatabaseAsync('journal.db');
-    await database.execAsync(PRAGMAS);
-    await migrate(database, today);
-  });
+async function close(): Promise<void> {
+  const open = database;
+  database = undefined;
+  await open?.closeAsync();
 }
 
-/** Runs a task with the connection to itself, outside any transaction. */
-export function withConnection<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
-  return inTurn(() => {
-    if (!database) throw new Error('The database is not open');
-    return task(database);
-  });
+async function reopen(): Promise<SQLiteDatabase> {
+  await close();
+  database = await openDatabaseAsync(DATABASE_NAME);
+  await database.execAsync(PRAGMAS);
+  return database;
 }
 
-export const read = withConnection;
+async function remove(): Promise<void> {
+  await close();
+  await deleteDatabaseAsync(DATABASE_NAME);
+}
+
+function opened(): SQLiteDatabase {
+  if (!database) throw new Error('The database is not open');
+  return database;
+}
+
+/** Opens the file, and runs `prepare` before anything else can use it. */
+export function openDatabase(prepare: (sql: Sql) => Promise<void>): Promise<void> {
+  return inTurn(async () => prepare(sessionOn(await reopen())));
+}
+
+/** Runs a task with the connection to itself. */
+export function read<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
+  return inTurn(() => task(sessionOn(opened())));
+}
 
 /** Runs a task in a transaction: all of it is saved, or none. */
 export function write<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
-  return withConnection(async (sql) => {
+  return inTurn(async () => {
+    const sql = sessionOn(opened());
     let result!: T;
     await sql.withTransactionAsync(async () => {
       result = await task(sql);
     });
     return result;
   });
+}
+
+/** The whole database, if it is sound. */
+export function serializeDatabase(): Promise<Uint8Array> {
+  return inTurn(async () => {
+    await assertSound(sessionOn(opened()));
+    return opened().serializeAsync();
+  });
+}
+
+/** It needs no free space, and reads no page. */
+export function removeDatabase(): Promise<void> {
+  return inTurn(remove);
+}
+
+/** One transaction. Only a file that is too damaged to take one is removed first. */
+export function replaceDatabase(sourceDatabase: SQLiteDatabase): Promise<void> {
+  const overwrite = async (): Promise<void> =>
+    backupDatabaseAsync({ sourceDatabase, destDatabase: await reopen() });
+  return inTurn(() =>
+    overwrite().catch(async (error) => {
+      if (!isDamage(error)) throw error;
+      await remove();
+      await overwrite();
+    }),
+  );
 }

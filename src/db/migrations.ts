@@ -10,7 +10,8 @@ export const MIGRATIONS: readonly Migration[] = [toFormat1, toFormat2];
 
 export class NewerFormat extends Error {}
 
-async function versionOf(sql: Sql): Promise<number> {
+/** 0 for a database with nothing in it. */
+export async function versionOf(sql: Sql): Promise<number> {
   const tables = await sql.getAllAsync("SELECT 1 FROM sqlite_master WHERE name = 'settings'", []);
   if (tables.length === 0) return 0;
   const [row] = await sql.getAllAsync<{ schemaVersion: number }>(
@@ -20,10 +21,16 @@ async function versionOf(sql: Sql): Promise<number> {
   return row?.schemaVersion ?? 0;
 }
 
-export async function migrate(sql: Sql, today: Day, migrations = MIGRATIONS): Promise<void> {
+/** `beforeCreating` runs, and may throw, if the database is empty. */
+export async function migrate(
+  sql: Sql,
+  today: Day,
+  beforeCreating?: () => Promise<void>,
+): Promise<void> {
   const version = await versionOf(sql);
-  if (version > migrations.length) throw new NewerFormat();
-  for (const [offset, migration] of migrations.slice(version).entries()) {
+  if (version > MIGRATIONS.length) throw new NewerFormat();
+  if (version === 0) await beforeCreating?.();
+  for (const [offset, migration] of MIGRATIONS.slice(version).entries()) {
     await sql.withTransactionAsync(async () => {
       await migration(sql, today);
       await sql.runAsync('UPDATE settings SET schemaVersion = ?', [version + offset + 1]);

@@ -3,11 +3,11 @@ import type { Sql, Stored } from './sql';
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const [row] = await sql.getAllAsync<Stored<Settings>>(
-    'SELECT onboardedOn, lockEnabled, theme, copySavedOn, erasePending FROM settings',
+    'SELECT onboardedOn, lockEnabled, theme, copySavedOn, restorePending FROM settings',
     [],
   );
   if (!row) throw new Error('The settings row is missing');
-  return { ...row, lockEnabled: !!row.lockEnabled, erasePending: !!row.erasePending };
+  return { ...row, lockEnabled: !!row.lockEnabled, restorePending: !!row.restorePending };
 }
 
 export async function writeOnboardedOn(sql: Sql, day: Day): Promise<void> {
@@ -20,4 +20,22 @@ export async function writeTheme(sql: Sql, theme: ThemeChoice): Promise<void> {
 
 export async function writeLockEnabled(sql: Sql, enabled: boolean): Promise<void> {
   await sql.runAsync('UPDATE settings SET lockEnabled = ?', [Number(enabled)]);
+}
+
+/** On its own, for a database whose other parts cannot be read. */
+export async function readLockEnabled(sql: Sql): Promise<boolean> {
+  const [row] = await sql.getAllAsync<{ lockEnabled: number }>(
+    'SELECT lockEnabled FROM settings',
+    [],
+  );
+  if (!row) throw new Error('The settings row is missing');
+  return !!row.lockEnabled;
+}
+
+export async function writeCopySavedOn(sql: Sql, day: Day): Promise<void> {
+  await sql.runAsync('UPDATE settings SET copySavedOn = ?', [day]);
+}
+
+export async function writeRestoreFinished(sql: Sql): Promise<void> {
+  await sql.execAsync('UPDATE settings SET restorePending = 0');
 }

@@ -3,7 +3,7 @@ export type SqlValue = string | number | null;
 /** The part of a SQLite connection that the record files use. Values are always bound. */
 export interface Sql {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, values: SqlValue[]): Promise<{ changes: number }>;
+  runAsync(source: string, values: SqlValue[]): Promise<void>;
   getAllAsync<Row>(source: string, values: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }

@@ -13,3 +13,10 @@ export class PhotoFailure extends Error {
     super(reason, { cause });
   }
 }
+
+/** As SQLite, Android, iOS and the browser say it. */
+export function isOutOfSpace(error: unknown): boolean {
+  return /disk is full|ENOSPC|No space left|enough space|out of space|QuotaExceeded/i.test(
+    String(error),
+  );
+}

@@ -10,9 +10,14 @@ import { copy } from '@/copy';
 
 export type Proof = 'confirmed' | 'refused' | 'noPasscode';
 
-/** Asks for biometrics or the passcode. `isEnrolledAsync` would turn away people with only a PIN. */
+/** `isEnrolledAsync` would turn away people with only a PIN. */
+export async function hasPasscode(): Promise<boolean> {
+  return (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
+}
+
+/** Asks for biometrics or the passcode. */
 export async function askForProof(): Promise<Proof> {
-  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'noPasscode';
+  if (!(await hasPasscode())) return 'noPasscode';
   const { success } = await authenticateAsync({ promptMessage: copy.lock.prompt });
   return success ? 'confirmed' : 'refused';
 }

@@ -5,3 +5,7 @@ export function askForProof(): Promise<never> {
 }
 
 export async function coverAppSwitcher(_covered: boolean): Promise<void> {}
+
+export async function hasPasscode(): Promise<boolean> {
+  return false;
+}

@@ -21,7 +21,10 @@ export function applySystemTheme(choice: ThemeChoice, pageColor: string): void {
   void setBackgroundColorAsync(pageColor);
 }
 
-export function isOpenElsewhere(_error: unknown): boolean {
+/** Only a browser can run the app twice. */
+export function claimJournal(): void {}
+
+export async function isOpenElsewhere(_error: unknown): Promise<boolean> {
   return false;
 }
 

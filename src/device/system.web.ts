@@ -16,9 +16,24 @@ export function applySystemTheme(choice: ThemeChoice, pageColor: string): void {
   else localStorage.setItem('theme', choice);
 }
 
-/** The first tab holds the database's files. */
-export function isOpenElsewhere(error: unknown): boolean {
-  return String(error).includes('NoModificationAllowedError');
+const RETRY = { most: 20, afterMs: 250 };
+const forever = (): Promise<never> => new Promise(() => {});
+
+/** Tells other tabs that this one holds the database's files. */
+export function claimJournal(): void {
+  sessionStorage.removeItem('retries');
+  void navigator.locks.request('journal', { mode: 'shared' }, forever);
+}
+
+/** If no tab claims the files, the worker of the page before a reload still has them: try again. */
+export async function isOpenElsewhere(error: unknown): Promise<boolean> {
+  if (!String(error).includes('NoModificationAllowedError')) return false;
+  const { held = [] } = await navigator.locks.query();
+  const retries = Number(sessionStorage.getItem('retries'));
+  if (held.length > 0 || retries >= RETRY.most) return true;
+  sessionStorage.setItem('retries', String(retries + 1));
+  setTimeout(() => location.reload(), RETRY.afterMs);
+  return forever();
 }
 
 /** SQLite's worker cannot open again after it has failed once, so the page must reload. */

@@ -47,3 +47,8 @@ export function thumbnailName(fileName: string): string {
 export function filesOf(fileName: string): string[] {
   return [fileName, thumbnailName(fileName)];
 }
+
+/** A name that cannot lead out of the photo folder. */
+export function isPhotoFileName(name: string): boolean {
+  return /^[\w-]+\.jpg$/.test(name);
+}

@@ -143,6 +143,6 @@ export interface Settings {
   lockEnabled: boolean;
   theme: ThemeChoice;
   copySavedOn: Day | null;
-  /** The tables are cleared, but files and notifications may still be there. */
-  erasePending: boolean;
+  /** The database is a restored one, and its photos are still to move in. */
+  restorePending: boolean;
 }

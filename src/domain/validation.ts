@@ -42,7 +42,8 @@ export type PlainProblem =
   | 'noPhoto'
   | 'unrealDate'
   | 'futureDate'
-  | 'pastDate';
+  | 'pastDate'
+  | 'wrongWord';
 
 export type Problem =
   | { code: PlainProblem }

@@ -2,8 +2,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type ReactElement } from 'react';
 import { useStillness } from '@/components/motion';
+import { RestoreScreen } from '@/screens/copies/RestoreScreen';
+import { SaveCopyScreen } from '@/screens/copies/SaveCopyScreen';
 import { GuideScreen } from '@/screens/guide/GuideScreen';
 import { NoteEditor } from '@/screens/journal/NoteEditor';
+import { SavedNoteEditor } from '@/screens/journal/SavedNoteEditor';
 import { StarterScreen } from '@/screens/onboarding/StarterScreen';
 import { SummaryScreen } from '@/screens/onboarding/SummaryScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
@@ -17,6 +20,7 @@ import { DayDetail } from '@/screens/progress/DayDetail';
 import { ChangeStarter } from '@/screens/routines/ChangeStarter';
 import { StepEditor } from '@/screens/routines/StepEditor';
 import { EraseScreen } from '@/screens/settings/EraseScreen';
+import { RecoveryScreen } from '@/screens/start/RecoveryScreen';
 import { TodayOverDraft } from '@/screens/today/TodayScreen';
 import { useSettings } from '@/state/settings';
 import { palettes, SchemeContext } from '@/theme/colors';
@@ -31,8 +35,11 @@ const MODAL = { animation: 'slide_from_bottom', gestureEnabled: false } as const
 /** From iOS 26 a swipe anywhere goes back, which is also how a zoomed photo is moved. */
 const ZOOMING = { fullScreenGestureEnabled: false };
 
-/** With Metro's inline requires, `getComponent` loads a screen and its libraries when first opened. */
-export function Navigation(): ReactElement {
+/**
+ * It starts on the first screen listed: Today, the welcome page, or the ways out of a journal that
+ * has not opened. With Metro's inline requires, `getComponent` loads a screen when first opened.
+ */
+export function Navigation({ opened }: { opened: boolean }): ReactElement {
   const onboarded = useSettings((state) => state.onboardedOn !== null);
   const scheme = useContext(SchemeContext);
   const stillness = useStillness() ? ({ animation: 'none' } as const) : {};
@@ -42,7 +49,7 @@ export function Navigation(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, ...stillness }}>
-        {onboarded ? (
+        {opened && onboarded && (
           <>
             <Stack.Screen name="Tabs" getComponent={() => Tabs} />
             <Stack.Screen name="DayDetail" getComponent={() => DayDetail} />
@@ -52,18 +59,19 @@ export function Navigation(): ReactElement {
               <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewer} />
               <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
             </Stack.Group>
-            <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
             <Stack.Group screenOptions={{ ...MODAL, ...stillness }}>
               <Stack.Screen name="ChangeStarter" getComponent={() => ChangeStarter} />
               <Stack.Screen name="StepEditor" getComponent={() => StepEditor} />
               <Stack.Screen name="ProductEditor" getComponent={() => ProductEditor} />
               <Stack.Screen name="NoteEditor" getComponent={() => NoteEditor} />
+              <Stack.Screen name="SavedNoteEditor" getComponent={() => SavedNoteEditor} />
               <Stack.Screen name="PhotoEditor" getComponent={() => PhotoEditor} />
               <Stack.Screen name="SavedPhotoEditor" getComponent={() => SavedPhotoEditor} />
               <Stack.Screen name="TodayOverDraft" getComponent={() => TodayOverDraft} />
             </Stack.Group>
           </>
-        ) : (
+        )}
+        {opened && !onboarded && (
           <>
             <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
             <Stack.Screen name="StarterAM" getComponent={() => StarterScreen} />
@@ -71,6 +79,10 @@ export function Navigation(): ReactElement {
             <Stack.Screen name="Summary" getComponent={() => SummaryScreen} />
           </>
         )}
+        <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
+        <Stack.Screen name="SaveCopy" getComponent={() => SaveCopyScreen} />
+        <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
+        <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -30,11 +30,15 @@ export type Routes = {
     savedStepId?: string;
     draftStepIn?: Slot;
   };
-  NoteEditor: { source: Source; note?: undefined } | { note: Note };
+  NoteEditor: { source: Source };
+  SavedNoteEditor: { note: Note };
   PhotoEditor: { source: Source; picked?: Picked };
   PhotoViewer: { photo: Photo };
   SavedPhotoEditor: { photo: Photo };
   Compare: { photo: Photo };
+  Recovery: undefined;
+  SaveCopy: undefined;
+  Restore: undefined;
   Erase: undefined;
 };
 

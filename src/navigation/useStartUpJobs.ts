@@ -3,6 +3,7 @@ import { afterPaint } from '@/device/clock';
 import { logError } from '@/device/log';
 import { interruptedPick } from '@/device/picker';
 import { hasDraft } from '@/state/drafts';
+import { clearLeftovers } from '@/state/leftovers';
 import { preparePhoto, sweepPhotos } from '@/state/photos';
 import { onReminderTap, rescheduleReminders } from '@/state/reminders';
 import { revealReminder } from '@/state/today';
@@ -30,10 +31,12 @@ export function useStartUpJobs(navigation: Navigation): void {
     let mounted = true;
     let stopListening: (() => void) | undefined;
 
-    // In this order: what the user waits for comes first, and the sweep would clear a picked file.
+    // In this order: a tapped reminder waits for nothing, old copies go before the user can make a
+    // new one, and the sweep would clear a picked file.
     const jobs = [
       afterPaint,
       async () => void (stopListening = answerReminderTaps(navigation)),
+      clearLeftovers,
       () => reopenInterruptedPick(navigation),
       rescheduleReminders,
       sweepPhotos,

@@ -1,9 +1,22 @@
 import { copy } from '@/copy';
+import { isDamage } from '@/db/damage';
+import { isOutOfSpace } from '@/device/errors';
 import { logError } from '@/device/log';
 import { InvalidInput, type Problems } from '@/domain/validation';
 import { notify, withdraw, type ToastMessage } from './toast';
 
 export type Outcome<T = unknown> = { ok: true; value: T } | { ok: false; problems: Problems };
+
+/** Tells the user, with the cause where it is one that they can act on. */
+export function reportFailure(
+  error: unknown,
+  failure: ToastMessage,
+  forNextScreen?: boolean,
+): void {
+  logError(error);
+  const damage = isDamage(error) ? `${copy.damaged} ${copy.damagedHint}` : failure.detail;
+  notify({ ...failure, detail: isOutOfSpace(error) ? copy.outOfSpace : damage }, forNextScreen);
+}
 
 /**
  * Runs a write action. Bad input comes back as problems. Any other failure shows a toast, which
@@ -18,8 +31,7 @@ export async function attempt<T>(
     return { ok: true, value: await action() };
   } catch (error) {
     if (error instanceof InvalidInput) return { ok: false, problems: error.problems };
-    logError(error);
-    notify(failure);
+    reportFailure(error, failure);
     return { ok: false, problems: {} };
   }
 }

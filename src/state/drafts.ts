@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 let open = 0;
 
-/** Marks an editor as holding unsaved work, which nothing may close. */
+/** Marks a screen as holding unfinished work, which nothing may close. */
 export function useHoldDraft(dirty: boolean): void {
   useEffect(() => {
     if (!dirty) return;

@@ -1,33 +1,20 @@
 import { copy } from '@/copy';
-import { withConnection, write } from '@/db/connection';
-import { clearTables, compact, markErased } from '@/db/erase';
-import { attempt } from './attempt';
+import { removeDatabase } from '@/db/connection';
+import { removeFolder, writeFile } from '@/device/files';
+import { logError } from '@/device/log';
 import { confirmOwner } from './lock';
-import { sweepPhotos } from './photos';
-import { cancelAllReminders } from './reminders';
-import { resetStores } from './store';
-import { tellNextScreen } from './toast';
+import { replaceJournal } from './start';
 
 /**
- * The part of an erase that lies outside the tables. It is safe to repeat, also after the user has
- * begun again: photos with a record stay, and Today schedules the saved reminders afresh.
+ * Removes files rather than rows, so it works on a damaged database and on a full disk. The journal
+ * is gone when the database is. Opening a journal that has not begun clears whatever else is left.
  */
-export async function finishErase(): Promise<boolean> {
-  const parts = await Promise.allSettled([
-    cancelAllReminders(),
-    sweepPhotos(),
-    withConnection(compact),
-  ]);
-  if (parts.some((part) => part.status === 'rejected')) return false;
-  return write(markErased).then(
-    () => true,
-    () => false,
-  );
-}
-
 export async function eraseEverything(): Promise<void> {
-  if (!(await confirmOwner()) || !(await attempt(() => write(clearTables))).ok) return;
-  const finished = await finishErase();
-  resetStores();
-  if (!finished) tellNextScreen(copy.erase.unfinished);
+  if (!(await confirmOwner())) return;
+  await replaceJournal(async () => {
+    await writeFile('erasing', 'mark', new Uint8Array()).catch(logError);
+    await removeDatabase();
+    // Before the new database, which needs room.
+    await removeFolder('photos').catch(logError);
+  }, copy.erase.failed);
 }

@@ -1,4 +1,5 @@
 import { copy } from '@/copy';
+import { removeNoteDraft } from '@/db/noteDrafts';
 import { removeNote, writeNote } from '@/db/notes';
 import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
@@ -9,12 +10,16 @@ import { syncClock } from './clock';
 import { save } from './queries';
 import { tellNextScreen } from './toast';
 
-export function addNote(draft: NoteDraft, source: Source): Promise<Outcome> {
+/** It takes the place of the stored draft with the same id. */
+export function addNote(draft: NoteDraft, source: Source, id = newId()): Promise<Outcome> {
   return attempt(async () => {
     const now = timestamp();
     const values = validNote(draft, syncClock().today);
-    const note = { ...values, id: newId(), source, createdAt: now, updatedAt: now };
-    await save(['journal'], (sql) => writeNote(sql, note));
+    const note = { ...values, id, source, createdAt: now, updatedAt: now };
+    await save(['journal', 'drafts'], async (sql) => {
+      await writeNote(sql, note);
+      await removeNoteDraft(sql, id);
+    });
     tellNextScreen(copy.note.saved);
   });
 }

@@ -4,16 +4,11 @@ import { read } from '@/db/connection';
 import { readPhotoFileNames, removePhoto, writePhoto } from '@/db/photos';
 import { timestamp } from '@/device/clock';
 import { PhotoFailure } from '@/device/errors';
+import { listFiles, removeFile, removeFolder, writeFile } from '@/device/files';
 import { newId } from '@/device/ids';
 import { logError } from '@/device/log';
 import { encodePhoto } from '@/device/photoEncoder';
-import {
-  clearPhotoCopies,
-  listPhotoFiles,
-  removePhotoFile,
-  removePhotoFolder,
-  writePhotoFile,
-} from '@/device/photoFiles';
+import { clearPhotoCopies } from '@/device/photoFiles';
 import {
   dayTaken,
   filesOf,
@@ -74,7 +69,7 @@ export async function preparePhoto(
 }
 
 async function removeFiles(fileName: string): Promise<void> {
-  await Promise.all(filesOf(fileName).map(removePhotoFile));
+  await Promise.all(filesOf(fileName).map((name) => removeFile('photos', name)));
 }
 
 /** Writes the files before the row, so that a record never lacks its picture. */
@@ -92,8 +87,8 @@ export function addPhoto({ image, ...details }: PhotoDraft, source: Source): Pro
       createdAt: timestamp(),
     };
     try {
-      await writePhotoFile(photo.fileName, image.full);
-      await writePhotoFile(thumbnailName(photo.fileName), image.thumbnail);
+      await writeFile('photos', photo.fileName, image.full);
+      await writeFile('photos', thumbnailName(photo.fileName), image.thumbnail);
       await save(['journal'], (sql) => writePhoto(sql, photo));
     } catch (error) {
       await removeFiles(photo.fileName).catch(leaveToSweep);
@@ -129,9 +124,10 @@ export function deletePhoto(photo: Photo): Promise<Outcome> {
 export function sweepPhotos(): Promise<void> {
   return inTurn(async () => {
     const wanted = new Set((await read(readPhotoFileNames)).flatMap(filesOf));
-    if (wanted.size === 0) await removePhotoFolder();
+    if (wanted.size === 0) await removeFolder('photos');
     else
-      for (const name of await listPhotoFiles()) if (!wanted.has(name)) await removePhotoFile(name);
+      for (const name of await listFiles('photos'))
+        if (!wanted.has(name)) await removeFile('photos', name);
     await clearPhotoCopies();
   });
 }

@@ -7,6 +7,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { read, write } from '@/db/connection';
+import { isDamage } from '@/db/damage';
 import type { Sql } from '@/db/sql';
 import { logError } from '@/device/log';
 
@@ -35,6 +36,8 @@ export interface Answer<T> {
   error: Error | null;
   retry: () => void;
 }
+
+export { isDamage };
 
 export function useRead<T>(options: Read<T>): Answer<T> {
   const { data, error, refetch } = useQuery(options, queryClient);

@@ -27,7 +27,7 @@ const CAUSE = 'reminders';
 
 const inTurn = pLimit(1);
 
-function reportFailure(error: unknown): void {
+function reportUnset(error: unknown): void {
   if (!(error instanceof NeedsPhone)) logError(error);
   notify({
     text: error instanceof NeedsPhone ? copy.reminders.needsPhone : copy.reminders.failed,
@@ -42,7 +42,7 @@ export async function mayRemind(): Promise<boolean> {
     useReminders.setState({ denied: !granted });
     return granted;
   } catch (error) {
-    reportFailure(error);
+    reportUnset(error);
     return false;
   }
 }
@@ -57,7 +57,7 @@ async function tellSystem(slot: Slot, wanted: Reminder, before: Reminder): Promi
       held = { ...wanted, notificationId: await scheduler.schedule(slot, wanted.time) };
     }
   } catch (error) {
-    reportFailure(error);
+    reportUnset(error);
   }
   return held;
 }
@@ -86,7 +86,7 @@ function checkReminderPermission(): Promise<void> {
     const denied = !(await scheduler.hasPermission());
     useReminders.setState({ denied });
     if (denied) for (const slot of enabled) await apply(slot, { enabled: false });
-  }).catch(reportFailure);
+  }).catch(reportUnset);
 }
 
 /** Makes the system's reminders match the saved ones. Android's do not follow a zone change. */

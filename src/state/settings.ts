@@ -4,11 +4,12 @@ import type { Settings, ThemeChoice } from '@/domain/records';
 import { attempt, type Outcome } from './attempt';
 import { createStore } from './store';
 
-export const useSettings = createStore<Omit<Settings, 'erasePending'>>(() => ({
+export const useSettings = createStore<Settings>(() => ({
   onboardedOn: null,
   lockEnabled: false,
   theme: 'system',
   copySavedOn: null,
+  restorePending: false,
 }));
 
 export function chooseTheme(theme: ThemeChoice): Promise<Outcome> {

@@ -1,44 +1,83 @@
 import { create } from 'zustand';
-import { copy } from '@/copy';
 import { openDatabase, read } from '@/db/connection';
-import { NewerFormat } from '@/db/migrations';
+import { Damaged, isDamage } from '@/db/damage';
+import { migrate, NewerFormat } from '@/db/migrations';
 import { readReminders } from '@/db/reminders';
-import { readSettings } from '@/db/settings';
-import { isOpenElsewhere } from '@/device/system';
+import { readLockEnabled, readSettings } from '@/db/settings';
+import { listFiles } from '@/device/files';
+import { hasPasscode } from '@/device/lock';
 import { logError } from '@/device/log';
+import { claimJournal, isOpenElsewhere } from '@/device/system';
 import { monthOf } from '@/domain/dates';
+import { reportFailure } from './attempt';
 import { syncClock } from './clock';
 import { monthRead } from './history';
+import { finishErase, finishRestore } from './leftovers';
 import { queryClient } from './queries';
-import { readRoutines, useRoutines } from './routines';
-import { finishErase } from './erase';
 import { useReminders } from './reminders';
+import { readRoutines, useRoutines } from './routines';
 import { useSettings } from './settings';
-import { tellNextScreen } from './toast';
+import { resetStores } from './store';
 
-export type Phase = 'opening' | 'ready' | 'broken' | 'newer' | 'elsewhere';
+export type Trouble = 'broken' | 'damaged' | 'newer' | 'elsewhere';
 
-export const usePhase = create<Phase>(() => 'opening');
+interface Start {
+  /** `replacing`: the journal is being erased or restored, and no screen may use it. */
+  phase: 'opening' | 'replacing' | 'ready' | Trouble;
+  /** Counts the openings. No screen outlives the one that it was made for. */
+  opening: number;
+}
+
+export const useStart = create<Start>(() => ({ phase: 'opening', opening: 0 }));
+
+/** Photos beside an empty database mean that it was lost. A new one would have them swept away. */
+async function refuseIfLost(): Promise<void> {
+  const [photos, erasing] = await Promise.all([listFiles('photos'), listFiles('erasing')]);
+  if (photos.length > 0 && erasing.length === 0) throw new Damaged('The database is empty');
+}
+
+async function load(): Promise<void> {
+  const { today } = syncClock();
+  await openDatabase((sql) => migrate(sql, today, refuseIfLost));
+  const [[settings, reminders, routines]] = await Promise.all([
+    read((sql) => Promise.all([readSettings(sql), readReminders(sql), readRoutines(sql)])),
+    queryClient.fetchQuery(monthRead(monthOf(today))),
+  ]);
+  useSettings.setState(settings);
+  useReminders.setState(reminders);
+  useRoutines.setState(routines);
+  if (settings.restorePending) await finishRestore();
+  else if (!settings.onboardedOn) await finishErase();
+}
+
+async function diagnose(error: unknown): Promise<Trouble> {
+  if (await isOpenElsewhere(error)) return 'elsewhere';
+  if (error instanceof NewerFormat) return 'newer';
+  logError(error);
+  // A lock whose setting cannot be read may well have been on.
+  const lockEnabled = await read(readLockEnabled).catch(() => hasPasscode().catch(() => true));
+  useSettings.setState({ lockEnabled });
+  return isDamage(error) ? 'damaged' : 'broken';
+}
 
 /** Opens the database and reads what the first screen needs. A failure never resets anything. */
-export async function openApp(): Promise<void> {
-  usePhase.setState('opening');
-  try {
-    const { today } = syncClock();
-    await openDatabase(today);
-    const [{ erasePending, ...settings }, reminders, routines] = await read((sql) =>
-      Promise.all([readSettings(sql), readReminders(sql), readRoutines(sql)]),
-    );
-    if (settings.onboardedOn) await queryClient.fetchQuery(monthRead(monthOf(today)));
-    if (erasePending && !(await finishErase())) tellNextScreen(copy.erase.unfinished);
-    useSettings.setState(settings);
-    useReminders.setState(reminders);
-    useRoutines.setState(routines);
-    usePhase.setState('ready');
-  } catch (error) {
-    logError(error);
-    usePhase.setState(
-      error instanceof NewerFormat ? 'newer' : isOpenElsewhere(error) ? 'elsewhere' : 'broken',
-    );
-  }
+export async function openApp(meanwhile: Start['phase'] = 'opening'): Promise<void> {
+  useStart.setState({ phase: meanwhile });
+  const phase = await load().then(() => 'ready' as const, diagnose);
+  if (phase !== 'elsewhere') claimJournal();
+  useStart.setState(({ opening }) => ({ phase, opening: opening + 1 }));
+}
+
+/**
+ * Takes every screen down while the journal's files change, and then opens whatever is there, as a
+ * cold start would.
+ */
+export async function replaceJournal(change: () => Promise<void>, ifFailed: string): Promise<void> {
+  useStart.setState({ phase: 'replacing' });
+  const [outcome] = await Promise.allSettled([change()]);
+  const { theme, lockEnabled } = useSettings.getState();
+  resetStores();
+  useSettings.setState({ theme, lockEnabled });
+  if (outcome.status === 'rejected') reportFailure(outcome.reason, { text: ifFailed }, true);
+  await openApp('replacing');
 }

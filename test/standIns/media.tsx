@@ -1,4 +1,4 @@
-// Stand-ins for the file system and the image libraries, after their published types. A picture
+// Stand-ins for the image libraries, after their published types. A picture
 // is the text "WIDTHxHEIGHT". Like the real ones, they leave copies in the cache folder.
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
@@ -6,12 +6,15 @@ import { View } from 'react-native';
 const initial = () => ({
   files: new Map<string, string>(),
   /** Called before each stage with its name. Throw to fail it. */
-  before: undefined as undefined | ((stage: string) => void),
+  before: undefined as undefined | ((stage: string) => unknown),
   /** The file that the picker returns, or undefined for a cancel. */
   library: { contents: '4000x3000', fileSize: 3e6 },
   /** Android closed the window behind the picker: it never answers, and keeps the pick. */
   pickerOrphaned: false,
   pendingPick: false,
+  /** What the system's file picker returns, and whether a folder is picked. */
+  pickedFile: undefined as undefined | Uint8Array,
+  picksFolder: true,
   cameraAllowed: true,
   diskCached: false,
   unreleased: 0,
@@ -22,46 +25,6 @@ export const media = {
   ...initial(),
   reset: () => Object.assign(media, initial()),
   under: (folder) => [...media.files.keys()].filter((path) => path.startsWith(`${folder}/`)),
-};
-
-class Entry {
-  constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join('/');
-    this.name = this.uri.split('/').at(-1);
-  }
-  get exists() {
-    return media.files.has(this.uri) || media.under(this.uri).length > 0;
-  }
-  create() {
-    media.before?.('create folder');
-  }
-  write(base64) {
-    // A full disk leaves a partial file behind.
-    media.files.set(this.uri, '');
-    media.before?.(this.name.startsWith('thumb') ? 'write thumbnail' : 'write photo');
-    media.files.set(this.uri, atob(base64));
-  }
-  list() {
-    const names = media
-      .under(this.uri)
-      .map((path) => path.slice(this.uri.length + 1).split('/')[0]);
-    return [...new Set(names)].map((name) => new Entry(this, name));
-  }
-  delete() {
-    media.before?.('delete');
-    if (!this.exists) throw new Error(`${this.uri} does not exist`);
-    for (const path of [this.uri, ...media.under(this.uri)]) media.files.delete(path);
-  }
-}
-
-export const fileSystem = {
-  File: Entry,
-  Directory: Entry,
-  Paths: { document: new Entry('documents'), cache: new Entry('cache') },
-};
-
-export const legacyFiles = {
-  readDirectoryAsync: async (uri) => new Entry(uri).list().map(({ name }) => name),
 };
 
 function sizeOf(contents = '') {

@@ -3,20 +3,36 @@ import initSqlJs from 'sql.js';
 
 let engine;
 let disk;
+let given;
+let connections = 0;
+
+function replaceDisk(bytes?) {
+  disk?.close();
+  given = Buffer.from(bytes ?? []);
+  disk = new engine.Database(bytes && new Uint8Array(bytes));
+}
 
 export const sqlite = {
-  /** Called before each statement. Throw to fail it, or return a promise to hold it. */
+  /**
+   * Called before each statement, and with "DELETE FILE", "SERIALIZE" or "BACKUP" before those.
+   * Throw to fail it, or return a promise to hold it.
+   */
   before: undefined as undefined | ((source: string) => unknown),
 
   async reset(bytes?) {
     engine ??= await initSqlJs();
-    disk?.close();
-    disk = new engine.Database(bytes && new Uint8Array(bytes));
+    replaceDisk(bytes);
     sqlite.before = undefined;
   },
 
-  /** The file's bytes. Like a killed process, this drops the connection. */
-  file: () => Buffer.from(disk.export()),
+  /** The file's bytes. One that SQLite cannot read, or has never written, is as it was given. */
+  file() {
+    try {
+      return sqlite.rows('PRAGMA page_count')[0].page_count ? Buffer.from(disk.export()) : given;
+    } catch {
+      return given;
+    }
+  },
 
   rows(source) {
     const [{ columns, values } = { columns: [], values: [] }] = disk.exec(source);
@@ -39,27 +55,52 @@ export const sqlite = {
 };
 
 class NativeDatabase {
+  constructor(path, _options, bytes) {
+    if (path === ':memory:') this.memory = new engine.Database(bytes && new Uint8Array(bytes));
+    else connections += 1;
+  }
+  get handle() {
+    if (this.closed) throw new Error('Access to closed resource');
+    return this.memory ?? disk;
+  }
   async initAsync() {}
-  async closeAsync() {}
+  async closeAsync() {
+    if (this.memory) this.handle.close();
+    else connections -= 1;
+    this.closed = true;
+  }
   async execAsync(source) {
     if (source !== 'ROLLBACK') await sqlite.before?.(source);
-    disk.exec(source);
+    this.handle.exec(source);
   }
   async prepareAsync(statement, source) {
-    Object.assign(statement, { source, handle: disk.prepare(source) });
+    Object.assign(statement, { source, handle: this.handle.prepare(source) });
+  }
+  async serializeAsync() {
+    await sqlite.before?.('SERIALIZE');
+    const bytes = this.handle.export();
+    // sql.js reopens the file to export it.
+    this.handle.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    return bytes;
   }
 }
 
 class NativeStatement {
-  async runAsync(_database, values) {
+  step() {
+    this.failed = true;
+    const hasRow = this.handle.step();
+    this.failed = false;
+    return hasRow;
+  }
+  async runAsync(database, values) {
     await sqlite.before?.(this.source);
     this.handle.bind(Object.values(values));
-    const firstRowValues = this.handle.step() ? this.handle.get() : [];
-    return { firstRowValues, changes: disk.getRowsModified(), lastInsertRowId: 0 };
+    const firstRowValues = this.step() ? this.handle.get() : [];
+    return { firstRowValues, changes: database.handle.getRowsModified(), lastInsertRowId: 0 };
   }
   async getAllAsync() {
     const rows = [];
-    while (this.handle.step()) rows.push(this.handle.get());
+    while (this.step()) rows.push(this.handle.get());
     return rows;
   }
   async getColumnNamesAsync() {
@@ -67,12 +108,24 @@ class NativeStatement {
   }
   async finalizeAsync() {
     this.handle.free();
+    if (this.failed) throw new Error('Error finalizing statement');
   }
 }
 
 export const nativeModule = {
   NativeDatabase,
   NativeStatement,
-  defaultDatabaseDirectory: 'SQLite',
+  defaultDatabaseDirectory: '/SQLite',
   ensureDatabasePathExistsAsync: async () => {},
+  async deleteDatabaseAsync() {
+    await sqlite.before?.('DELETE FILE');
+    if (connections > 0) throw new Error('Unable to delete a database that is open');
+    replaceDisk();
+  },
+  async backupDatabaseAsync(destination, _name, source) {
+    await sqlite.before?.('BACKUP');
+    // It begins with a transaction, which a file with no sound header refuses.
+    destination.handle.exec('SELECT count(*) FROM sqlite_master');
+    replaceDisk(source.handle.export());
+  },
 };

@@ -16,16 +16,22 @@ interface Props<Draft, Saved> {
   save: (draft: Draft) => Promise<Outcome<Saved>>;
   /** Where to go after saving, if not back. */
   onSaved?: (saved: Saved) => void;
+  onDiscard?: () => void;
   removal?: Removal;
   /** It shows a saved journal entry, so the lock covers it. */
   guarded?: boolean;
+  whileLocked?: ReactNode;
   children: ReactNode;
 }
 
 export function EditorFrame<Draft, Saved>(props: Props<Draft, Saved>): ReactElement {
-  const { title, form, save, onSaved, removal, guarded, children } = props;
+  const { title, form, save, onSaved, onDiscard, removal, guarded, whileLocked, children } = props;
   const navigation = useNavigation();
-  const { finish, askToDelete, discardSheet, deleteSheet } = useLeaving(form.dirty, removal);
+  const { finish, askToDelete, discardSheet, deleteSheet } = useLeaving(
+    form.dirty,
+    removal,
+    onDiscard,
+  );
 
   const write = async (): Promise<Outcome<Saved>> => {
     form.showProblems({});
@@ -58,7 +64,7 @@ export function EditorFrame<Draft, Saved>(props: Props<Draft, Saved>): ReactElem
   );
 
   return guarded ? (
-    <Guarded top={cancel} sheet={discardSheet}>
+    <Guarded top={cancel} sheet={discardSheet} otherwise={whileLocked}>
       {screen}
     </Guarded>
   ) : (

@@ -18,7 +18,7 @@ interface Leaving {
 }
 
 /** The ways out of a screen that writes: finishing, deleting, or discarding unsaved changes. */
-export function useLeaving(dirty: boolean, removal?: Removal): Leaving {
+export function useLeaving(dirty: boolean, removal?: Removal, onDiscard?: () => void): Leaving {
   const navigation = useNavigation();
   const stage = useRef<'editing' | 'writing' | 'done'>('editing');
   const [exit, setExit] = useState<NavigationAction | null>(null);
@@ -49,7 +49,10 @@ export function useLeaving(dirty: boolean, removal?: Removal): Leaving {
         body={copy.editor.discardBody}
         confirm={copy.editor.discard}
         dismiss={copy.editor.keepEditing}
-        onConfirm={() => navigation.dispatch(exit)}
+        onConfirm={() => {
+          onDiscard?.();
+          navigation.dispatch(exit);
+        }}
         onDismiss={() => setExit(null)}
       />
     ),

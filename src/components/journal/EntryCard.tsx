@@ -39,7 +39,9 @@ export function EntryCard({ entry, whole }: Props): ReactElement {
         .join(', ')}
       style={[useSurface().card, styles.card]}
       onPress={() =>
-        photo ? navigate('PhotoViewer', { photo: entry }) : navigate('NoteEditor', { note: entry })
+        photo
+          ? navigate('PhotoViewer', { photo: entry })
+          : navigate('SavedNoteEditor', { note: entry })
       }
     >
       {photo && (

@@ -27,7 +27,9 @@ const TABLES = `
 
   CREATE TABLE note_drafts (id TEXT PRIMARY KEY, date TEXT NOT NULL, body TEXT NOT NULL, mood TEXT);
 
+  ALTER TABLE settings DROP erasePending;
   ALTER TABLE settings ADD copySavedOn TEXT;
+  ALTER TABLE settings ADD restorePending INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE steps ADD rhythm TEXT;`;
 
 /** Names are no longer unique in the tables: format 1 let in twins that differ by an apostrophe. */

@@ -1,61 +1,65 @@
-import type { ReactElement } from 'react';
-import { Chips } from '@/components/Chips';
-import { DateField } from '@/components/DateField';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/components/Button';
 import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
-import { Field } from '@/components/Field';
+import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { MOODS } from '@/domain/records';
-import { TEXT_RULES, type NoteDraft } from '@/domain/validation';
+import { newId } from '@/device/ids';
+import type { Source } from '@/domain/records';
+import type { NoteDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/state/clock';
-import { addNote, changeNote, deleteNote } from '@/state/notes';
+import { useJournalAccess } from '@/state/lock';
+import { keepDraft, useStoredDraft, type StoredDraft } from '@/state/noteDrafts';
+import { addNote } from '@/state/notes';
+import { NoteFields } from './NoteFields';
 
-export function NoteEditor({ route: { params } }: ScreenProps<'NoteEditor'>): ReactElement {
-  const { note } = params;
-  const today = useToday();
-  const form = useForm<NoteDraft>({
-    date: note?.date ?? today,
-    body: note?.body ?? '',
-    mood: note?.mood ?? null,
-  });
-  const { draft, change, problems } = form;
+interface Props {
+  source: Source;
+  /** Only its first value counts: later ones are this editor's own writes. */
+  stored: StoredDraft | null;
+  onStartAfresh: () => void;
+}
 
+function NewNote({ source, stored, onStartAfresh }: Props): ReactElement {
+  const [resumed] = useState(stored);
+  const [id] = useState(() => resumed?.id ?? newId());
+  const form = useForm<NoteDraft>({ date: useToday(), body: '', mood: null }, resumed ?? undefined);
+  const { draft } = form;
+  const [untouched] = useState(draft);
+  useEffect(() => {
+    if (draft !== untouched) keepDraft(id, draft);
+  }, [id, draft, untouched]);
+
+  // A draft from before the app was closed is under the lock, and only its owner can discard it.
+  const hidden = useJournalAccess() === 'locked' && !!resumed;
   return (
     <EditorFrame
-      title={note ? copy.note.editTitle : copy.note.newTitle}
-      guarded={!!note}
-      form={form}
-      save={(values) =>
-        params.note ? changeNote(params.note, values) : addNote(values, params.source)
-      }
-      removal={
-        note && {
-          title: copy.note.deleteTitle,
-          body: copy.note.deleteBody,
-          confirm: copy.note.deleteConfirm,
-          run: () => deleteNote(note.id),
-        }
-      }
+      title={copy.note.newTitle}
+      form={{ ...form, dirty: form.dirty && !hidden }}
+      guarded={!!resumed}
+      whileLocked={<Button label={copy.note.startAfresh} onPress={onStartAfresh} />}
+      save={(values) => addNote(values, source, id)}
+      onDiscard={() => keepDraft(id, null)}
     >
-      <DateField value={draft.date} problem={problems.date} onChange={(date) => change({ date })} />
-      <Field
-        multiline
-        label={copy.note.body}
-        rule={TEXT_RULES.noteBody}
-        autoFocus={!note}
-        value={draft.body}
-        problem={problems.body}
-        onChangeText={(body) => change({ body })}
-      />
-      <Chips
-        role="radio"
-        label={copy.note.mood}
-        options={MOODS}
-        selected={[draft.mood]}
-        nameOf={(mood) => copy.note.moods[mood]}
-        onPress={(mood) => change({ mood: mood === draft.mood ? null : mood })}
-      />
+      {resumed && <Text tone="secondary">{copy.note.resumed}</Text>}
+      <NoteFields {...form} autoFocus />
     </EditorFrame>
+  );
+}
+
+export function NoteEditor({ route }: ScreenProps<'NoteEditor'>): ReactElement | null {
+  const { data, error } = useStoredDraft();
+  const [afresh, setAfresh] = useState(false);
+  const [loaded, setLoaded] = useState(false);
+  if (!loaded && (data !== undefined || error)) setLoaded(true);
+  if (!loaded) return null;
+  return (
+    <NewNote
+      key={String(afresh)}
+      source={route.params.source}
+      stored={afresh ? null : (data ?? null)}
+      onStartAfresh={() => setAfresh(true)}
+    />
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, I18nManager, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { common, Row, Stack } from '@/components/layout';
 import { useSpring } from '@/components/motion';
+import { ProgressBar } from '@/components/ProgressBar';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { themed } from '@/theme/colors';
-import { radius, size, space } from '@/theme/measures';
+import { space } from '@/theme/measures';
 
 const PAGES = 3;
 
@@ -21,27 +20,14 @@ interface Props {
 }
 
 function Progress({ page }: { page: number }): ReactElement {
-  const styles = useStyles();
-  const scaleX = useSpring(page / PAGES, (page - 1) / PAGES);
-  const label = copy.onboarding.progress(page, PAGES);
   return (
-    <Stack
-      accessible
-      gap="sm"
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={PAGES}
-      aria-valuenow={page}
+    <ProgressBar
+      label={copy.onboarding.progress(page, PAGES)}
+      value={page}
+      most={PAGES}
+      animated={useSpring(page / PAGES, (page - 1) / PAGES)}
       style={common.fill}
-    >
-      <Text variant="label" tone="secondary">
-        {label}
-      </Text>
-      <View style={styles.track}>
-        <Animated.View style={[styles.bar, { transform: [{ scaleX }] }]} />
-      </View>
-    </Stack>
+    />
   );
 }
 
@@ -67,12 +53,3 @@ export function QuestionPage(props: Props): ReactElement {
     </Screen>
   );
 }
-
-const useStyles = themed((colors) => ({
-  track: { overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.hairline },
-  bar: {
-    height: size.thin,
-    transformOrigin: I18nManager.isRTL ? 'right' : 'left',
-    backgroundColor: colors.accent,
-  },
-}));

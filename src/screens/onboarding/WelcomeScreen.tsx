@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { listCard, StepLine } from '@/components/checklist/StepLine';
+import { useStartRestore } from '@/components/DataActions';
 import { Icon } from '@/components/Icon';
 import { Card, Row, Stack } from '@/components/layout';
 import { Screen } from '@/components/Screen';
@@ -45,6 +46,7 @@ function Preview(): ReactElement {
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const begin = (): void => navigation.navigate('StarterAM');
   const cramped = useCramped();
+  const restore = <Button kind="quiet" label={copy.restore.title} onPress={useStartRestore()} />;
   const promise = (
     <Row style={styles.promise}>
       <Icon name="lock-closed-outline" size="fine" tone="secondary" />
@@ -60,6 +62,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <Stack gap="md">
           {!cramped && promise}
           <Button kind="ink" label={copy.onboarding.begin} onPress={begin} />
+          {!cramped && restore}
         </Stack>
       }
     >
@@ -74,6 +77,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       </Stack>
       <Preview />
       {cramped && promise}
+      {cramped && restore}
     </Screen>
   );
 }

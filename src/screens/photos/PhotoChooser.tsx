@@ -66,7 +66,7 @@ export function PhotoChooser({ beside, onChoose }: Props): ReactElement {
           </Stack>
         </Row>
       }
-      ListFooterComponent={error && <LoadFailed retry={retry} />}
+      ListFooterComponent={<LoadFailed error={error} retry={retry} />}
     />
   );
 }

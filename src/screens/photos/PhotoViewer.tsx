@@ -33,7 +33,7 @@ export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>): 
           <ZoomablePhoto photo={photo} />
         </View>
         <Scroll>
-          {error && <LoadFailed retry={retry} />}
+          <LoadFailed error={error} retry={retry} />
           <Stack gap="xs">
             <Text variant="sheet" heading={1}>
               {entryHeading(photo)}

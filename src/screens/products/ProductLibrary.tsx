@@ -76,7 +76,7 @@ export function ProductLibrary({ navigation }: ScreenProps<'ProductLibrary'>): R
             <Text variant="page" heading={1}>
               {copy.products.library}
             </Text>
-            {error && <LoadFailed retry={retry} />}
+            <LoadFailed error={error} retry={retry} />
             {empty ? (
               <EmptyState title={copy.products.emptyTitle} body={copy.products.emptyBody}>
                 <Button kind="primary" {...add} />

@@ -82,7 +82,7 @@ export function Calendar(): ReactElement {
           </>
         )}
       </Card>
-      {error ? <LoadFailed retry={retry} /> : <Text>{countLine}</Text>}
+      {error ? <LoadFailed error={error} retry={retry} /> : <Text>{countLine}</Text>}
       <StepCounts history={history} month={month} />
     </Stack>
   );

@@ -22,7 +22,7 @@ function Entries({ day }: { day: Day }): ReactElement {
   const { data, error, retry } = useDayEntries(day);
   return (
     <Section label={copy.journal.title}>
-      {error && <LoadFailed retry={retry} />}
+      <LoadFailed error={error} retry={retry} />
       {data?.length === 0 && <Text tone="secondary">{copy.journal.emptyDay}</Text>}
       {data?.map((entry) => (
         <EntryCard key={entry.id} entry={entry} whole />
@@ -45,7 +45,7 @@ function DayRecord(): ReactElement {
       }
     >
       {tense !== 'open' && <ReadOnlyLine tense={tense} />}
-      {error && <LoadFailed retry={retry} />}
+      <LoadFailed error={error} retry={retry} />
       {SLOTS.map((slot) => (
         <RoutineSection key={slot} view="record" day={day} slot={slot} />
       ))}

@@ -51,7 +51,7 @@ export function MonthPicker({ shown, onChoose }: Props): ReactElement {
           onPress={() => setJanuary(shiftMonth(january, 12))}
         />
       </Row>
-      {error && <LoadFailed retry={retry} />}
+      <LoadFailed error={error} retry={retry} />
       {QUARTERS.map((offsets, row) => (
         <View key={row} style={styles.quarter}>
           {offsets.map((offset) => {

@@ -63,7 +63,7 @@ function Timeline(): ReactElement {
       ListFooterComponent={
         error && (
           <View style={styles.entry}>
-            <LoadFailed retry={retry} />
+            <LoadFailed error={error} retry={retry} />
           </View>
         )
       }

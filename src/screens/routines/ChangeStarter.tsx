@@ -37,7 +37,7 @@ export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'
         blankNote={copy.starter.blankChange}
         onChange={setStarter}
       />
-      {error && <LoadFailed retry={retry} />}
+      <LoadFailed error={error} retry={retry} />
       {plan && (
         <>
           <StarterPreview plan={plan} />

@@ -107,7 +107,7 @@ export function ProductPicker({
   const { data: products, error, retry } = useProducts();
   return (
     <Labelled label={copy.step.products}>
-      {error && <LoadFailed retry={retry} />}
+      <LoadFailed error={error} retry={retry} />
       {!!products?.length && <Choices products={products} {...choice} />}
       <Button icon="add" label={copy.products.newTitle} onPress={onNew} />
     </Labelled>

@@ -1,4 +1,4 @@
-import { productDraft } from '@test/actions';
+import { jan, productDraft } from '@test/actions';
 import {
   choose,
   entries,
@@ -19,18 +19,21 @@ import { auth } from '@test/standIns/authentication';
 import { media } from '@test/standIns/media';
 import { reminders } from '@test/standIns/scheduler';
 import { sqlite } from '@test/standIns/sqlite';
-import { write } from '@/db/connection';
-import { clearTables } from '@/db/erase';
+import { addNote } from '@/state/notes';
 import { saveProduct } from '@/state/products';
 
-let empty;
+let empty, freePages;
 
 beforeEach(async () => {
   await launch();
   empty = sqlite.dump();
+  freePages = sqlite.rows('PRAGMA freelist_count');
   await onboard();
   await tick('Cleanse, AM');
   await writeNote('Secret note');
+  for (let n = 0; n < 20; n++) {
+    await run(() => addNote({ date: jan(4), body: '…'.repeat(2000), mood: null }, 'today'));
+  }
   await savePhoto('Secret caption');
   await run(() => saveProduct(productDraft('Secret gel')));
   await tab('Settings');
@@ -43,6 +46,8 @@ function expectErased() {
   expect(get('button', 'Get started')).toBeVisible();
   expect([sqlite.dump(), [...media.files], reminders.scheduled]).toEqual([empty, [], {}]);
   expect(sqlite.file().toString('latin1')).not.toMatch(/secret|cleanse/i);
+  // No page of the old file is left, emptied or not.
+  expect(sqlite.rows('PRAGMA freelist_count')).toEqual(freePages);
 }
 
 test('check 12: with photos and the lock on, Erase all leaves nothing', async () => {
@@ -66,8 +71,26 @@ test('nothing is erased without the word, or without authentication', async () =
   expect([sqlite.dump(), shows(/^Not unlocked/)]).toEqual([before, true]);
 });
 
-test('an erase that stopped after the tables finishes at the next start', async () => {
-  await write(clearTables);
+test('another word gets a message, and the word in lower case erases', async () => {
+  await press('Erase all data');
+  await type('Type ERASE to confirm', 'delete');
+  expect(shows('Type just the word ERASE.')).toBe(true);
+  await type('Type ERASE to confirm', 'erase');
+  await press('Erase everything');
+  expectErased();
+});
+
+test('an erase that fails changes nothing, and says so', async () => {
+  const before = [sqlite.dump(), media.under('documents/photos')];
+  sqlite.fail(/DELETE FILE/);
+  await erase();
+  expect([sqlite.dump(), media.under('documents/photos')]).toEqual(before);
+  expect(shows(/^Couldn't erase/)).toBe(true);
+});
+
+test('an erase that stopped after the database finishes at the next start', async () => {
+  media.files.set('documents/erasing/mark', '');
+  await sqlite.reset();
   await launch();
   expectErased();
 });
@@ -89,8 +112,5 @@ test('finishing an erase later spares what the user has added since', async () =
     `documents/photos/${fileName}`,
     `documents/photos/thumb-${fileName}`,
   ]);
-  expect([reminders.scheduled, sqlite.dump().settings[0].erasePending]).toEqual([
-    { PM: '21:30' },
-    0,
-  ]);
+  expect(reminders.scheduled).toEqual({ PM: '21:30' });
 });

@@ -4,11 +4,13 @@ import { Field } from '@/components/Field';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import { nameKey } from '@/domain/text';
 import { eraseEverything } from '@/state/erase';
 
 export function EraseScreen(): ReactElement {
   const [typed, setTyped] = useState('');
   const [busy, setBusy] = useState(false);
+  const word = nameKey(copy.erase.word);
 
   const erase = async (): Promise<void> => {
     setBusy(true);
@@ -27,14 +29,17 @@ export function EraseScreen(): ReactElement {
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}
+        problem={word.startsWith(nameKey(typed)) ? undefined : WRONG_WORD}
         onChangeText={setTyped}
       />
       <Button
         kind="destructive"
         label={copy.erase.confirm}
-        disabled={busy || typed.trim() !== copy.erase.word}
+        disabled={busy || nameKey(typed) !== word}
         onPress={erase}
       />
     </Screen>
   );
 }
+
+const WRONG_WORD = { code: 'wrongWord' } as const;

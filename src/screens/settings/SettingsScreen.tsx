@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button';
+import { DataActions } from '@/components/DataActions';
 import { Card, Divider, Stack } from '@/components/layout';
 import { Notice } from '@/components/Notice';
 import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
@@ -10,6 +9,7 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { ToggleCard } from '@/components/Toggle';
 import { copy } from '@/copy';
+import { format } from '@/copy/format';
 import { mayDelayReminders } from '@/device/system';
 import { THEMES } from '@/domain/records';
 import { setLockEnabled, useLock } from '@/state/lock';
@@ -54,7 +54,7 @@ function Privacy(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const { navigate } = useNavigation();
+  const copySavedOn = useSettings((state) => state.copySavedOn);
   const theme = useSettings((state) => state.theme);
   return (
     <Screen>
@@ -73,6 +73,9 @@ export function SettingsScreen(): ReactElement {
             onChange={chooseTheme}
           />
         </Section>
+        <Section label={copy.settings.data}>
+          <DataActions saveHint={copy.copies.hint(copySavedOn && format.date(copySavedOn))} />
+        </Section>
         <Section label={copy.settings.about}>
           <Card gap="xs">
             <Text variant="strong">{copy.settings.aboutTitle}</Text>
@@ -82,12 +85,6 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </Section>
       </Stack>
-      <Button
-        kind="quietDanger"
-        icon="trash-outline"
-        label={copy.erase.title}
-        onPress={() => navigate('Erase')}
-      />
     </Screen>
   );
 }

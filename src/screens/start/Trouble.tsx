@@ -1,27 +1,42 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { common } from '@/components/layout';
 import { EmptyState } from '@/components/Notice';
 import { copy } from '@/copy';
+import { useColors } from '@/theme/colors';
 import { space } from '@/theme/measures';
 
-interface Props {
-  cause: keyof typeof copy.start;
-  onRetry: () => void;
-}
-
 /** Stands in for the whole app, so it depends on neither navigation nor the database. */
-export function Trouble({ cause, onRetry }: Props): ReactElement {
+function Page(props: { title: string; body?: string; children: ReactNode }): ReactElement {
   return (
     <SafeAreaView role="main" style={common.fill}>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState heading={1} {...copy.start[cause]}>
-          <Button kind="primary" label={copy.tryAgain} onPress={onRetry} />
-        </EmptyState>
+        <EmptyState heading={1} {...props} />
       </ScrollView>
     </SafeAreaView>
+  );
+}
+
+interface Props {
+  cause: 'newer' | 'elsewhere' | 'crashed';
+  onRetry: () => void;
+}
+
+export function Trouble({ cause, onRetry }: Props): ReactElement {
+  return (
+    <Page {...copy.start[cause]}>
+      <Button kind="primary" label={copy.tryAgain} onPress={onRetry} />
+    </Page>
+  );
+}
+
+export function Replacing(): ReactElement {
+  return (
+    <Page title={copy.replacing}>
+      <ActivityIndicator aria-label={copy.replacing} color={useColors().accent} />
+    </Page>
   );
 }
 

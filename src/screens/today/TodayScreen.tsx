@@ -59,7 +59,7 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
     >
       <Scroll {...scroll}>
         {cramped && aboutTheDay}
-        {error && <LoadFailed retry={retry} />}
+        <LoadFailed error={error} retry={retry} />
         {SLOTS.map((slot) => (
           <RoutineSection
             key={slot}

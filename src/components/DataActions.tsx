@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { copy } from '@/copy';
+import { chooseCopy } from '@/state/restore';
+import type { Tone } from '@/theme/colors';
+import { size, space } from '@/theme/measures';
+import { Icon } from './Icon';
+import { Card, common, Divider } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+/** Asks for a file, once however often it is tapped, and then shows its check. */
+export function useStartRestore(): () => void {
+  const { navigate } = useNavigation();
+  const asking = useRef(false);
+  return async () => {
+    if (asking.current) return;
+    asking.current = true;
+    const chosen = await chooseCopy().finally(() => (asking.current = false));
+    if (chosen) navigate('Restore');
+  };
+}
+
+interface LineProps {
+  label: string;
+  hint?: string;
+  tone?: Tone;
+  onPress: () => void;
+}
+
+function Line({ label, hint, tone, onPress }: LineProps): ReactElement {
+  return (
+    <Tappable aria-label={label} accessibilityHint={hint} style={styles.line} onPress={onPress}>
+      <View style={common.fill}>
+        <Text variant="strong" tone={tone}>
+          {label}
+        </Text>
+        {hint && (
+          <Text variant="small" tone="secondary">
+            {hint}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-forward" size="button" tone="secondary" />
+    </Tappable>
+  );
+}
+
+/** Save, restore and erase. */
+export function DataActions({ saveHint }: { saveHint: string }): ReactElement {
+  const { navigate } = useNavigation();
+  return (
+    <Card style={styles.card}>
+      <Line label={copy.copies.title} hint={saveHint} onPress={() => navigate('SaveCopy')} />
+      <Divider />
+      <Line label={copy.restore.title} onPress={useStartRestore()} />
+      <Divider />
+      <Line label={copy.erase.title} tone="danger" onPress={() => navigate('Erase')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: space.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.primaryButton,
+    paddingVertical: space.md,
+  },
+});

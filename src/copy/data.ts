@@ -1,0 +1,93 @@
+// Saving, restoring and erasing everything, and the screens for a journal that will not open.
+import { count } from './count';
+
+export const data = {
+  replacing: 'One moment',
+  outOfSpace: 'This device is out of space. Free some, then try again.',
+  damaged: "Part of your journal's file is damaged.",
+  damagedHint: 'In Settings you can save what is there, restore a copy, or erase.',
+  seeOptions: 'See what you can do',
+
+  start: {
+    broken: {
+      title: "Your journal won't open",
+      body: 'Nothing has been erased. Check that the device has free space, then try again.',
+    },
+    damaged: {
+      title: "Your journal won't open",
+      body: 'Its file is damaged. Nothing has been erased. Save what is there first, then restore a copy or begin again.',
+    },
+    partlyDamaged: {
+      title: 'Part of your journal is damaged',
+      body: 'The rest still works. Save what is there first, then restore a copy or begin again.',
+    },
+    newer: {
+      title: 'This journal needs a newer app',
+      body: 'It was saved by a later version. Update the app to open it. Nothing has been changed.',
+    },
+    elsewhere: {
+      title: 'Open in another tab',
+      body: 'Your journal works in one tab at a time. Close the other tab, then try again.',
+    },
+    crashed: {
+      title: 'Something went wrong',
+      body: 'Everything that you saved is still on this device.',
+    },
+  },
+
+  copies: {
+    title: 'Save a copy',
+    hint: (lastSaved: string | null): string =>
+      `One file, for a new phone or safekeeping. ${lastSaved ? `Last saved ${lastSaved}.` : 'None saved yet.'}`,
+    rescueHint: "Saves what is there: your photos, and the journal's file as it is.",
+    body: 'One ZIP file with your routines, history, products, notes and photos, saved to a place that you pick.',
+    warning: 'Anyone who has the file can read it. The app lock does not protect it.',
+    confirm: 'Save the file',
+    saving: 'Saving your copy',
+    saved: 'Copy saved',
+    rescued:
+      "Your photos and the journal's file are saved as they are. The journal could not be read, so this copy may not restore.",
+    failed: "Couldn't save the copy",
+    tooLarge: 'A copy can hold 4 GB and 50,000 files, and your journal is larger.',
+    fileStem: (day: string, kind: string): string =>
+      `skincare-journal-${kind === 'rescued' ? 'damaged-' : ''}${day}`,
+  },
+
+  restore: {
+    title: 'Restore from a copy',
+    checking: 'Checking the copy',
+    savedOn: (date: string): string => `Saved on ${date}`,
+    holds: ({ days, notes, photos }: Record<'days' | 'notes' | 'photos', number>): string =>
+      `${count(days, 'day')} of history, ${count(notes, 'note')} and ${count(photos, 'photo')}`,
+    warning:
+      "It replaces the routines, history, products, notes and photos on this device. This can't be undone.",
+    confirm: 'Replace everything',
+    another: 'Choose another file',
+    done: 'Your journal is restored',
+    unfinished: "Some photos couldn't be moved in yet. The app will finish at its next start.",
+    failed: "Couldn't restore the copy. Nothing was changed.",
+    unchanged: 'Nothing was changed.',
+    causes: {
+      notOurs: "This file isn't a copy from this app.",
+      cutShort: 'This file is cut short. It may not have been copied or downloaded in full.',
+      altered: 'This copy was altered or damaged after it was saved.',
+      damaged: 'The journal inside this copy is damaged.',
+      newer: 'This copy is from a newer version of the app. Update the app to restore it.',
+      unsupported: 'This ZIP has a password or an unusual compression. Zip it again plainly.',
+      tooLarge:
+        'This file is too large: a copy holds up to 4 GB and 50,000 files, none over 250 MB.',
+      noSpace: 'This device has no room to unpack the copy. Free some space, then try again.',
+      unreadable: "This file couldn't be read. Save it on this device, then try again.",
+    },
+  },
+
+  erase: {
+    title: 'Erase all data',
+    body: "This removes your routines, history, products, notes, photos and reminders from this device. It can't be undone. Copies that you have saved stay where they are.",
+    word: 'ERASE',
+    field: 'Type ERASE to confirm',
+    confirm: 'Erase everything',
+    failed: "Couldn't erase. Nothing was changed.",
+    unfinished: "Some files couldn't be removed yet. The app will finish at its next start.",
+  },
+};

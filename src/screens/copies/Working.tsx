@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useAnnouncement } from '@/components/announce';
+import { ProgressBar } from '@/components/ProgressBar';
+
+/** The bar moves in this many steps, so that a thousand photos do not redraw it a thousand times. */
+export const STEPS = 100;
+
+export const toStep = (part: number): number => Math.floor(part * STEPS);
+
+export function Working({ label, step }: { label: string; step: number }): ReactElement {
+  useAnnouncement(label, true);
+  return <ProgressBar label={label} value={step} most={STEPS} />;
+}

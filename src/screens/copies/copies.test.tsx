@@ -1,0 +1,283 @@
+import { jan, setClock } from '@test/actions';
+import {
+  forged,
+  journal,
+  pickCopy,
+  restore,
+  rezipped,
+  saveCopy,
+  savedCopies,
+  strays,
+} from '@test/copies';
+import {
+  choose,
+  entries,
+  erase,
+  find,
+  get,
+  launch,
+  onboard,
+  press,
+  run,
+  savePhoto,
+  shows,
+  tab,
+  tick,
+  writeNote,
+} from '@test/screens';
+import { auth } from '@test/standIns/authentication';
+import { media } from '@test/standIns/media';
+import { reminders } from '@test/standIns/scheduler';
+import { sqlite } from '@test/standIns/sqlite';
+import { unzipSync, zipSync } from 'fflate';
+import fs from 'node:fs';
+import initSqlJs from 'sql.js';
+import { filesOf } from '@/domain/photos';
+import { generate, TEN_YEARS } from '../../../bench/generate';
+
+const fixture = (name) => fs.readFileSync(`test/fixtures/${name}`);
+
+async function live() {
+  await onboard();
+  await tick('Cleanse, AM');
+  await writeNote('Kept note');
+  await savePhoto('Kept photo');
+}
+
+test('ten years, saved, erased and restored, are equal row for row and byte for byte', async () => {
+  const { bytes, fileNames } = await generate(TEN_YEARS, jan(4), 3);
+  await sqlite.reset(bytes);
+  // Each holds a ZIP signature, which a reader that scans would take for the next entry.
+  for (const name of fileNames.flatMap(filesOf)) {
+    media.files.set(`documents/photos/${name}`, `\xff\xd8PK\x07\x08PK\x03\x04${name}`);
+  }
+  await launch();
+  const zip = await saveCopy();
+  const before = JSON.stringify(journal().rows);
+  const { photos } = journal();
+  await erase();
+  await pickCopy(zip);
+  expect(shows('3652 days of history, 3000 notes and 1000 photos')).toBe(true);
+  await press('Replace everything');
+  expect(JSON.stringify(journal().rows) === before).toBe(true);
+  expect([journal().photos, strays()]).toEqual([photos, []]);
+});
+
+test('a copy from the first release that made them restores', async () => {
+  setClock(jan(7));
+  await launch();
+  await pickCopy(fixture('copy-1.zip'));
+  expect(shows(/^Saved on (6 January|January 6,) 2027$/)).toBe(true);
+  await press('Replace everything');
+  expect([shows('Your journal is restored'), reminders.scheduled]).toEqual([true, { PM: '22:10' }]);
+  expect(get('checkbox', 'Moisturize, AM, Crème Riche')).toBeVisible();
+  await tab('Progress');
+  expect([entries().length, shows('Photo file is missing')]).toEqual([2, false]);
+});
+
+describe('saving', () => {
+  beforeEach(live);
+
+  test('warns first, names the file with its date, and records the day', async () => {
+    await tab('Settings');
+    await press('Save a copy');
+    expect([shows(/^Anyone who has the file can read it/), savedCopies()]).toEqual([true, []]);
+    await press('Save the file');
+    expect(media.under('outside')).toEqual([expect.stringMatching(/2027-01-04-\d{6}\.zip$/)]);
+    expect([shows('Copy saved'), shows(/Last saved .*2027/), strays()]).toEqual([true, true, []]);
+    const { fileName } = sqlite.dump().photos[0];
+    expect(Buffer.from(unzipSync(savedCopies()[0])[`photos/${fileName}`]).toString()).toBe(
+      '2048x1536',
+    );
+  });
+
+  test.each(['read', 'write copy', 'copy'])(
+    'that fails at "%s" says so, and leaves nothing',
+    async (stage) => {
+      media.before = (now) => {
+        if (now === stage) throw new Error('ENOSPC (No space left on device)');
+      };
+      await saveCopy();
+      expect([shows("Couldn't save the copy"), shows(/out of space/)]).toEqual([true, true]);
+      expect([savedCopies(), strays(), sqlite.dump().settings[0].copySavedOn]).toEqual([
+        [],
+        [],
+        null,
+      ]);
+    },
+  );
+
+  test('is no success if the file arrives short', async () => {
+    media.before = (stage) => (stage === 'copy' ? 100 : undefined);
+    await saveCopy();
+    expect([shows("Couldn't save the copy"), savedCopies()]).toEqual([true, []]);
+  });
+
+  test.each(['read', 'copy'])('can be cancelled at "%s"', async (stage) => {
+    let release;
+    media.before = (now) =>
+      now === stage ? new Promise((resolve) => (release = resolve)) : undefined;
+    await saveCopy();
+    expect(get('progressbar', 'Saving your copy')).toBeVisible();
+    await press('Cancel');
+    await run(() => release());
+    expect([savedCopies(), strays(), shows(/Copy saved|Couldn't/)]).toEqual([[], [], false]);
+    expect(get('button', 'Save the file')).toBeVisible();
+  });
+
+  test('does nothing if no folder is picked', async () => {
+    media.picksFolder = false;
+    await saveCopy();
+    expect([savedCopies(), shows(/Copy saved|Couldn't/)]).toEqual([[], false]);
+  });
+});
+
+describe('restoring', () => {
+  let zip, saved, current;
+
+  beforeEach(async () => {
+    await live();
+    await tab('Settings');
+    await choose('switch', 'AM reminder');
+    zip = await saveCopy();
+    saved = journal();
+    await tab('Today');
+    await savePhoto('Later photo');
+    await tab('Settings');
+    current = journal();
+  });
+
+  test('asks first, and Cancel changes nothing', async () => {
+    await pickCopy(zip);
+    expect(shows('1 day of history, 1 note and 1 photo')).toBe(true);
+    await press('Cancel');
+    expect([journal(), strays()]).toEqual([current, []]);
+  });
+
+  test("needs the owner while the lock is on, and keeps this phone's setting", async () => {
+    await choose('switch', 'App lock');
+    auth.succeeds = false;
+    await pickCopy(zip);
+    expect(find('button', 'Replace everything')).toBeNull();
+    const copies = savedCopies().length;
+    await press('Save a copy', 'Save the file', 'Back');
+    expect(savedCopies()).toHaveLength(copies);
+    auth.succeeds = true;
+    await restore(zip);
+    expect([sqlite.dump().settings[0].lockEnabled, auth.covered]).toEqual([1, true]);
+  });
+
+  test.each([
+    ['permitted', false],
+    ['broken', true],
+  ])('switches reminders off with %s %s', async (key, value) => {
+    reminders[key] = value;
+    await restore(zip);
+    expect([sqlite.dump().reminders[0].enabled, reminders.scheduled]).toEqual([0, {}]);
+  });
+
+  test('migrates an older format', async () => {
+    setClock(jan(7));
+    await restore(forged(zip, { database: fixture('version-1.db') }));
+    expect(shows('1 of 4 done')).toBe(true);
+    expect(sqlite.dump().settings).toMatchObject([{ schemaVersion: 2, lockEnabled: 0 }]);
+  });
+
+  test('takes a copy that was zipped again: deflated, in a folder, with stray files', async () => {
+    const stray = new Uint8Array(9);
+    await restore(
+      zipSync({
+        __MACOSX: { 'Mön journal': { '._skincare-journal.json': stray } },
+        'Mön journal': { '.DS_Store': stray, '../evil.jpg': stray, ...unzipSync(zip) },
+      }),
+    );
+    expect([journal(), strays()]).toEqual([saved, []]);
+  });
+
+  test('refuses a bad file with its cause, and changes nothing', async () => {
+    const { Database } = await initSqlJs();
+    const database = unzipSync(zip)['journal.db'];
+    const changed = (statement) => ({
+      database: new Database(database.slice()).run(statement).export(),
+    });
+    const flipped = (text) => Buffer.from(zip).fill('!', zip.indexOf(text), zip.indexOf(text) + 1);
+    const directory = zip.indexOf('PK\x01\x02');
+    const patched = (patch) => {
+      const bytes = Buffer.from(zip);
+      patch(bytes);
+      return bytes;
+    };
+    const photo = `photos/${saved.rows.photos[0].fileName}`;
+
+    for (const [bytes, cause] of [
+      [Buffer.from('Dear diary'), /isn't a copy/],
+      [zipSync({ 'a.txt': new Uint8Array(1) }), /isn't a copy/],
+      [Buffer.alloc(0), /cut short/],
+      [zip.subarray(0, zip.length / 2), /cut short/],
+      [zip.subarray(0, -1), /cut short/],
+      [flipped('Kept note'), /altered/],
+      [flipped('2048x1536'), /altered/],
+      [rezipped(zip, (files) => delete files[photo]), /altered/],
+      [rezipped(zip, (files) => (files[photo] = new Uint8Array(9))), /altered/],
+      [forged(zip, { photos: { '../evil.jpg': Buffer.from('x') } }), /altered/],
+      [forged(zip, { layout: 2 }), /newer version/],
+      [forged(zip, changed('UPDATE settings SET schemaVersion = 99')), /newer version/],
+      [
+        forged(zip, changed("UPDATE photos SET fileName = '../SQLite/journal.db'")),
+        /inside this copy is damaged/,
+      ],
+      [forged(zip, changed('DROP TABLE days')), /inside this copy is damaged/],
+      [
+        forged(zip, { database: database.slice().fill(0, 8192, 12288) }),
+        /inside this copy is damaged/,
+      ],
+      [patched((bytes) => (bytes[directory + 8] |= 1)), /password/],
+      [patched((bytes) => bytes.writeUInt32LE(3e8, directory + 24)), /too large/],
+      [patched((bytes) => bytes.writeUInt16LE(60_000, zip.length - 12)), /too large/],
+    ]) {
+      await pickCopy(bytes);
+      expect([String(cause), shows(cause), find('button', 'Replace everything')]).toEqual([
+        String(cause),
+        true,
+        null,
+      ]);
+      expect([journal(), strays()]).toEqual([current, []]);
+      await press('Back');
+    }
+  });
+
+  test.each(['failure', 'kill'])(
+    'a %s at any stage leaves one journal or the other, whole',
+    async (fault) => {
+      const start = { database: sqlite.file(), files: new Map(media.files) };
+      const outcomes = new Set();
+      for (let failing = 1, stages = 1; failing <= stages; failing++) {
+        await sqlite.reset(start.database);
+        media.files = new Map(start.files);
+        await launch();
+        await tab('Settings');
+        let left;
+        stages = 0;
+        sqlite.before = media.before = (stage) => {
+          // A stage is a file operation, or a statement that begins something.
+          if (!/^([a-z]|BEGIN|BACKUP|UPDATE settings SET lock|\s*PRAGMA)/.test(stage)) return;
+          if (++stages !== failing) return;
+          if (fault === 'kill') left = { database: sqlite.file(), files: new Map(media.files) };
+          throw new Error('I/O error');
+        };
+        await pickCopy(zip);
+        if (find('button', 'Replace everything')) await press('Replace everything');
+        stages += Number(stages === failing);
+        sqlite.before = media.before = undefined;
+        if (left) await sqlite.reset(left.database);
+        if (left) media.files = left.files;
+        await launch();
+        const outcome = sqlite.dump().photos.length === 1 ? saved : current;
+        expect(journal()).toEqual(outcome);
+        expect(strays().filter((path) => path !== 'tmp/picked')).toEqual([]);
+        outcomes.add(outcome);
+      }
+      expect(outcomes.size).toBe(2);
+    },
+  );
+});

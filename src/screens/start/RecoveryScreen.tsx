@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/components/Button';
+import { DataActions } from '@/components/DataActions';
+import { BackButton, Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { copy } from '@/copy';
+import { startOver } from '@/device/system';
+import { openApp, useStart } from '@/state/start';
+
+/** The ways out of a journal that will not open, or that has opened with a part damaged. */
+export function RecoveryScreen(): ReactElement {
+  const { phase } = useStart();
+  const opened = phase === 'ready';
+  const { title, body } =
+    copy.start[opened ? 'partlyDamaged' : phase === 'damaged' ? phase : 'broken'];
+  return (
+    <Screen top={opened && <BackButton />}>
+      <Text variant="page" heading={1}>
+        {title}
+      </Text>
+      <Text tone="secondary">{body}</Text>
+      {!opened && (
+        <Button kind="primary" label={copy.tryAgain} onPress={() => startOver(openApp)} />
+      )}
+      <DataActions saveHint={copy.copies.rescueHint} />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { writeCopy } from '@/archive/copyFormat';
+import { Cancelled, paceUntil } from '@/archive/pace';
+import { Refusal } from '@/archive/refusal';
+import { copy } from '@/copy';
+import { DATABASE_NAME, read, serializeDatabase, write } from '@/db/connection';
+import { readPhotoFileNames } from '@/db/photos';
+import { writeCopySavedOn } from '@/db/settings';
+import { chooseDestination, readRawDatabase } from '@/device/copyFiles';
+import { listFiles, readFile } from '@/device/files';
+import { logError } from '@/device/log';
+import { filesOf, isPhotoFileName } from '@/domain/photos';
+import type { Day } from '@/domain/records';
+import { attempt } from './attempt';
+import { syncClock } from './clock';
+import { moveInPhotos } from './leftovers';
+import { confirmOwner } from './lock';
+import { useSettings } from './settings';
+import { notify } from './toast';
+
+/** `rescued`: the database could not be read, so the copy holds its raw file. */
+export type Saved = 'saved' | 'rescued';
+
+interface Snapshot {
+  kind: Saved;
+  database: Uint8Array;
+  photoNames: string[];
+}
+
+async function takeSnapshot(): Promise<Snapshot> {
+  await moveInPhotos();
+  const files = (await listFiles('photos')).filter(isPhotoFileName);
+  try {
+    const recorded = new Set((await read(readPhotoFileNames)).flatMap(filesOf));
+    const database = await serializeDatabase();
+    return { kind: 'saved', database, photoNames: files.filter((name) => recorded.has(name)) };
+  } catch (error) {
+    logError(error);
+    return { kind: 'rescued', database: await readRawDatabase(DATABASE_NAME), photoNames: files };
+  }
+}
+
+async function recordCopy(copySavedOn: Day): Promise<void> {
+  await write((sql) => writeCopySavedOn(sql, copySavedOn));
+  useSettings.setState({ copySavedOn });
+}
+
+async function save(
+  signal: AbortSignal,
+  onProgress: (part: number) => void,
+): Promise<Saved | undefined> {
+  const destination = await chooseDestination();
+  if (!destination) return undefined;
+  const { today: savedOn } = syncClock();
+  const { kind, database, photoNames } = await takeSnapshot();
+  let taken = 0;
+  const readPhoto = (name: string): Promise<Uint8Array> => {
+    onProgress(taken++ / photoNames.length);
+    return readFile('photos', name);
+  };
+  await destination(
+    copy.copies.fileStem(savedOn, kind),
+    (sink) => writeCopy(sink, { savedOn, database, photoNames, readPhoto }, paceUntil(signal)),
+    signal,
+  );
+  // The file is there, whether or not its date can be recorded.
+  if (kind === 'saved') await recordCopy(savedOn).catch(logError);
+  return kind;
+}
+
+/** Resolves once the file is in its place, or with nothing if it was cancelled or has failed. */
+export async function saveCopy(
+  signal: AbortSignal,
+  onProgress: (part: number) => void,
+): Promise<Saved | undefined> {
+  if (!(await confirmOwner())) return undefined;
+  const failure = { text: copy.copies.failed };
+  const outcome = await attempt(
+    () =>
+      save(signal, onProgress).catch((error) => {
+        if (error instanceof Refusal) notify({ ...failure, detail: copy.copies.tooLarge });
+        else if (!(error instanceof Cancelled)) throw error;
+        return undefined;
+      }),
+    failure,
+  );
+  return outcome.ok ? outcome.value : undefined;
+}

@@ -1,0 +1,57 @@
+import { unzipSync, zipSync } from 'fflate';
+import { crc32 } from 'node:zlib';
+import { press, tab } from './screens';
+import { media } from './standIns/media';
+import { sqlite } from './standIns/sqlite';
+
+const filesUnder = (folder) =>
+  Object.fromEntries(media.under(folder).map((path) => [path, media.files.get(path)]));
+
+/** Every row and every byte of every photo. */
+export const journal = () => ({ rows: sqlite.dump(), photos: filesUnder('documents/photos') });
+
+/** Whatever a copy has left in the app's own folders. */
+export const strays = () =>
+  [...media.files.keys()].filter((path) => !/^(documents\/photos|outside)\//.test(path));
+
+export const savedCopies = () =>
+  Object.values(filesUnder('outside')).map((text) => Buffer.from(text, 'latin1'));
+
+export async function saveCopy() {
+  await tab('Settings');
+  await press('Save a copy', 'Save the file');
+  return savedCopies().at(-1);
+}
+
+export async function pickCopy(bytes) {
+  media.pickedFile = bytes;
+  await press('Restore from a copy');
+}
+
+export async function restore(bytes) {
+  await pickCopy(bytes);
+  await press('Replace everything');
+}
+
+const MANIFEST = 'skincare-journal.json';
+
+export function rezipped(zip, change) {
+  const files = unzipSync(zip);
+  change(files);
+  return zipSync(files);
+}
+
+/** A copy with other contents, and a manifest that agrees with them. */
+export const forged = (zip, { database, photos = {}, ...rest }) =>
+  rezipped(zip, (files) => {
+    const manifest = { ...JSON.parse(Buffer.from(files[MANIFEST]).toString()), ...rest };
+    const put = (path, bytes) => {
+      files[path] = new Uint8Array(bytes);
+      return { size: bytes.length, crc: crc32(Buffer.from(bytes)) };
+    };
+    if (database) manifest.database = put('journal.db', database);
+    for (const [name, bytes] of Object.entries(photos)) {
+      manifest.photos[name] = put(`photos/${name}`, bytes);
+    }
+    files[MANIFEST] = new Uint8Array(Buffer.from(JSON.stringify(manifest)));
+  });
