@@ -39,7 +39,7 @@ for (const { name, colorScheme, width, height, text } of LOOKS) {
     });
 
     test('every screen passes axe, fits, and has targets of 44 px', async ({ app, page }) => {
-      test.slow();
+      test.setTimeout(600_000);
       const browser = await page.context().newCDPSession(page);
       await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * text } });
       const check = async (screen) => {

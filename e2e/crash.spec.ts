@@ -1,10 +1,7 @@
-import { spawnSync } from 'node:child_process';
-import { chromium, expect, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import initSqlJs from 'sql.js';
-import { App } from './support/app';
-import { launchOptions, ORIGIN, PHONE } from './support/browser';
+import { killer, startIn } from './support/kill';
 import { readDatabase } from './support/storage';
-import { watch } from './support/test';
 
 /** Runs in the page: reports each COMMIT that SQLite's worker has answered. */
 function reportCommits() {
@@ -39,18 +36,7 @@ test('killed five times in a burst of ticks, the database opens with every saved
   const profile = test.info().outputPath('profile');
   const { Database } = await initSqlJs();
 
-  async function start() {
-    const context = await chromium.launchPersistentContext(profile, {
-      ...launchOptions,
-      ...PHONE,
-      baseURL: ORIGIN,
-    });
-    await watch(context, faults);
-    await context.addInitScript(reportCommits);
-    const app = new App(context.pages()[0]);
-    await app.openOn(20);
-    return app;
-  }
+  const start = () => startIn(profile, faults, reportCommits);
 
   let app = await start();
   await app.onboard('Hydrating', 'Hydrating');
@@ -62,14 +48,12 @@ test('killed five times in a burst of ticks, the database opens with every saved
     await app.page.goto('/');
     await expect(app.step('Cleanse, AM')).toBeVisible();
     const context = app.page.context();
-    const session = await context.browser().newBrowserCDPSession();
-    const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-    const victims = processInfo.filter(({ type }) => type === 'browser' || type === 'renderer');
+    const kill = await killer(context);
     const closed = context.waitForEvent('close');
     let commits = 0;
     app.page.on('console', (message) => {
       if (message.text() !== 'committed' || ++commits !== killAfter) return;
-      spawnSync('kill', ['-KILL', ...victims.map(({ id }) => String(id))]);
+      kill();
     });
     await app.page.evaluate(burst).catch(() => {});
     await closed;

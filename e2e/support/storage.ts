@@ -10,7 +10,12 @@ export async function filesIn(page: Page, folder: string): Promise<Record<string
     const root = await navigator.storage.getDirectory();
     const found = [];
     for await (const [name, handle] of await root.getDirectoryHandle(folder, { create: true })) {
-      found.push([name, new Uint8Array(await (await handle.getFile()).arrayBuffer())]);
+      // The app may remove a file meanwhile.
+      const bytes = await handle
+        .getFile()
+        .then((file) => file.arrayBuffer())
+        .catch(() => null);
+      if (bytes) found.push([name, new Uint8Array(bytes)]);
     }
     return found;
   }, folder);

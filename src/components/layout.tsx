@@ -42,6 +42,7 @@ export const common = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   start: { alignSelf: 'flex-start' },
+  atEnd: { marginStart: 'auto' },
   centerText: { textAlign: 'center' },
 });
 

@@ -4,6 +4,7 @@ import { copy } from '@/copy';
 import type { ProductType, Slot } from '@/domain/records';
 import { themed } from '@/theme/colors';
 import { radius, size, stroke } from '@/theme/measures';
+import { useCramped } from '@/theme/type';
 import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -76,8 +77,10 @@ export function SlotHeading({
   slot: Slot;
   children?: ReactNode;
 }): ReactElement {
+  // It does not wrap by itself: a count that grew would then move the rows.
+  const cramped = useCramped();
   return (
-    <Row spread wrap>
+    <Row spread style={cramped && STACKED}>
       <Row>
         <Icon name={slot === 'AM' ? 'sunny-outline' : 'moon-outline'} size="small" tone="onWash" />
         <Text variant="label" tone="onWash" heading={2}>
@@ -88,6 +91,8 @@ export function SlotHeading({
     </Row>
   );
 }
+
+const STACKED = { flexDirection: 'column', alignItems: 'flex-start' } as const;
 
 const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 

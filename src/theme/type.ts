@@ -54,6 +54,6 @@ export const type = {
 export type Variant = keyof typeof type;
 
 /** True when large text on a narrow screen leaves no room for decoration beside it. */
-export function useCramped(): boolean {
-  return useWindowDimensions().width / useTextScale() < 270;
+export function useCramped(needed = 270): boolean {
+  return useWindowDimensions().width / useTextScale() < needed;
 }

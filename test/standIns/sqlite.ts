@@ -78,10 +78,7 @@ class NativeDatabase {
   }
   async serializeAsync() {
     await sqlite.before?.('SERIALIZE');
-    const bytes = this.handle.export();
-    // sql.js reopens the file to export it.
-    this.handle.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-    return bytes;
+    return this.handle.export();
   }
 }
 

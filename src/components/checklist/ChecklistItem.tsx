@@ -2,26 +2,25 @@ import type { ReactElement } from 'react';
 import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
 import { formerName, productLine } from '@/copy/steps';
-import type { Tense } from '@/domain/checklist';
 import type { DayItem } from '@/domain/history';
 import { tapStep, type Place } from '@/state/ticks';
 import { Tappable } from '../Tappable';
-import { StepLine } from './StepLine';
+import { StepLine, type Mark } from './StepLine';
 
 interface Props extends Place, DayItem {
   index: number;
   last: boolean;
-  tense: Tense;
+  mark: Mark;
 }
 
 export function ChecklistItem(props: Props): ReactElement {
   const { view, day, slot, stepId, kind, type, name, products, done, standing } = props;
-  const { index, last, tense } = props;
+  const { index, last, mark } = props;
   const facts = [
     ...products.map((product) => productLine(product, view === 'record')),
     ...(standing === 'scheduled' ? [] : [copy.checklist[standing]]),
   ].join('\n');
-  const guided = view === 'plan' && tense === 'open' && !facts && !formerName({ kind, name });
+  const guided = view === 'plan' && mark === 'circle' && !facts && !formerName({ kind, name });
   const hint = guided && kind ? starterSteps[kind].hint : undefined;
 
   return (
@@ -30,10 +29,10 @@ export function ChecklistItem(props: Props): ReactElement {
       aria-label={[name, slot, ...facts.split('\n')].filter(Boolean).join(', ')}
       accessibilityHint={hint}
       aria-checked={done}
-      disabled={tense !== 'open'}
+      disabled={mark !== 'circle'}
       onPress={() => void tapStep({ view, day, slot }, stepId)}
     >
-      <StepLine {...{ index, last, type, name, done, tense }} details={hint ?? facts} />
+      <StepLine {...{ index, last, type, name, done, mark }} details={hint ?? facts} />
     </Tappable>
   );
 }

@@ -11,7 +11,7 @@ import { useAnnouncement } from '../announce';
 import { Button } from '../Button';
 import { GuideLink } from '../GuideLink';
 import { Icon } from '../Icon';
-import { Card, Divider, Row, Stack } from '../layout';
+import { Card, common, Divider, Row, Stack } from '../layout';
 import { SlotHeading } from '../stepParts';
 import { Text } from '../Text';
 import { ChecklistItem } from './ChecklistItem';
@@ -51,7 +51,7 @@ function Foot({ view, day, slot, tickable, finished }: FootProps): ReactElement 
             label={copy.checklist.tickAll}
             aria-label={`${copy.checklist.tickAll}, ${slot}`}
             disabled={finished}
-            style={styles.atEnd}
+            style={common.atEnd}
             onPress={() => void tickAll({ view, day, slot })}
           />
         )}
@@ -76,6 +76,7 @@ export function RoutineSection({
   const checklist = useChecklist(day, slot, view);
   if (!checklist) return null;
   const { items, count, hasSteps, beforeStart, tense } = checklist;
+  const mark = tense === 'open' ? 'circle' : tense === 'past' && !beforeStart ? 'outcome' : 'none';
 
   return (
     <Stack gap="sm" testID={`routine-${slot}`} onLayout={onLayout}>
@@ -86,7 +87,7 @@ export function RoutineSection({
         {items.map((item, index) => (
           <ChecklistItem
             key={item.stepId}
-            {...{ ...item, view, day, index, tense }}
+            {...{ ...item, view, day, index, mark }}
             last={index === items.length - 1}
           />
         ))}
@@ -110,6 +111,5 @@ export function RoutineSection({
 
 const styles = StyleSheet.create({
   foot: { paddingTop: space.xs, rowGap: 0 },
-  atEnd: { marginStart: 'auto' },
   empty: { paddingVertical: space.md },
 });

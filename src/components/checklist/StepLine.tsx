@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
-import type { Tense } from '@/domain/checklist';
 import type { ProductType } from '@/domain/records';
 import { size, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
 import { Icon } from '../Icon';
 import { StepRail, StepTile, TickCircle } from '../stepParts';
 import { Text } from '../Text';
+
+/** A circle to tick, what became of the step, or nothing on a day outside the journal. */
+export type Mark = 'circle' | 'outcome' | 'none';
 
 interface Props {
   index: number;
@@ -17,7 +19,7 @@ interface Props {
   /** What stands under the name, a line each. */
   details?: string;
   done: boolean;
-  tense?: Tense;
+  mark?: Mark;
 }
 
 function Outcome({ done }: { done: boolean }): ReactElement {
@@ -33,14 +35,14 @@ function Outcome({ done }: { done: boolean }): ReactElement {
 
 /** How one step of a checklist looks. */
 export function StepLine(props: Props): ReactElement {
-  const { index, last, type, name, details, done, tense = 'open' } = props;
+  const { index, last, type, name, details, done, mark = 'circle' } = props;
   const cramped = useCramped();
   return (
     <View style={styles.row}>
       {!cramped && <StepRail index={index} last={last} done={done} />}
       {!cramped && <StepTile type={type} />}
       <View style={styles.words}>
-        <Text variant="strong" tone={done && tense === 'open' ? 'secondary' : 'text'}>
+        <Text variant="strong" tone={done && mark === 'circle' ? 'secondary' : 'text'}>
           {name}
         </Text>
         {!!details && (
@@ -49,8 +51,8 @@ export function StepLine(props: Props): ReactElement {
           </Text>
         )}
       </View>
-      {tense === 'open' && <TickCircle on={done} />}
-      {tense === 'past' && <Outcome done={done} />}
+      {mark === 'circle' && <TickCircle on={done} />}
+      {mark === 'outcome' && <Outcome done={done} />}
     </View>
   );
 }

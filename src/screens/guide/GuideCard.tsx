@@ -21,11 +21,11 @@ interface Props {
 }
 
 function Fact({ label, text }: { label: string; text: string }): ReactElement {
-  const cramped = useCramped();
+  const cramped = useCramped(size.line.factTable);
   const width = size.line.factLabel * useTextScale();
   return (
     <View style={!cramped && styles.fact}>
-      <Text variant="smallStrong" tone="secondary" style={!cramped && { width }}>
+      <Text variant="smallStrong" tone="secondary" style={!cramped && [styles.label, { width }]}>
         {label}
       </Text>
       <Text style={!cramped && common.fill}>{text}</Text>
@@ -98,5 +98,6 @@ export function GuideCard({ step, kind }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  fact: { flexDirection: 'row', gap: space.sm },
+  label: { paddingTop: space.xs },
 });

@@ -55,12 +55,13 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
   const top = (
     <Row gap="md" wrap>
       <BackButton />
-      <Text variant="sheet" heading={1} style={common.grow}>
+      <Text variant="sheet" heading={1}>
         {copy.photo.compare}
       </Text>
       {second && (
         <Button
           kind="quiet"
+          style={common.atEnd}
           label={copy.photo.chooseAnother}
           onPress={() => setSecond(undefined)}
         />

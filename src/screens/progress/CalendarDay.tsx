@@ -55,6 +55,7 @@ const useStyles = themed((colors) => ({
   day: {
     flex: 1,
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: space.tiny,
     paddingTop: space.xs,
     paddingBottom: size.markerInset,

@@ -207,7 +207,7 @@ test.each([
   const layout = (node, y, height) =>
     fireEvent(node, 'layout', { nativeEvent: { layout: { y, height } } });
   layout(screen.UNSAFE_getByType(ScrollView), 0, 500);
-  layout(screen.getByTestId('routine-AM'), 100, 480);
+  layout(screen.getByTestId('above-PM'), 100, 480);
   layout(screen.getByTestId('routine-PM'), 600, 480);
   await settle();
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y, animated: false });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { DayHeader } from '@/components/checklist/DayHeader';
 import { RoutineSection } from '@/components/checklist/RoutineSection';
@@ -10,7 +10,7 @@ import { BackButton, Frame } from '@/components/Screen';
 import { Scroll } from '@/components/Scroll';
 import { copy } from '@/copy';
 import { isEditable, monthOf } from '@/domain/dates';
-import { SLOTS, type Slot } from '@/domain/records';
+import type { Slot } from '@/domain/records';
 import { useToday } from '@/state/clock';
 import { useMonthError } from '@/state/history';
 import { useShownDay } from '@/state/pickedDay';
@@ -36,6 +36,7 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
   const smallHours = useIsSmallHours();
   const { error, retry } = useMonthError(monthOf(day));
   const { scroll, measure } = useRevealSlot();
+  const linkFor = (slot: Slot): ReactNode => !overDraft && <RoutinesLink slot={slot} />;
   const earlier = day !== today;
 
   // It stays in view with the date, unless large text would leave the list no room.
@@ -58,18 +59,18 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
       }
     >
       <Scroll {...scroll}>
-        {cramped && aboutTheDay}
-        <LoadFailed error={error} retry={retry} />
-        {SLOTS.map((slot) => (
-          <RoutineSection
-            key={slot}
-            view="plan"
-            day={day}
-            slot={slot}
-            onLayout={(event) => measure(slot, event)}
-            whenEmpty={!overDraft && <RoutinesLink slot={slot} />}
-          />
-        ))}
+        <Stack testID="above-PM" onLayout={(event) => measure('above', event)}>
+          {cramped && aboutTheDay}
+          <LoadFailed error={error} retry={retry} />
+          <RoutineSection view="plan" day={day} slot="AM" whenEmpty={linkFor('AM')} />
+        </Stack>
+        <RoutineSection
+          view="plan"
+          day={day}
+          slot="PM"
+          whenEmpty={linkFor('PM')}
+          onLayout={(event) => measure('PM', event)}
+        />
         {!overDraft && <AddButtons source="today" />}
       </Scroll>
     </Frame>

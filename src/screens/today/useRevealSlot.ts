@@ -1,11 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useCoveredBottom, type Scroll } from '@/components/Scroll';
-import type { Slot } from '@/domain/records';
 import { useReveal } from '@/state/today';
 import { space } from '@/theme/measures';
 
-type Part = Slot | 'viewport';
+type Part = 'viewport' | 'above' | 'PM';
 
 interface Reveal {
   scroll: ComponentProps<typeof Scroll>;
@@ -25,11 +24,11 @@ export function useRevealSlot(): Reveal {
   const [stop, setStop] = useState<{ y: number; minHeight?: number }>();
 
   const reveal = (): void => {
-    const { viewport, AM, PM } = layouts.current;
-    if (answered.current === request || !viewport?.height || !AM?.height || !PM?.height) return;
+    const { viewport, above, PM } = layouts.current;
+    if (answered.current === request || !viewport?.height || !above || !PM?.height) return;
     answered.current = request;
     // The browser reports no layout for a view that has only moved.
-    const top = AM.y + AM.height + space.block;
+    const top = above.y + above.height + space.block;
     const fits = top + PM.height + covered <= viewport.height;
     const y = top - space.sm;
     setStop(request.slot === 'AM' || fits ? { y: 0 } : { y, minHeight: y + viewport.height });
