@@ -37,6 +37,8 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
+      // React Compiler silently skips a component whose syntax it cannot handle.
+      'react-hooks/todo': 'error',
       'no-restricted-globals': ['error', ...NETWORK.map((name) => ({ name, message: NO_NETWORK }))],
       'no-restricted-properties': [
         'error',

@@ -1,4 +1,5 @@
 // What only a phone would show, as far as the rendered tree can tell.
+import { within } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import {
   AccessibilityInfo,
@@ -112,9 +113,8 @@ test("right to left, a toggle's thumb stays in its track, and chevrons mirror", 
   await settle();
   expect(spring.mock.lastCall[1].toValue).toBe(-20);
   await press('Erase all data');
-  const [chevron] = get('button', 'Back').findAllByProps({
-    name: 'chevron-back',
-    'aria-hidden': true,
+  const chevron = within(get('button', 'Back')).getByTestId('icon-chevron-back', {
+    includeHiddenElements: true,
   });
-  expect(chevron.props.style).toEqual({ transform: [{ scaleX: -1 }] });
+  expect(chevron).toHaveStyle({ transform: [{ scaleX: -1 }] });
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { themed, type Tone } from '@/theme/colors';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { useToneStyles, type Tone } from '@/theme/colors';
 import { type, type Variant } from '@/theme/type';
 import { webOnly } from './webOnly';
 
@@ -17,23 +17,19 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const styles = useStyles();
+  const tones = useToneStyles();
   return (
     <NativeText
       {...(heading && { role: 'heading', ...webOnly({ 'aria-level': heading }) })}
       maxFontSizeMultiplier={type[variant].maxScale}
-      style={[styles[`type-${variant}`], styles[tone], style]}
+      style={[faces[variant], tones[tone], style]}
       {...rest}
     />
   );
 }
 
-const useStyles = themed((colors) =>
-  Object.fromEntries([
-    ...Object.entries(type).map(([name, { style }]) => [
-      `type-${name}`,
-      { ...style, flexShrink: 1 },
-    ]),
-    ...Object.entries(colors).map(([name, color]) => [name, { color }]),
-  ]),
+const faces = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(type).map(([name, { style }]) => [name, { ...style, flexShrink: 1 }]),
+  ),
 );

@@ -20,7 +20,7 @@ export function repeatLine({ activeDays, rhythm }: Step, today: Day): string | u
 }
 
 /** A product's name, and its brand where that is needed to tell it from another. */
-export function productLine(product: ProductLabel, withBrand = false): string {
+export function productWords(product: ProductLabel, withBrand = false): string {
   const { name, brand, hasNamesake } = product;
   return brand && (withBrand || hasNamesake) ? `${name} · ${brand}` : name;
 }

@@ -32,18 +32,24 @@ export async function wasEverTicked(sql: Sql, stepId: string): Promise<boolean> 
   return rows.length > 0;
 }
 
-/** Sets the step on that date to `tick.done`. Repeating it changes nothing. */
-export async function writeTick(sql: Sql, tick: Tick, id: string, now: string): Promise<void> {
-  if (tick.done) {
-    await sql.runAsync(
-      `INSERT INTO completions (id, stepId, stepNameSnapshot, slot, date, completedAt, addedLater)
-       VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (stepId, date) DO NOTHING`,
-      [id, tick.stepId, tick.name, tick.slot, tick.date, now, Number(tick.addedLater)],
-    );
-  } else {
-    await sql.runAsync('DELETE FROM completions WHERE stepId = ? AND date = ?', [
-      tick.stepId,
-      tick.date,
-    ]);
-  }
+/** Saves ticks. One that is there already stays as it is. */
+export async function writeTicks(
+  sql: Sql,
+  ticks: readonly (Tick & { id: string })[],
+  now: string,
+): Promise<void> {
+  await sql.runAsync(
+    `INSERT INTO completions (id, stepId, stepNameSnapshot, slot, date, completedAt, addedLater)
+     SELECT value ->> 'id', value ->> 'stepId', value ->> 'name', value ->> 'slot',
+       value ->> 'date', ?, value ->> 'addedLater'
+     FROM json_each(?) WHERE TRUE ON CONFLICT (stepId, date) DO NOTHING`,
+    [now, JSON.stringify(ticks)],
+  );
+}
+
+export async function removeTicks(sql: Sql, date: Day, stepIds: readonly string[]): Promise<void> {
+  await sql.runAsync(
+    'DELETE FROM completions WHERE date = ? AND stepId IN (SELECT value FROM json_each(?))',
+    [date, JSON.stringify(stepIds)],
+  );
 }

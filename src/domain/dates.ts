@@ -65,7 +65,7 @@ export function asUtc(day: Day, time: Time = '12:00'): Date {
   return new Date(`${date}T${time}:00Z`);
 }
 
-export function daysBetween(first: Day, last: Day): number {
+export function daysApart(first: Day, last: Day): number {
   return Math.round((asUtc(last).getTime() - asUtc(first).getTime()) / DAY_MS);
 }
 

@@ -1,4 +1,4 @@
-import { daysBetween, shiftDay, weekdayOf } from './dates';
+import { daysApart, shiftDay, weekdayOf } from './dates';
 import type { Day, Rhythm, Step } from './records';
 
 export const RHYTHM_DAYS = { fewest: 2, most: 30 } as const;
@@ -8,11 +8,11 @@ export function isDue(
   day: Day,
 ): boolean {
   if (!rhythm) return activeDays.includes(weekdayOf(day));
-  return day >= rhythm.from && daysBetween(rhythm.from, day) % rhythm.days === 0;
+  return day >= rhythm.from && daysApart(rhythm.from, day) % rhythm.days === 0;
 }
 
 /** The first day of the rhythm that is not before `today`. */
 export function nextDue({ days, from }: Rhythm, today: Day): Day {
-  const beats = Math.max(0, Math.ceil(daysBetween(from, today) / days));
+  const beats = Math.max(0, Math.ceil(daysApart(from, today) / days));
   return shiftDay(from, beats * days);
 }

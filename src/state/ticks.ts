@@ -1,5 +1,5 @@
 import { copy } from '@/copy';
-import { writeTick } from '@/db/completions';
+import { removeTicks, writeTicks } from '@/db/completions';
 import { write } from '@/db/connection';
 import { recordTickedDay } from '@/db/history';
 import { timestamp } from '@/device/clock';
@@ -41,13 +41,19 @@ async function setTicks(
   useTickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, ...ticks] }));
 
   const now = timestamp();
+  const stepIds = ticks.map((tick) => tick.stepId);
   const { ok } = await attempt(
     () =>
       write(async (sql) => {
-        for (const tick of ticks) await writeTick(sql, tick, newId(), now);
-        if (done) await recordTickedDay(sql, date, versionOn(history, date));
+        if (!done) return removeTicks(sql, date, stepIds);
+        await writeTicks(
+          sql,
+          ticks.map((tick) => ({ ...tick, id: newId() })),
+          now,
+        );
+        await recordTickedDay(sql, date, versionOn(history, date));
       }),
-    { text: copy.checklist.tickFailed, cause: [date, ...ticks.map((t) => t.stepId)].join() },
+    { text: copy.checklist.tickFailed, cause: [date, ...stepIds].join() },
   );
   if (ok && !done) {
     const extras = ticks.filter((_, index) => items[index]?.standing !== 'scheduled');

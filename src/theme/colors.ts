@@ -24,3 +24,8 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colo
     return stylesFor(useContext(SchemeContext));
   };
 }
+
+/** Each colour as a text style. */
+export const useToneStyles = themed((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);

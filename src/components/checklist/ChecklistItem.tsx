@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
-import { formerName, productLine } from '@/copy/steps';
+import { formerName, productWords } from '@/copy/steps';
 import type { DayItem } from '@/domain/history';
 import { tapStep, type Place } from '@/state/ticks';
 import { Tappable } from '../Tappable';
@@ -17,7 +17,7 @@ export function ChecklistItem(props: Props): ReactElement {
   const { view, day, slot, stepId, kind, type, name, products, done, standing } = props;
   const { index, last, mark } = props;
   const facts = [
-    ...products.map((product) => productLine(product, view === 'record')),
+    ...products.map((product) => productWords(product, view === 'record')),
     ...(standing === 'scheduled' ? [] : [copy.checklist[standing]]),
   ].join('\n');
   const guided = view === 'plan' && mark === 'circle' && !facts && !formerName({ kind, name });

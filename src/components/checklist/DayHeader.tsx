@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import type { ChecklistView } from '@/domain/checklist';
-import { monthOf, shiftDay, weekdayOf } from '@/domain/dates';
+import { daysApart, monthOf, shiftDay, weekdayOf } from '@/domain/dates';
 import { useToday } from '@/state/clock';
 import { useReadAhead } from '@/state/history';
 import { pickDay, useShownDay } from '@/state/pickedDay';
@@ -22,7 +22,7 @@ export function DayHeader({ view }: { view: ChecklistView }): ReactElement {
   const previous = shiftDay(day, -1);
   useReadAhead(monthOf(previous));
 
-  const named = { [today]: copy.today.title, [shiftDay(today, -1)]: copy.today.yesterday }[day];
+  const named = [copy.today.title, copy.today.yesterday][daysApart(day, today)];
   const title = named ?? format.weekday(weekdayOf(day));
   const date = format[cramped ? 'shortDate' : named ? 'day' : 'date'](day);
   return (

@@ -31,13 +31,15 @@ export function useLeaving(dirty: boolean, removal?: Removal, onDiscard?: () => 
     else if (stage.current === 'editing') setExit(exit ? null : data.action);
   });
 
-  const finish: Leaving['finish'] = async (write, leave = () => navigation.goBack()) => {
+  const finish: Leaving['finish'] = async (write, leave) => {
     if (stage.current !== 'editing') return;
     stage.current = 'writing';
     const outcome = await write();
     stage.current = outcome.ok ? 'done' : 'editing';
     if (!outcome.ok) setDeleting(false);
-    else if (navigation.isFocused()) leave(outcome.value);
+    else if (!navigation.isFocused()) return;
+    else if (leave) leave(outcome.value);
+    else navigation.goBack();
   };
 
   return {

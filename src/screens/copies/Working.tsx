@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useAnnouncement } from '@/components/announce';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Meter } from '@/components/Meter';
 
 /** The bar moves in this many steps, so that a thousand photos do not redraw it a thousand times. */
 export const STEPS = 100;
@@ -9,5 +9,5 @@ export const toStep = (part: number): number => Math.floor(part * STEPS);
 
 export function Working({ label, step }: { label: string; step: number }): ReactElement {
   useAnnouncement(label, true);
-  return <ProgressBar label={label} value={step} most={STEPS} />;
+  return <Meter label={label} value={step} most={STEPS} />;
 }

@@ -8,7 +8,7 @@ import { StepTile } from '@/components/stepParts';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { purposeOf, starterSteps } from '@/copy/starters';
-import { formerName, productLine } from '@/copy/steps';
+import { formerName, productWords } from '@/copy/steps';
 import type { Step, StepKind } from '@/domain/records';
 import { attachProduct, useProducts } from '@/state/products';
 import { size, space } from '@/theme/measures';
@@ -60,7 +60,7 @@ function ProductOffer({ step, kind }: Props): ReactElement {
 /** Headed by the starter's name for the step, whatever the user calls it. */
 export function GuideCard({ step, kind }: Props): ReactElement {
   const cramped = useCramped();
-  const { name, amount, lookFor, [step.slot]: guidance } = starterSteps[kind];
+  const { name, amount, lookFor } = starterSteps[kind];
   return (
     <Card>
       <Row gap="md">
@@ -80,7 +80,7 @@ export function GuideCard({ step, kind }: Props): ReactElement {
         </View>
       </Row>
       <Stack gap="sm">
-        <Fact label={copy.guide.how} text={guidance.how} />
+        <Fact label={copy.guide.how} text={starterSteps[kind][step.slot].how} />
         <Fact label={copy.guide.amount} text={amount} />
         <Fact label={copy.guide.lookFor} text={lookFor} />
       </Stack>
@@ -88,7 +88,7 @@ export function GuideCard({ step, kind }: Props): ReactElement {
         <Row key={product.id}>
           <Icon name="checkmark-circle" size="button" tone="accent" />
           <Text variant="control" tone="onWash">
-            {productLine(product)}
+            {productWords(product)}
           </Text>
         </Row>
       ))}

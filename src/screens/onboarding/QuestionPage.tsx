@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { common, Row, Stack } from '@/components/layout';
 import { useSpring } from '@/components/motion';
-import { ProgressBar } from '@/components/ProgressBar';
+import { Meter } from '@/components/Meter';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
@@ -21,7 +21,7 @@ interface Props {
 
 function Progress({ page }: { page: number }): ReactElement {
   return (
-    <ProgressBar
+    <Meter
       label={copy.onboarding.progress(page, PAGES)}
       value={page}
       most={PAGES}

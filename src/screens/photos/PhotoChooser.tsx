@@ -20,7 +20,7 @@ interface Props {
   onChoose: (photo: Photo) => void;
 }
 
-function Thumbnail({ photo, small }: { photo: Photo; small?: boolean }): ReactElement {
+function SmallPhoto({ photo, small }: { photo: Photo; small?: boolean }): ReactElement {
   return (
     <StoredImage
       fileName={thumbnailName(photo.fileName)}
@@ -49,7 +49,7 @@ export function PhotoChooser({ beside, onChoose }: Props): ReactElement {
           style={styles.choice}
           onPress={() => onChoose(item)}
         >
-          <Thumbnail photo={item} />
+          <SmallPhoto photo={item} />
           <Text variant="tiny" tone="secondary" style={common.centerText}>
             {`${format.shortDate(item.date)}\n${copy.photo.areas[item.area]}`}
           </Text>
@@ -57,7 +57,7 @@ export function PhotoChooser({ beside, onChoose }: Props): ReactElement {
       )}
       ListHeaderComponent={
         <Row gap="md" style={styles.header}>
-          <Thumbnail small photo={beside} />
+          <SmallPhoto small photo={beside} />
           <Stack gap="xs" style={common.fill}>
             <Text variant="smallStrong">{entryHeading(beside)}</Text>
             <Text tone="secondary">

@@ -8,7 +8,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { webOnly } from '@/components/webOnly';
 import { copy } from '@/copy';
-import { productLine, repeatLine } from '@/copy/steps';
+import { productWords, repeatLine } from '@/copy/steps';
 import type { Step } from '@/domain/records';
 import { typeOf } from '@/domain/steps';
 import { useToday } from '@/state/clock';
@@ -34,7 +34,7 @@ export function RoutineLine({ step, first, last, lifted, onDrag }: Props): React
   const cramped = useCramped();
   const { navigate } = useNavigation();
   const { id, slot, name } = step;
-  const products = step.products.map((product) => productLine(product));
+  const products = step.products.map((product) => productWords(product));
   const repeat = repeatLine(step, useToday());
 
   return (

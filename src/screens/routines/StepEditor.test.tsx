@@ -127,7 +127,7 @@ describe('steps', () => {
       await addStep('Weekly', { productIds });
       await addProduct('clay', { brand: 'Other' });
     });
-    const icons = (row) => row.findAllByProps({ name: 'happy-outline' }).length;
+    const icons = (row) => row.findAllByProps({ testID: 'icon-happy-outline' }).length;
     expect([shows('Clay · Acme'), shows('Mist')]).toEqual([true, true]);
     expect(icons(get('button', 'Edit Weekly'))).toBeGreaterThan(0);
     await tab('Today');

@@ -14,7 +14,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({ label, value, most, animated, style }: Props): ReactElement {
+export function Meter({ label, value, most, animated, style }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Stack
