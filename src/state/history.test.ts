@@ -191,6 +191,12 @@ describe('days before onboarding, in another month', () => {
   });
 });
 
+test('a day that is ticked straight after onboarding, and lies before it, has no marker', async () => {
+  await begin();
+  await tapAll(jan(3));
+  expect([await count(jan(3)), await marker(jan(3))]).toEqual(['3 of 3', null]);
+});
+
 describe('a step under the name of an archived one', () => {
   beforeEach(async () => {
     await begin('hydrating');

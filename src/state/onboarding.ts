@@ -1,4 +1,3 @@
-import { write } from '@/db/connection';
 import { recordVersion } from '@/db/history';
 import { writeReminder } from '@/db/reminders';
 import { readSettings, writeOnboardedOn } from '@/db/settings';
@@ -13,7 +12,7 @@ import {
 import { attempt, type Outcome } from './attempt';
 import { syncClock } from './clock';
 import { monthRead } from './history';
-import { queryClient } from './queries';
+import { queryClient, save } from './queries';
 import { mayRemind, useReminders } from './reminders';
 import { readRoutines, useRoutines } from './routines';
 import { applyStarter } from './starters';
@@ -47,7 +46,7 @@ export function beginJournal(): Promise<Outcome> {
   return attempt(async () => {
     const { starters, reminders } = useOnboarding.getState();
     const { today } = syncClock();
-    const saved = await write(async (sql) => {
+    const saved = await save(['history'], async (sql) => {
       if ((await readSettings(sql)).onboardedOn) return null;
       for (const slot of SLOTS) {
         await applyStarter(sql, slot, starters[slot]);
