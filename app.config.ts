@@ -58,6 +58,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your journal.' }],
+    // With contrast enforced, the three-button bar ignores the app's theme.
+    ['expo-navigation-bar', { enforceContrast: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: light.accent }],
     [
       'expo-splash-screen',

@@ -76,6 +76,12 @@ test('Android backs up nothing to the cloud, and leaves a phone-to-phone transfe
   expect(rules).not.toContain('device-transfer');
 });
 
+test("Android leaves the navigation bar's style to the app", () => {
+  expect(file('android/app/src/main/res/values/styles.xml')).toMatch(
+    /"android:enforceNavigationBarContrast"[^>]*>false</,
+  );
+});
+
 test('no scanner, push service or update service is built in', () => {
   expect(file('android/gradle.properties')).toContain('expo.camera.barcode-scanner-enabled=false');
   expect(file('ios/Podfile.properties.json')).toContain(
