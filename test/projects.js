@@ -6,4 +6,9 @@ const android = require('./configFor')('android', [
   'test/phone.test.tsx',
 ]);
 
-module.exports = { rootDir: '..', projects: [require('../jest.config'), android] };
+module.exports = {
+  rootDir: '..',
+  projects: [require('../jest.config'), android],
+  // A worker grows with each suite, and one of 2 GB takes longer to exit than Jest allows.
+  workerIdleMemoryLimit: '500MB',
+};
