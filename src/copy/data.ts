@@ -4,6 +4,7 @@ import { count } from './count';
 export const data = {
   replacing: 'One moment',
   outOfSpace: 'This device is out of space. Free some, then try again.',
+  maybeOutOfSpace: 'The device may be out of space. Free some, then try again.',
   damaged: "Part of your journal's file is damaged.",
   damagedHint: 'In Settings you can save what is there, restore a copy, or erase.',
   seeOptions: 'See what you can do',
@@ -11,7 +12,7 @@ export const data = {
   start: {
     broken: {
       title: "Your journal won't open",
-      body: 'Nothing has been erased. Check that the device has free space, then try again.',
+      body: 'Check that the device has free space, then try again. The app resets nothing by itself.',
     },
     damaged: {
       title: "Your journal won't open",

@@ -249,7 +249,7 @@ export const copy = {
     causes: {
       tooLarge: 'That file is over 100 MB. Choose a smaller one.',
       unreadable: "That file isn't a picture that this device can open.",
-      storage: 'The device may be out of space. Free some, then try again.',
+      storage: data.maybeOutOfSpace,
       camera: "The camera isn't available. Try again, or choose from your library.",
       library: "The library couldn't hand that picture over. Try again, or choose another.",
     },

@@ -20,3 +20,8 @@ export function isOutOfSpace(error: unknown): boolean {
     String(error),
   );
 }
+
+/** SQLite could not write. In the browser, that is all that it says when storage is full. */
+export function isRefusedWrite(error: unknown): boolean {
+  return String(error).includes('disk I/O error');
+}

@@ -1,11 +1,17 @@
 import { copy } from '@/copy';
 import { isDamage } from '@/db/damage';
-import { isOutOfSpace } from '@/device/errors';
+import { isOutOfSpace, isRefusedWrite } from '@/device/errors';
 import { logError } from '@/device/log';
 import { InvalidInput, type Problems } from '@/domain/validation';
 import { notify, withdraw, type ToastMessage } from './toast';
 
 export type Outcome<T = unknown> = { ok: true; value: T } | { ok: false; problems: Problems };
+
+function adviceFor(error: unknown): string | undefined {
+  if (isOutOfSpace(error)) return copy.outOfSpace;
+  if (isDamage(error)) return `${copy.damaged} ${copy.damagedHint}`;
+  return isRefusedWrite(error) ? copy.maybeOutOfSpace : undefined;
+}
 
 /** Tells the user, with the cause where it is one that they can act on. */
 export function reportFailure(
@@ -14,8 +20,7 @@ export function reportFailure(
   forNextScreen?: boolean,
 ): void {
   logError(error);
-  const damage = isDamage(error) ? `${copy.damaged} ${copy.damagedHint}` : failure.detail;
-  notify({ ...failure, detail: isOutOfSpace(error) ? copy.outOfSpace : damage }, forNextScreen);
+  notify({ ...failure, detail: adviceFor(error) ?? failure.detail }, forNextScreen);
 }
 
 /**

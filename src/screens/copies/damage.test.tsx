@@ -104,3 +104,26 @@ test('on a full disk, a write says so, and Erase works', async () => {
   expect(get('button', 'Get started')).toBeVisible();
   expect(media.under('documents')).toEqual([]);
 });
+
+describe('where storage refuses a write and gives no cause', () => {
+  beforeEach(async () => {
+    await launch();
+    sqlite.before = (source) => {
+      if (source === 'COMMIT') throw new Error('Error code 10: disk I/O error');
+    };
+  });
+
+  test('the message suggests a lack of space', async () => {
+    await writeNote('Dry');
+    expect(shows(/^The device may be out of space/)).toBe(true);
+  });
+
+  test('an erase that leaves no room to begin again is not denied', async () => {
+    await choose('tab', 'Settings');
+    await eraseFromHere();
+    expect([shows(/has free space/), shows(/Nothing has been erased/)]).toEqual([true, false]);
+    sqlite.before = undefined;
+    await press('Try again');
+    expect(get('button', 'Get started')).toBeVisible();
+  });
+});
