@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { atRest } from './support/rest';
 import { expect, test } from './support/test';
 import { tour, tourTrouble } from './support/tour';
 
@@ -43,7 +44,7 @@ for (const { name, colorScheme, width, height, text } of LOOKS) {
       const browser = await page.context().newCDPSession(page);
       await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * text } });
       const check = async (screen) => {
-        await page.waitForTimeout(200);
+        await atRest(page);
         await page.screenshot({ path: `test-results/screens/${name}/${screen}.png` });
         const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
         const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
@@ -82,7 +83,7 @@ for (const [reducedMotion, moves] of [
     });
     await page.mouse.up();
     await expect(page.getByRole('progressbar', { name: 'Step 1 of 3' })).toBeVisible();
-    await page.waitForTimeout(500);
+    await atRest(page);
     expect(await page.evaluate(() => globalThis.moved === true)).toBe(moves);
   });
 }

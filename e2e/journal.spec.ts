@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import sharp from 'sharp';
 import { picture } from './support/app';
+import { atRest } from './support/rest';
 import { filesIn, writeFiles } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -59,7 +60,7 @@ test('check 9: a library photo survives a reload, zooms, pans and is deleted', a
     [-1, 1].map((side) => ({ id: side + 1, x: 195 + side * (30 + moved), y: 300 })),
   );
   await expect.poll(async () => (await box()).width).toBeGreaterThan(700);
-  await page.waitForTimeout(300);
+  await atRest(page);
   const { x } = await box();
   await gesture((moved) => [{ x: 150 + moved, y: 300 }]);
   await expect.poll(async () => (await box()).x).toBeGreaterThan(x + 40);
@@ -67,6 +68,7 @@ test('check 9: a library photo survives a reload, zooms, pans and is deleted', a
   await expect.poll(async () => Math.round((await box()).width)).toBe(350);
 
   // A double tap zooms about its own spot, wherever the pinch was.
+  await atRest(page);
   const frame = await box();
   await page.waitForTimeout(600);
   await page.mouse.dblclick(100, 200, { delay: 40 });
@@ -103,6 +105,7 @@ test('the camera takes a photo, and two photos compare side by side', async ({
   await expect(page.getByTestId('compared')).toHaveText(
     /^20 January 2027.*Before27 January 2027.*After/,
   );
+  await atRest(page);
   const [left, right] = await Promise.all(
     ['Before', 'After'].map((name) => app.role('img', name).boundingBox()),
   );

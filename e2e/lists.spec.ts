@@ -1,4 +1,5 @@
 import { generate, NEW_USER } from '../bench/generate';
+import { atRest } from './support/rest';
 import { writeDatabase } from './support/storage';
 import { expect, test } from './support/test';
 
@@ -23,8 +24,6 @@ for (const [name, { rows, open }] of Object.entries(lists)) {
     app,
     page,
   }) => {
-    // A list answers a scroll or a new size over several frames.
-    const settle = () => page.waitForTimeout(400);
     const places = () =>
       page
         .locator(rows)
@@ -34,12 +33,12 @@ for (const [name, { rows, open }] of Object.entries(lists)) {
     await page.locator(rows).first().hover();
     for (let turn = 0; turn < 6; turn++) {
       await page.mouse.wheel(0, 700);
-      await settle();
+      await atRest(page);
     }
     const inView = (await places()).filter(([, y]) => y > 200 && y < 600);
     await page.mouse.click(195, inView[0][1] + 20);
     await expect(app.button('Save')).toBeVisible();
-    await settle();
+    await atRest(page);
     expect(await page.locator(rows).count()).toBeLessThan(60);
 
     await app.press('Cancel');

@@ -1,3 +1,4 @@
+import { atRest } from './support/rest';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ app }) => {
@@ -44,11 +45,11 @@ async function drag(page, pointer, name, onto) {
         });
 
   // The list measures its cells after it appears.
-  await page.waitForTimeout(500);
+  await atRest(page);
   const [from, to] = [await centre(name), await centre(onto)];
   const way = Math.sign(to.y - from.y);
   await send(0, from);
-  await page.waitForTimeout(300);
+  await atRest(page);
   for (let moved = 0; moved <= Math.abs(to.y - from.y) + 12; moved += 6) {
     await send(1, { x: from.x, y: from.y + way * moved });
     await page.waitForTimeout(16);
@@ -104,6 +105,7 @@ test('the longest names wrap at 320 px, and markup stays text', async ({ app, pa
   const name = `<b>${'W'.repeat(37)}`;
   await app.addStep(name);
   await app.tab('Today');
+  await atRest(page);
   const { x, width, height } = await app.text(name).boundingBox();
   expect([x + width < 320, height > 40]).toEqual([true, true]);
 });

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { App } from './support/app';
 import { ORIGIN, PHONE } from './support/browser';
+import { atRest } from './support/rest';
 import { expect, test, watch } from './support/test';
 import { tour } from './support/tour';
 
@@ -80,7 +81,7 @@ for (const viewport of [
       const app = new Driver(await context.newPage());
       const seen = {};
       await tour(app, async (screen) => {
-        await app.page.waitForTimeout(400);
+        await atRest(app.page);
         const lines = (await app.page.locator('body').ariaSnapshot()).split('\n');
         // A toast may have timed out in one tour and not yet in the other.
         seen[screen] = lines.filter((line) => !/- alert|"Undo"/.test(line));

@@ -1,9 +1,11 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
 import { App } from './app';
 import { ORIGIN } from './browser';
+import { watchActivity } from './rest';
 
-/** Collects console errors, and stops and collects requests to any other origin. */
+/** Collects console errors, stops and collects requests to any other origin, and readies `atRest`. */
 export async function watch(context: BrowserContext, faults: string[]) {
+  await context.addInitScript(watchActivity);
   context.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
   context.on('weberror', (error) => faults.push(String(error.error())));
   await context.route(
