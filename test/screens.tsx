@@ -142,9 +142,14 @@ export async function savePhoto(caption) {
   await press('Save');
 }
 
-export async function erase() {
-  await tab('Settings');
+/** From a screen that offers it. */
+export async function eraseFromHere() {
   await press('Erase all data');
   await type('Type ERASE to confirm', 'ERASE');
   await press('Erase everything');
+}
+
+export async function erase() {
+  await tab('Settings');
+  await eraseFromHere();
 }

@@ -1,6 +1,7 @@
 import { journal, restore, saveCopy, savedCopies } from '@test/copies';
 import {
-  choose,
+  erase,
+  eraseFromHere,
   get,
   launch,
   onboard,
@@ -8,7 +9,6 @@ import {
   savePhoto,
   shows,
   tab,
-  type,
   writeNote,
 } from '@test/screens';
 import { auth } from '@test/standIns/authentication';
@@ -31,12 +31,6 @@ beforeEach(async () => {
 function withoutPageOf(table) {
   const [{ rootpage }] = sqlite.rows(`SELECT rootpage FROM sqlite_master WHERE name = '${table}'`);
   return Buffer.from(file).fill(0, (rootpage - 1) * 4096, rootpage * 4096);
-}
-
-async function eraseFromHere() {
-  await press('Erase all data');
-  await type('Type ERASE to confirm', 'ERASE');
-  await press('Erase everything');
 }
 
 describe.each([
@@ -99,8 +93,7 @@ test('on a full disk, a write says so, and Erase works', async () => {
   media.before = (stage) => {
     if (stage !== 'delete') throw new Error('ENOSPC');
   };
-  await choose('tab', 'Settings');
-  await eraseFromHere();
+  await erase();
   expect(get('button', 'Get started')).toBeVisible();
   expect(media.under('documents')).toEqual([]);
 });
@@ -119,8 +112,7 @@ describe('where storage refuses a write and gives no cause', () => {
   });
 
   test('an erase that leaves no room to begin again is not denied', async () => {
-    await choose('tab', 'Settings');
-    await eraseFromHere();
+    await erase();
     expect([shows(/has free space/), shows(/Nothing has been erased/)]).toEqual([true, false]);
     sqlite.before = undefined;
     await press('Try again');
