@@ -5,6 +5,8 @@ const globals = require('globals');
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 const NO_NETWORK = 'The app makes no network calls.';
 const UI = ['screens', 'components', 'navigation'];
+/** Each room of state imports only those before it. */
+const ROOMS = ['core', 'records', 'view', 'app'].map((room) => `state/${room}`);
 const PLATFORM = ['react*', 'expo*', '@expo*', '@tanstack/*', 'zustand'];
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
@@ -17,7 +19,7 @@ const layer = (folders, banned, packages = []) => ({
       'error',
       {
         patterns: [
-          ...banned.flatMap((name) => [`@/${name}/*`, `**/../${name}/*`]),
+          ...banned.flatMap((name) => [`@/${name}/*`, `**/../${name.replace('state/', '**/')}/*`]),
           ...packages,
           'expo/fetch',
         ],
@@ -55,7 +57,7 @@ module.exports = defineConfig([
   },
   layer(['screens', 'navigation'], ['db', 'archive']),
   layer(['components'], ['db', 'screens']),
-  layer(['state'], UI),
+  ...ROOMS.map((room, index) => layer([room], [...UI, ...ROOMS.slice(index + 1)])),
   layer(['db'], [...UI, 'state', 'device']),
   layer(['device', 'theme'], [...UI, 'state', 'db']),
   layer(['copy', 'archive'], [...UI, 'state', 'db', 'device', 'theme'], PLATFORM),

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { watchDevice } from '@/state/lifecycle';
-import { openApp } from '@/state/start';
+import { watchDevice } from '@/state/app/lifecycle';
+import { openApp } from '@/state/app/start';
 import { App } from './App';
 
 void preventAutoHideAsync();

@@ -2,16 +2,16 @@
 import { monthOf } from '@/domain/dates';
 import { itemsOn, statusOn, tally } from '@/domain/history';
 import { WEEKDAYS } from '@/domain/records';
-import { syncClock } from '@/state/clock';
-import { historyShown, monthRead } from '@/state/history';
-import { beginJournal, chooseStarter } from '@/state/onboarding';
-import { pickDay } from '@/state/pickedDay';
-import { saveProduct } from '@/state/products';
-import { queryClient } from '@/state/queries';
-import { useRoutines } from '@/state/routines';
-import { openApp } from '@/state/start';
-import { deleteStep, saveStep } from '@/state/steps';
-import { tapStep } from '@/state/ticks';
+import { beginJournal, chooseStarter } from '@/state/app/onboarding';
+import { openApp } from '@/state/app/start';
+import { syncClock } from '@/state/core/clock';
+import { queryClient } from '@/state/core/queries';
+import { historyShown, monthRead } from '@/state/records/history';
+import { saveProduct } from '@/state/records/products';
+import { useRoutines } from '@/state/records/routines';
+import { deleteStep, saveStep } from '@/state/records/steps';
+import { pickDay } from '@/state/view/pickedDay';
+import { tapStep } from '@/state/view/taps';
 
 export const jan = (day) => `2027-01-${String(day).padStart(2, '0')}`;
 

@@ -1,20 +1,20 @@
 // Every write action fails at each of its statements in turn.
 import { read } from '@/db/connection';
 import { readJournalPage } from '@/db/journal';
-import { setLockEnabled } from '@/state/lock';
-import { addNote, changeNote, deleteNote } from '@/state/notes';
-import { beginJournal } from '@/state/onboarding';
-import { addPhoto, changePhoto, deletePhoto } from '@/state/photos';
-import { deleteProduct, saveProduct } from '@/state/products';
-import { changeReminder, useReminders } from '@/state/reminders';
-import { useRoutines } from '@/state/routines';
-import { changeStarter } from '@/state/starters';
-import { moveStep } from '@/state/steps';
-import { chooseTheme, useSettings } from '@/state/settings';
-import { openApp } from '@/state/start';
-import { useTickOverlay } from '@/state/tickOverlay';
-import { tickAll } from '@/state/ticks';
-import { clearToast, useToast } from '@/state/toast';
+import { setLockEnabled } from '@/state/app/lock';
+import { beginJournal } from '@/state/app/onboarding';
+import { openApp } from '@/state/app/start';
+import { clearToast, useToast } from '@/state/core/toast';
+import { addNote, changeNote, deleteNote } from '@/state/records/notes';
+import { addPhoto, changePhoto, deletePhoto } from '@/state/records/photos';
+import { deleteProduct, saveProduct } from '@/state/records/products';
+import { changeReminder, useReminders } from '@/state/records/reminders';
+import { useRoutines } from '@/state/records/routines';
+import { chooseTheme, useSettings } from '@/state/records/settings';
+import { changeStarter } from '@/state/records/starters';
+import { moveStep } from '@/state/records/steps';
+import { useTickOverlay } from '@/state/records/tickOverlay';
+import { tickAll } from '@/state/view/taps';
 import {
   addStep,
   begin,

@@ -2,9 +2,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { watchDevice } from '@/state/lifecycle';
-import { openApp } from '@/state/start';
-import { resetStores } from '@/state/store';
+import { watchDevice } from '@/state/app/lifecycle';
+import { openApp } from '@/state/app/start';
+import { resetStores } from '@/state/core/store';
 import { App } from '../App';
 import { auth } from './standIns/authentication';
 

@@ -1,4 +1,4 @@
-import { resetStores } from '@/state/store';
+import { resetStores } from '@/state/core/store';
 import { auth } from './standIns/authentication';
 import { media } from './standIns/media';
 import { reminders } from './standIns/scheduler';

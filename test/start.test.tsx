@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import * as addButtons from '@/components/journal/AddButtons';
 import { MIGRATIONS } from '@/db/migrations';
-import { openApp } from '@/state/start';
+import { openApp } from '@/state/app/start';
 import { goTo, items, jan, marker, setClock } from './actions';
 import {
   checklist,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
-import { chooseCopy } from '@/state/restore';
+import { chooseCopy } from '@/state/app/restore';
 import type { Tone } from '@/theme/colors';
 import { size, space } from '@/theme/measures';
 import { Icon } from './Icon';

@@ -3,7 +3,7 @@ import { copy } from '@/copy';
 import { FIRST_DAY } from '@/domain/dates';
 import type { Day } from '@/domain/records';
 import type { Problem } from '@/domain/validation';
-import { useToday } from '@/state/clock';
+import { useToday } from '@/state/core/clock';
 import { Labelled } from './Field';
 import { Row } from './layout';
 import { Picker } from './Picker';

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
-import { unlock, useJournalAccess, useLock } from '@/state/lock';
+import { unlock, useJournalAccess, useLock } from '@/state/app/lock';
 import { Button } from './Button';
 import { common } from './layout';
 import { EmptyState } from './Notice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { copy } from '@/copy';
 import type { Reminder, Slot } from '@/domain/records';
-import { useReminders } from '@/state/reminders';
+import { useReminders } from '@/state/records/reminders';
 import { Row } from './layout';
 import { PermissionNotice } from './Notice';
 import { Picker } from './Picker';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { copy } from '@/copy';
-import { noteTouch } from '@/state/pickedDay';
+import { noteTouch } from '@/state/view/pickedDay';
 import { themed } from '@/theme/colors';
 import { space } from '@/theme/measures';
 import { IconButton } from './Button';

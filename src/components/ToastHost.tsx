@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ViewProps } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { arriveAtScreen, clearToast, useToast, type ToastMessage } from '@/state/toast';
+import { arriveAtScreen, clearToast, useToast, type ToastMessage } from '@/state/core/toast';
 import { themed } from '@/theme/colors';
 import { motion, radius, size, space } from '@/theme/measures';
 import { useAnnouncement } from './announce';

@@ -1,7 +1,7 @@
 import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { isStray, type Press } from '@/domain/taps';
-import { noteTouch } from '@/state/pickedDay';
+import { noteTouch } from '@/state/view/pickedDay';
 
 let last: Press | undefined;
 

@@ -6,7 +6,7 @@ import { ProgressScreen } from '@/screens/progress/ProgressScreen';
 import { RoutinesScreen } from '@/screens/routines/RoutinesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { TodayScreen } from '@/screens/today/TodayScreen';
-import { pickDay } from '@/state/pickedDay';
+import { pickDay } from '@/state/view/pickedDay';
 import type { ScreenProps, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { useStartUpJobs } from './useStartUpJobs';

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Note, Photo, Product, ProductType, Slot, Source, Step } from '@/domain/records';
-import type { Picked } from '@/state/photos';
+import type { Picked } from '@/state/records/photos';
 
 export type TabRoutes = {
   Today: undefined;

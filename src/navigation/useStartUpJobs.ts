@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { afterPaint } from '@/device/clock';
 import { logError } from '@/device/log';
 import { interruptedPick } from '@/device/picker';
-import { hasDraft } from '@/state/drafts';
-import { clearLeftovers } from '@/state/leftovers';
-import { preparePhoto, sweepPhotos } from '@/state/photos';
-import { onReminderTap, rescheduleReminders } from '@/state/reminders';
-import { revealReminder } from '@/state/today';
+import { clearLeftovers } from '@/state/app/leftovers';
+import { preparePhoto, sweepPhotos } from '@/state/records/photos';
+import { onReminderTap, rescheduleReminders } from '@/state/records/reminders';
+import { hasDraft } from '@/state/view/drafts';
+import { revealReminder } from '@/state/view/today';
 import type { ScreenProps } from './routes';
 
 type Navigation = ScreenProps<'Tabs'>['navigation'];

@@ -3,7 +3,7 @@ import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
 import { formerName, productWords } from '@/copy/steps';
 import type { DayItem } from '@/domain/history';
-import { tapStep, type Place } from '@/state/ticks';
+import { tapStep, type Place } from '@/state/view/taps';
 import { Tappable } from '../Tappable';
 import { StepLine, type Mark } from './StepLine';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { copy } from '@/copy';
-import type { Outcome } from '@/state/attempt';
+import type { Outcome } from '@/state/core/attempt';
 import { Button } from '../Button';
 import { Guarded } from '../Guarded';
 import { common, Row } from '../layout';

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
 import { copy } from '@/copy';
-import type { Outcome } from '@/state/attempt';
-import { useHoldDraft } from '@/state/drafts';
+import type { Outcome } from '@/state/core/attempt';
+import { useHoldDraft } from '@/state/view/drafts';
 import { ConfirmSheet, type Question } from '../ConfirmSheet';
 
 export interface Removal extends Question {

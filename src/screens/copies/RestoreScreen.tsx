@@ -11,8 +11,8 @@ import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import type { ScreenProps } from '@/navigation/routes';
-import { useHoldDraft } from '@/state/drafts';
-import { abandonRestore, installCopy, useRestore } from '@/state/restore';
+import { abandonRestore, installCopy, useRestore } from '@/state/app/restore';
+import { useHoldDraft } from '@/state/view/drafts';
 import { toStep, Working } from './Working';
 
 function Holds({ date, counts }: { date: string; counts: string }): ReactElement {

@@ -5,9 +5,9 @@ import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { useHoldDraft } from '@/state/drafts';
-import { saveCopy } from '@/state/saveCopy';
-import { tellNextScreen } from '@/state/toast';
+import { saveCopy } from '@/state/app/saveCopy';
+import { tellNextScreen } from '@/state/core/toast';
+import { useHoldDraft } from '@/state/view/drafts';
 import { toStep, Working } from './Working';
 
 export function SaveCopyScreen({ navigation }: ScreenProps<'SaveCopy'>): ReactElement {

@@ -10,7 +10,7 @@ import { copy } from '@/copy';
 import { purposeOf, starterSteps } from '@/copy/starters';
 import { formerName, productWords } from '@/copy/steps';
 import type { Step, StepKind } from '@/domain/records';
-import { attachProduct, useProducts } from '@/state/products';
+import { attachProduct, useProducts } from '@/state/records/products';
 import { size, space } from '@/theme/measures';
 import { useTextScale } from '@/theme/textScale';
 import { useCramped } from '@/theme/type';

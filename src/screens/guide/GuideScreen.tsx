@@ -4,7 +4,7 @@ import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { useStepsOf } from '@/state/routines';
+import { useStepsOf } from '@/state/records/routines';
 import { GuideCard } from './GuideCard';
 
 export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {

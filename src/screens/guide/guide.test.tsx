@@ -13,7 +13,7 @@ import {
   type,
 } from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
-import { moveStep } from '@/state/steps';
+import { moveStep } from '@/state/records/steps';
 
 const headings = () => screen.getAllByRole('heading').map((node) => node.props.children);
 

@@ -8,10 +8,10 @@ import { newId } from '@/device/ids';
 import type { Source } from '@/domain/records';
 import type { NoteDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useToday } from '@/state/clock';
-import { useJournalAccess } from '@/state/lock';
-import { keepDraft, useStoredDraft, type StoredDraft } from '@/state/noteDrafts';
-import { addNote } from '@/state/notes';
+import { useJournalAccess } from '@/state/app/lock';
+import { useToday } from '@/state/core/clock';
+import { keepDraft, useStoredDraft, type StoredDraft } from '@/state/records/noteDrafts';
+import { addNote } from '@/state/records/notes';
 import { NoteFields } from './NoteFields';
 
 interface Props {

@@ -3,7 +3,7 @@ import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { changeNote, deleteNote } from '@/state/notes';
+import { changeNote, deleteNote } from '@/state/records/notes';
 import { NoteFields } from './NoteFields';
 
 export function SavedNoteEditor({ route }: ScreenProps<'SavedNoteEditor'>): ReactElement {

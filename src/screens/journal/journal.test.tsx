@@ -20,9 +20,9 @@ import {
 import { sqlite } from '@test/standIns/sqlite';
 import { act, renderHook } from '@testing-library/react-native';
 import * as text from '@/components/Text';
-import { useTimeline } from '@/state/journal';
-import { addNote } from '@/state/notes';
-import { addPhoto } from '@/state/photos';
+import { useTimeline } from '@/state/records/journal';
+import { addNote } from '@/state/records/notes';
+import { addPhoto } from '@/state/records/photos';
 
 const texts = () => entries().map((label) => label.split(', ').at(-1));
 

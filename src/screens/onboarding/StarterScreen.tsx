@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StarterChooser } from '@/components/StarterChooser';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { chooseStarter, useOnboarding } from '@/state/onboarding';
+import { chooseStarter, useOnboarding } from '@/state/app/onboarding';
 import { QuestionPage } from './QuestionPage';
 
 const PAGES = {

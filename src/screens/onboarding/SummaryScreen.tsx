@@ -7,7 +7,7 @@ import { copy } from '@/copy';
 import { starterNames, starterSteps } from '@/copy/starters';
 import { SLOTS } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
-import { chooseReminder, beginJournal, useOnboarding } from '@/state/onboarding';
+import { chooseReminder, beginJournal, useOnboarding } from '@/state/app/onboarding';
 import { QuestionPage } from './QuestionPage';
 
 export function SummaryScreen(): ReactElement {

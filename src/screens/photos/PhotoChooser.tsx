@@ -12,7 +12,7 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { thumbnailName } from '@/domain/photos';
 import { isPhoto, type Photo } from '@/domain/records';
-import { useTimeline } from '@/state/journal';
+import { useTimeline } from '@/state/records/journal';
 import { size, space } from '@/theme/measures';
 
 interface Props {

@@ -11,8 +11,8 @@ import { Scroll } from '@/components/Scroll';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { usePhoto } from '@/state/journal';
-import { deletePhoto } from '@/state/photos';
+import { usePhoto } from '@/state/records/journal';
+import { deletePhoto } from '@/state/records/photos';
 import { space } from '@/theme/measures';
 import { ZoomablePhoto } from './ZoomablePhoto';
 

@@ -3,7 +3,7 @@ import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { changePhoto } from '@/state/photos';
+import { changePhoto } from '@/state/records/photos';
 import { PhotoFields } from './PhotoFields';
 
 export function SavedPhotoEditor({ route }: ScreenProps<'SavedPhotoEditor'>): ReactElement {

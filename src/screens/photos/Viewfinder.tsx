@@ -6,7 +6,7 @@ import { common, Row, Stack } from '@/components/layout';
 import { copy } from '@/copy';
 import { takePicture } from '@/device/camera';
 import type { SourceImage } from '@/domain/photos';
-import { notify } from '@/state/toast';
+import { notify } from '@/state/core/toast';
 import { radius } from '@/theme/measures';
 
 interface Props {

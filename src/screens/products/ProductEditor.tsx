@@ -10,9 +10,9 @@ import { copy } from '@/copy';
 import { PRODUCT_TYPES, type Day } from '@/domain/records';
 import { TEXT_RULES, type Problem, type ProductDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useToday } from '@/state/clock';
-import { deleteProduct, saveProduct, useStepsWith } from '@/state/products';
-import { tellNextScreen } from '@/state/toast';
+import { useToday } from '@/state/core/clock';
+import { tellNextScreen } from '@/state/core/toast';
+import { deleteProduct, saveProduct, useStepsWith } from '@/state/records/products';
 
 interface OpenedProps {
   value: Day | null;

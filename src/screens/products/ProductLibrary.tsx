@@ -15,7 +15,7 @@ import { copy } from '@/copy';
 import type { Product } from '@/domain/records';
 import { search } from '@/domain/text';
 import type { ScreenProps } from '@/navigation/routes';
-import { useProducts } from '@/state/products';
+import { useProducts } from '@/state/records/products';
 import { space } from '@/theme/measures';
 
 function LibraryLine({ product }: { product: Product }): ReactElement {

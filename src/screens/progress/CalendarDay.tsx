@@ -7,7 +7,7 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import type { DayStatus } from '@/domain/history';
 import type { Day } from '@/domain/records';
-import { pickDay } from '@/state/pickedDay';
+import { pickDay } from '@/state/view/pickedDay';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
 import { EntryDot, Marker } from './Marker';

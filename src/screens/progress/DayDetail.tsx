@@ -13,10 +13,10 @@ import { copy } from '@/copy';
 import { tenseOf } from '@/domain/checklist';
 import { monthOf } from '@/domain/dates';
 import { SLOTS, type Day } from '@/domain/records';
-import { useToday } from '@/state/clock';
-import { useMonthError } from '@/state/history';
-import { useDayEntries } from '@/state/journal';
-import { useShownDay } from '@/state/pickedDay';
+import { useToday } from '@/state/core/clock';
+import { useMonthError } from '@/state/records/history';
+import { useDayEntries } from '@/state/records/journal';
+import { useShownDay } from '@/state/view/pickedDay';
 
 function Entries({ day }: { day: Day }): ReactElement {
   const { data, error, retry } = useDayEntries(day);

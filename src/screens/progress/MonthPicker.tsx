@@ -10,8 +10,8 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { monthOf, shiftMonth } from '@/domain/dates';
 import type { Month } from '@/domain/records';
-import { useToday } from '@/state/clock';
-import { useFirstRecordDay } from '@/state/progress';
+import { useToday } from '@/state/core/clock';
+import { useFirstRecordDay } from '@/state/view/progress';
 import { themed } from '@/theme/colors';
 import { radius, space } from '@/theme/measures';
 

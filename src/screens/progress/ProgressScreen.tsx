@@ -12,8 +12,8 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { isPhoto, JOURNAL_FILTERS, type JournalEntry } from '@/domain/records';
-import { useTimeline } from '@/state/journal';
-import { useProgress } from '@/state/progress';
+import { useTimeline } from '@/state/records/journal';
+import { useProgress } from '@/state/view/progress';
 import { space } from '@/theme/measures';
 import { Calendar } from './Calendar';
 

@@ -12,8 +12,8 @@ import {
   tab,
 } from '@test/screens';
 import { within } from '@testing-library/react-native';
-import { pickDay } from '@/state/pickedDay';
-import { tickAll } from '@/state/ticks';
+import { pickDay } from '@/state/view/pickedDay';
+import { tickAll } from '@/state/view/taps';
 
 const DAYS = Array.from({ length: 42 }, (_, n) => n);
 const SWAP = 20;

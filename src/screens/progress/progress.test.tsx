@@ -1,6 +1,6 @@
 import { addStep, begin, editStep, goTo, jan, remove, tap } from '@test/actions';
 import { dayName, get, launch, openDay, press, screen, shows, tab } from '@test/screens';
-import { addNote } from '@/state/notes';
+import { addNote } from '@/state/records/notes';
 
 async function openProgress() {
   await launch();

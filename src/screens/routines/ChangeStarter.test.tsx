@@ -15,9 +15,9 @@ import {
 } from '@test/actions';
 import { checklist, choose, dayName, launch, press, screen, shows, tab } from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
-import { saveProduct } from '@/state/products';
-import { changeStarter } from '@/state/starters';
-import { moveStep } from '@/state/steps';
+import { saveProduct } from '@/state/records/products';
+import { changeStarter } from '@/state/records/starters';
+import { moveStep } from '@/state/records/steps';
 
 async function preview(starter, slot = 'AM') {
   await launch();

@@ -8,8 +8,8 @@ import { StarterChooser } from '@/components/StarterChooser';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { useRoutines } from '@/state/routines';
-import { changeStarter, useStarterPlan } from '@/state/starters';
+import { useRoutines } from '@/state/records/routines';
+import { changeStarter, useStarterPlan } from '@/state/records/starters';
 import { StarterPreview } from './StarterPreview';
 
 export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'>): ReactElement {

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { Product } from '@/domain/records';
 import { search } from '@/domain/text';
-import { useProducts, type ListedProduct } from '@/state/products';
+import { useProducts, type ListedProduct } from '@/state/records/products';
 import { size, space } from '@/theme/measures';
 
 /** A larger library gets a search field. */

@@ -13,7 +13,7 @@ import { everyFewDays } from '@/copy/steps';
 import { WEEKDAYS, type Rhythm } from '@/domain/records';
 import { nextDue, RHYTHM_DAYS } from '@/domain/repeats';
 import type { StepDraft } from '@/domain/validation';
-import { useToday } from '@/state/clock';
+import { useToday } from '@/state/core/clock';
 import { Stepper } from './Stepper';
 
 const MODES = ['weekdays', 'rhythm'] as const;

@@ -11,8 +11,8 @@ import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { starterNames } from '@/copy/starters';
 import { SLOTS, type Slot } from '@/domain/records';
-import { useHasGuide, useRoutines } from '@/state/routines';
-import { changeStarter } from '@/state/starters';
+import { useHasGuide, useRoutines } from '@/state/records/routines';
+import { changeStarter } from '@/state/records/starters';
 import { themed } from '@/theme/colors';
 import { radius, space, stroke } from '@/theme/measures';
 

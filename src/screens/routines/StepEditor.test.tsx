@@ -28,8 +28,8 @@ import {
 } from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
 import { fireEvent } from '@testing-library/react-native';
-import { saveProduct } from '@/state/products';
-import { changeStarter } from '@/state/starters';
+import { saveProduct } from '@/state/records/products';
+import { changeStarter } from '@/state/records/starters';
 
 describe('steps', () => {
   beforeEach(async () => {

@@ -19,8 +19,8 @@ import { auth } from '@test/standIns/authentication';
 import { media } from '@test/standIns/media';
 import { reminders } from '@test/standIns/scheduler';
 import { sqlite } from '@test/standIns/sqlite';
-import { addNote } from '@/state/notes';
-import { saveProduct } from '@/state/products';
+import { addNote } from '@/state/records/notes';
+import { saveProduct } from '@/state/records/products';
 
 let empty, freePages;
 

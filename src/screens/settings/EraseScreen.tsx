@@ -5,7 +5,7 @@ import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { nameKey } from '@/domain/text';
-import { eraseEverything } from '@/state/erase';
+import { eraseEverything } from '@/state/app/erase';
 
 export function EraseScreen(): ReactElement {
   const [typed, setTyped] = useState('');

@@ -12,9 +12,9 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { mayDelayReminders } from '@/device/system';
 import { THEMES } from '@/domain/records';
-import { setLockEnabled, useLock } from '@/state/lock';
-import { allowExactAlarms, changeReminder, useReminders } from '@/state/reminders';
-import { chooseTheme, useSettings } from '@/state/settings';
+import { setLockEnabled, useLock } from '@/state/app/lock';
+import { allowExactAlarms, changeReminder, useReminders } from '@/state/records/reminders';
+import { chooseTheme, useSettings } from '@/state/records/settings';
 
 function Reminders(): ReactElement {
   const { AM, PM } = useReminders();

@@ -20,8 +20,8 @@ import {
 import { reminders } from '@test/standIns/scheduler';
 import { sqlite } from '@test/standIns/sqlite';
 import { Linking } from 'react-native';
-import { allowExactAlarms } from '@/state/reminders';
-import { useReveal } from '@/state/today';
+import { allowExactAlarms } from '@/state/records/reminders';
+import { useReveal } from '@/state/view/today';
 
 const BANNER = /allow them in system settings/;
 const toggle = (slot) => choose('switch', `${slot} reminder`);

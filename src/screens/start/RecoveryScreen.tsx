@@ -5,7 +5,7 @@ import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { startOver } from '@/device/system';
-import { openApp, useStart } from '@/state/start';
+import { openApp, useStart } from '@/state/app/start';
 
 /** The ways out of a journal that will not open, or that has opened with a part damaged. */
 export function RecoveryScreen(): ReactElement {

@@ -5,7 +5,7 @@ import { ReadOnlyLine } from '@/components/checklist/ReadOnlyLine';
 import { common, Row, Stack } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { pickDay } from '@/state/pickedDay';
+import { pickDay } from '@/state/view/pickedDay';
 import { useCramped } from '@/theme/type';
 
 export function EarlierDayLine({ editable }: { editable: boolean }): ReactElement {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useCoveredBottom, type Scroll } from '@/components/Scroll';
-import { useReveal } from '@/state/today';
+import { useReveal } from '@/state/view/today';
 import { space } from '@/theme/measures';
 
 type Part = 'viewport' | 'above' | 'PM';

@@ -7,8 +7,8 @@ import { newId } from '@/device/ids';
 import type { Slot, StarterKey, Step } from '@/domain/records';
 import { planStarter, STARTERS, type StarterPlan } from '@/domain/starters';
 import { blankStep } from '@/domain/steps';
-import { attempt, type Outcome } from './attempt';
-import { keyedRead, useRead, type Answer } from './queries';
+import { attempt, type Outcome } from '@/state/core/attempt';
+import { keyedRead, useRead, type Answer } from '@/state/core/queries';
 import { editRoutines } from './routines';
 
 function offeredBy(starter: StarterKey, slot: Slot): Step[] {

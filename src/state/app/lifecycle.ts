@@ -1,12 +1,12 @@
 import { AppState, type AppStateStatus } from 'react-native';
 import { everyMinute, instant } from '@/device/clock';
 import { isFreshVisit, shouldLock, type Instant } from '@/domain/absence';
-import { syncClock, useClock } from './clock';
+import { syncClock, useClock } from '@/state/core/clock';
+import { remindersOnResume, rescheduleReminders } from '@/state/records/reminders';
+import { leaveEditableDays, leaveUnattendedDays } from '@/state/view/pickedDay';
+import { showMonth } from '@/state/view/progress';
+import { revealNow } from '@/state/view/today';
 import { returnToApp, useLock } from './lock';
-import { leaveEditableDays, leaveUnattendedDays } from './pickedDay';
-import { showMonth } from './progress';
-import { remindersOnResume, rescheduleReminders } from './reminders';
-import { revealNow } from './today';
 
 function comeBack(left: Instant): void {
   const back = instant();

@@ -4,9 +4,9 @@ import { readStarters } from '@/db/routines';
 import type { Sql } from '@/db/sql';
 import { readActiveSteps } from '@/db/steps';
 import type { Day, Slot, StarterKey, Step } from '@/domain/records';
-import { syncClock } from './clock';
-import { outdate, type Topic } from './queries';
-import { createStore } from './store';
+import { syncClock } from '@/state/core/clock';
+import { outdate, type Topic } from '@/state/core/queries';
+import { createStore } from '@/state/core/store';
 import { useTickOverlay } from './tickOverlay';
 
 interface Routines {

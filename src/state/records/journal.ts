@@ -3,7 +3,7 @@ import { read } from '@/db/connection';
 import { readEntryDays, readJournalDay, readJournalPage } from '@/db/journal';
 import { readPhoto } from '@/db/photos';
 import type { Day, JournalEntry, JournalFilter, Month, Photo } from '@/domain/records';
-import { keyedRead, queryClient, useRead, type Answer, type Topic } from './queries';
+import { keyedRead, queryClient, useRead, type Answer, type Topic } from '@/state/core/queries';
 
 const PAGE_SIZE = 20;
 

@@ -5,10 +5,10 @@ import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
 import type { Note, Source } from '@/domain/records';
 import { validNote, type NoteDraft } from '@/domain/validation';
-import { attempt, type Outcome } from './attempt';
-import { syncClock } from './clock';
-import { save } from './queries';
-import { tellNextScreen } from './toast';
+import { attempt, type Outcome } from '@/state/core/attempt';
+import { syncClock } from '@/state/core/clock';
+import { save } from '@/state/core/queries';
+import { tellNextScreen } from '@/state/core/toast';
 
 /** It takes the place of the stored draft with the same id. */
 export function addNote(draft: NoteDraft, source: Source, id = newId()): Promise<Outcome> {

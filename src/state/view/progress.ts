@@ -1,9 +1,9 @@
 import { readFirstRecordDay } from '@/db/history';
 import { monthOf } from '@/domain/dates';
 import type { Day, JournalFilter, Month } from '@/domain/records';
-import { useClock } from './clock';
-import { keyedRead, useRead, type Answer } from './queries';
-import { createStore } from './store';
+import { useClock } from '@/state/core/clock';
+import { keyedRead, useRead, type Answer } from '@/state/core/queries';
+import { createStore } from '@/state/core/store';
 
 interface Progress {
   /** The earlier month that the calendar shows, or null to follow the clock. */

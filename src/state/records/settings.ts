@@ -1,8 +1,8 @@
 import { write } from '@/db/connection';
 import { writeTheme } from '@/db/settings';
 import type { Settings, ThemeChoice } from '@/domain/records';
-import { attempt, type Outcome } from './attempt';
-import { createStore } from './store';
+import { attempt, type Outcome } from '@/state/core/attempt';
+import { createStore } from '@/state/core/store';
 
 export const useSettings = createStore<Settings>(() => ({
   onboardedOn: null,

@@ -9,15 +9,15 @@ import { hasPasscode } from '@/device/lock';
 import { logError } from '@/device/log';
 import { claimJournal, isOpenElsewhere } from '@/device/system';
 import { monthOf } from '@/domain/dates';
-import { reportFailure } from './attempt';
-import { syncClock } from './clock';
-import { monthRead } from './history';
+import { reportFailure } from '@/state/core/attempt';
+import { syncClock } from '@/state/core/clock';
+import { queryClient } from '@/state/core/queries';
+import { resetStores } from '@/state/core/store';
+import { monthRead } from '@/state/records/history';
+import { useReminders } from '@/state/records/reminders';
+import { readRoutines, useRoutines } from '@/state/records/routines';
+import { useSettings } from '@/state/records/settings';
 import { finishErase, finishRestore } from './leftovers';
-import { queryClient } from './queries';
-import { useReminders } from './reminders';
-import { readRoutines, useRoutines } from './routines';
-import { useSettings } from './settings';
-import { resetStores } from './store';
 
 export type Trouble = 'broken' | 'damaged' | 'newer' | 'elsewhere';
 

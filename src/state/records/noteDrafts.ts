@@ -2,7 +2,7 @@ import { readNoteDraft, removeNoteDraft, writeNoteDraft, type StoredDraft } from
 import { logError } from '@/device/log';
 import { tidyText } from '@/domain/text';
 import type { NoteDraft } from '@/domain/validation';
-import { keyedRead, save, useRead, type Answer } from './queries';
+import { keyedRead, save, useRead, type Answer } from '@/state/core/queries';
 
 export type { StoredDraft };
 

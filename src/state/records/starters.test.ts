@@ -13,9 +13,9 @@ import {
 import { sqlite } from '@test/standIns/sqlite';
 import * as fc from 'fast-check';
 import { STARTER_KEYS } from '@/domain/records';
+import { resetStores } from '@/state/core/store';
 import { changeStarter } from './starters';
 import { moveStep } from './steps';
-import { resetStores } from './store';
 
 const arrangement = () => stepsOf().map(({ position, ...rest }) => rest);
 

@@ -1,5 +1,5 @@
 import type { History, SavedTick } from '@/domain/history';
-import { createStore } from './store';
+import { createStore } from '@/state/core/store';
 
 interface Overlay {
   /** Ticks that show on screen while their writes wait, oldest first. */

@@ -3,9 +3,9 @@ import { isUnattended, type Instant } from '@/domain/absence';
 import type { ChecklistView } from '@/domain/checklist';
 import { isEditable } from '@/domain/dates';
 import type { Day } from '@/domain/records';
-import { syncClock, useClock, useToday } from './clock';
-import { createStore } from './store';
-import { withdraw } from './toast';
+import { syncClock, useClock, useToday } from '@/state/core/clock';
+import { createStore } from '@/state/core/store';
+import { withdraw } from '@/state/core/toast';
 
 /** The day that the user opened on Today and in Day detail, or null to follow the clock. */
 export const usePickedDay = createStore<Record<ChecklistView, Day | null>>(() => ({

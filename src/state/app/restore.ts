@@ -12,13 +12,13 @@ import { isOutOfSpace } from '@/device/errors';
 import { removeFolder, writeFile } from '@/device/files';
 import { logError } from '@/device/log';
 import type { Day } from '@/domain/records';
-import { syncClock } from './clock';
+import { syncClock } from '@/state/core/clock';
+import { createStore } from '@/state/core/store';
+import { mayRemind } from '@/state/records/reminders';
+import { useSettings } from '@/state/records/settings';
 import { clearLeftovers, moveInPhotos } from './leftovers';
 import { confirmOwner } from './lock';
-import { mayRemind } from './reminders';
-import { useSettings } from './settings';
 import { replaceJournal } from './start';
-import { createStore } from './store';
 
 export type RestoreFailure = RefusalCause | 'noSpace' | 'unreadable';
 

@@ -5,10 +5,10 @@ import { writeRestoreFinished } from '@/db/settings';
 import { clearStagedCopy } from '@/device/copyFiles';
 import { listFiles, moveFile, removeFolder } from '@/device/files';
 import { logError } from '@/device/log';
-import { sweepPhotos } from './photos';
-import { cancelAllReminders } from './reminders';
-import { useSettings } from './settings';
-import { tellNextScreen } from './toast';
+import { tellNextScreen } from '@/state/core/toast';
+import { sweepPhotos } from '@/state/records/photos';
+import { cancelAllReminders } from '@/state/records/reminders';
+import { useSettings } from '@/state/records/settings';
 
 /** What an erase, or a copy that was being saved or checked, left behind. */
 export async function clearLeftovers(): Promise<void> {

@@ -19,10 +19,10 @@ import {
 } from '@/domain/photos';
 import type { Day, Photo, Source } from '@/domain/records';
 import { InvalidInput, validPhotoDetails, type PhotoDetails } from '@/domain/validation';
-import { attempt, type Outcome } from './attempt';
-import { syncClock } from './clock';
-import { save } from './queries';
-import { tellNextScreen, notify, withdraw } from './toast';
+import { attempt, type Outcome } from '@/state/core/attempt';
+import { syncClock } from '@/state/core/clock';
+import { save } from '@/state/core/queries';
+import { tellNextScreen, notify, withdraw } from '@/state/core/toast';
 
 export interface PhotoDraft extends PhotoDetails {
   image: PreparedPhoto | null;

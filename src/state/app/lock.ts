@@ -5,10 +5,10 @@ import { writeLockEnabled } from '@/db/settings';
 import { NeedsPhone } from '@/device/errors';
 import { askForProof, coverAppSwitcher, type Proof } from '@/device/lock';
 import { logError } from '@/device/log';
-import { attempt } from './attempt';
-import { useSettings } from './settings';
-import { createStore } from './store';
-import { notify, tellNextScreen, withdraw } from './toast';
+import { attempt } from '@/state/core/attempt';
+import { createStore } from '@/state/core/store';
+import { notify, tellNextScreen, withdraw } from '@/state/core/toast';
+import { useSettings } from '@/state/records/settings';
 
 interface Lock {
   locked: boolean;

@@ -10,12 +10,12 @@ import { listFiles, readFile } from '@/device/files';
 import { logError } from '@/device/log';
 import { filesOf, isPhotoFileName } from '@/domain/photos';
 import type { Day } from '@/domain/records';
-import { attempt } from './attempt';
-import { syncClock } from './clock';
+import { attempt } from '@/state/core/attempt';
+import { syncClock } from '@/state/core/clock';
+import { notify } from '@/state/core/toast';
+import { useSettings } from '@/state/records/settings';
 import { moveInPhotos } from './leftovers';
 import { confirmOwner } from './lock';
-import { useSettings } from './settings';
-import { notify } from './toast';
 
 /** `rescued`: the database could not be read, so the copy holds its raw file. */
 export type Saved = 'saved' | 'rescued';

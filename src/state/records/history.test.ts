@@ -18,7 +18,7 @@ import {
 } from '@test/actions';
 import { sqlite } from '@test/standIns/sqlite';
 import { shiftDay } from '@/domain/dates';
-import { syncClock } from './clock';
+import { syncClock } from '@/state/core/clock';
 import { deleteProduct, saveProduct } from './products';
 import { changeStarter } from './starters';
 import { moveStep } from './steps';

@@ -18,11 +18,11 @@ import * as fc from 'fast-check';
 import { shiftDay } from '@/domain/dates';
 import { itemsOn, statusOn } from '@/domain/history';
 import { STARTER_KEYS } from '@/domain/records';
-import { syncClock } from './clock';
+import { syncClock } from '@/state/core/clock';
+import { resetStores } from '@/state/core/store';
 import { deleteProduct, saveProduct } from './products';
 import { changeStarter } from './starters';
 import { moveStep } from './steps';
-import { resetStores } from './store';
 
 const ZONES = ['America/New_York', 'Europe/Berlin', 'Pacific/Auckland'];
 const JUMPS = [-2557, -366, -9, -3, -1, 2, 11, 365, 1461];

@@ -3,29 +3,19 @@ import { removeTicks, writeTicks } from '@/db/completions';
 import { write } from '@/db/connection';
 import { recordTickedDay } from '@/db/history';
 import { timestamp } from '@/device/clock';
-import { haptics } from '@/device/haptics';
 import { newId } from '@/device/ids';
-import { stillOpen, tenseOf, type ChecklistView } from '@/domain/checklist';
+import { tenseOf } from '@/domain/checklist';
 import { monthOf } from '@/domain/dates';
 import { itemsOn, versionOn, type DayItem, type History, type SavedTick } from '@/domain/history';
 import type { Day, Slot } from '@/domain/records';
-import { attempt } from './attempt';
-import { syncClock } from './clock';
+import { attempt } from '@/state/core/attempt';
+import { outdate, queryClient } from '@/state/core/queries';
+import { notify } from '@/state/core/toast';
 import { historyShown, monthRead } from './history';
-import { leaveUnattendedDays, usePickedDay } from './pickedDay';
-import { outdate, queryClient } from './queries';
 import { useTickOverlay } from './tickOverlay';
-import { notify } from './toast';
-
-/** A routine on a day, where the user sees it. */
-export interface Place {
-  view: ChecklistView;
-  day: Day;
-  slot: Slot;
-}
 
 /** Shows the change at once, and queues "set these steps on this date to this value" behind it. */
-async function setTicks(
+export async function setTicks(
   history: History,
   date: Day,
   items: readonly DayItem[],
@@ -67,7 +57,7 @@ async function setTicks(
 }
 
 /** Runs a change of a routine on a day, if that day can be changed. A month in memory needs no wait. */
-async function change(
+export async function changeTicks(
   date: Day,
   today: Day,
   slot: Slot,
@@ -84,45 +74,5 @@ async function change(
       history,
       itemsOn(history, date).filter((item) => item.slot === slot),
     );
-  });
-}
-
-/** The date that a tap is meant for. It is today, whatever the screen shows, unless a day is picked. */
-function dateOfTap(view: ChecklistView): [date: Day, today: Day] {
-  const { today } = syncClock();
-  leaveUnattendedDays();
-  return [usePickedDay.getState()[view] ?? today, today];
-}
-
-/** On a screen that still shows another day, the tap ticks the step and never unticks it. */
-export function tapStep({ view, day, slot }: Place, stepId: string): Promise<void> {
-  const [date, today] = dateOfTap(view);
-  return change(date, today, slot, async (history, items) => {
-    const item = items.find((other) => other.stepId === stepId);
-    if (!item) return;
-    const done = date !== day || !item.done;
-    const [last, ...more] = stillOpen(items);
-    const saving = setTicks(history, date, [item], done);
-    if (last === item && more.length === 0) haptics.finished();
-    else haptics.ticked();
-    await saving;
-  });
-}
-
-/** Ticks the scheduled steps that are still open, in one transaction. Undo unticks just those. */
-export function tickAll({ view, slot }: Place): Promise<void> {
-  const [date, today] = dateOfTap(view);
-  return change(date, today, slot, async (history, items) => {
-    const open = stillOpen(items);
-    if (open.length === 0) return;
-    const saving = setTicks(history, date, open, true);
-    haptics.finished();
-    const undo = (): Promise<void> =>
-      change(date, syncClock().today, slot, (later) => setTicks(later, date, open, false));
-    // Said once it is saved. A failure has its own message.
-    if (await saving) {
-      const action = { label: copy.checklist.undo, onPress: () => void undo() };
-      notify({ text: copy.checklist.tickedAll(open.length, slot), action, cause: view });
-    }
   });
 }

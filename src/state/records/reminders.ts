@@ -7,9 +7,9 @@ import { logError } from '@/device/log';
 import { scheduler } from '@/device/reminders';
 import { openExactAlarmSettings } from '@/device/system';
 import { DEFAULT_REMINDERS, SLOTS, type Reminder, type Slot } from '@/domain/records';
-import { attempt } from './attempt';
-import { createStore } from './store';
-import { notify, withdraw } from './toast';
+import { attempt } from '@/state/core/attempt';
+import { createStore } from '@/state/core/store';
+import { notify, withdraw } from '@/state/core/toast';
 
 interface Reminders extends Record<Slot, Reminder> {
   denied: boolean;

@@ -5,8 +5,8 @@ import { checklistOn, type Checklist, type ChecklistView } from '@/domain/checkl
 import { monthOf } from '@/domain/dates';
 import type { History, MonthRecords, SavedTick } from '@/domain/history';
 import type { Day, Month, Slot } from '@/domain/records';
-import { useClock, useToday } from './clock';
-import { keyedRead, useRead, type Answer, type Read } from './queries';
+import { useClock, useToday } from '@/state/core/clock';
+import { keyedRead, useRead, type Answer, type Read } from '@/state/core/queries';
 import { useRoutines } from './routines';
 import { useSettings } from './settings';
 import { useTickOverlay, withOverlay } from './tickOverlay';

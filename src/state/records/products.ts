@@ -7,8 +7,8 @@ import { newId } from '@/device/ids';
 import type { Product, Step } from '@/domain/records';
 import { searchKey } from '@/domain/text';
 import { validProduct, type ProductDraft } from '@/domain/validation';
-import { attempt, type Outcome } from './attempt';
-import { keyedRead, useRead, type Answer } from './queries';
+import { attempt, type Outcome } from '@/state/core/attempt';
+import { keyedRead, useRead, type Answer } from '@/state/core/queries';
 import { editRoutines } from './routines';
 
 export type ListedProduct = Product & { searchKey: string };

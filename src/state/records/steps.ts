@@ -8,7 +8,7 @@ import type { Day, Slot, Step } from '@/domain/records';
 import { returningStep } from '@/domain/starters';
 import { blankStep, inUse, withStepAt } from '@/domain/steps';
 import { validStep, type StepDraft } from '@/domain/validation';
-import { attempt, type Outcome } from './attempt';
+import { attempt, type Outcome } from '@/state/core/attempt';
 import { editRoutines } from './routines';
 
 /** `routine` includes archived steps. */

@@ -1,9 +1,9 @@
 import { shiftDay } from '@/domain/dates';
 import type { Slot } from '@/domain/records';
-import { useClock } from './clock';
+import { useClock } from '@/state/core/clock';
+import { createStore } from '@/state/core/store';
+import { useSettings } from '@/state/records/settings';
 import { pickDay } from './pickedDay';
-import { useSettings } from './settings';
-import { createStore } from './store';
 
 const EVENING_FROM = 17;
 const NIGHT_UNTIL = 4;

@@ -9,15 +9,15 @@ import {
   type Slot,
   type StarterKey,
 } from '@/domain/records';
-import { attempt, type Outcome } from './attempt';
-import { syncClock } from './clock';
-import { monthRead } from './history';
-import { queryClient, save } from './queries';
-import { mayRemind, useReminders } from './reminders';
-import { readRoutines, useRoutines } from './routines';
-import { applyStarter } from './starters';
-import { useSettings } from './settings';
-import { createStore } from './store';
+import { attempt, type Outcome } from '@/state/core/attempt';
+import { syncClock } from '@/state/core/clock';
+import { queryClient, save } from '@/state/core/queries';
+import { createStore } from '@/state/core/store';
+import { monthRead } from '@/state/records/history';
+import { mayRemind, useReminders } from '@/state/records/reminders';
+import { readRoutines, useRoutines } from '@/state/records/routines';
+import { useSettings } from '@/state/records/settings';
+import { applyStarter } from '@/state/records/starters';
 
 interface Choices {
   starters: Record<Slot, StarterKey>;
