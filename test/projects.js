@@ -2,7 +2,7 @@
 const android = require('./configFor')('android', [
   'src/components/Guarded.test.tsx',
   'src/device/reminders.test.ts',
-  'src/screens/{copies,photos,settings}/*.test.tsx',
+  'src/screens/{backup,photos,settings}/*.test.tsx',
   'test/phone.test.tsx',
 ]);
 

@@ -125,14 +125,14 @@ export class App {
   }
 
   /** From a screen that offers it. Returns the download. */
-  async saveCopy() {
+  async saveBackup() {
     await this.press('Save a copy');
     const download = this.page.waitForEvent('download', { timeout: 600_000 });
     await this.press('Save the file');
     return download;
   }
 
-  async pickCopy(file) {
+  async pickBackup(file) {
     const chooser = this.page.waitForEvent('filechooser');
     await this.press('Restore from a copy');
     await (await chooser).setFiles(file);

@@ -219,9 +219,13 @@ async function settings(app: App, stop: Stop) {
   await app.press('Save a copy');
   await stop('save-copy');
   await app.press('Back');
-  const file = await (await app.saveCopy()).path();
+  const file = await (await app.saveBackup()).path();
   await expect(app.text('Copy saved')).toBeVisible();
-  await app.pickCopy({ name: 'a.zip', mimeType: 'application/zip', buffer: Buffer.from('words') });
+  await app.pickBackup({
+    name: 'a.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from('words'),
+  });
   await expect(app.button('Choose another file')).toBeVisible();
   await stop('restore-refused');
   const chooser = app.page.waitForEvent('filechooser');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
-import { chooseCopy } from '@/state/app/restore';
+import { chooseBackup } from '@/state/app/restore';
 import type { Tone } from '@/theme/colors';
 import { size, space } from '@/theme/measures';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ export function useStartRestore(): () => void {
   return async () => {
     if (asking.current) return;
     asking.current = true;
-    const chosen = await chooseCopy().finally(() => (asking.current = false));
+    const chosen = await chooseBackup().finally(() => (asking.current = false));
     if (chosen) navigate('Restore');
   };
 }
@@ -52,7 +52,7 @@ export function DataActions({ saveHint }: { saveHint: string }): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Card style={styles.card}>
-      <Line label={copy.copies.title} hint={saveHint} onPress={() => navigate('SaveCopy')} />
+      <Line label={copy.backup.title} hint={saveHint} onPress={() => navigate('Backup')} />
       <Divider />
       <Line label={copy.restore.title} onPress={useStartRestore()} />
       <Divider />

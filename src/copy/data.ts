@@ -36,7 +36,7 @@ export const data = {
     },
   },
 
-  copies: {
+  backup: {
     title: 'Save a copy',
     hint: (lastSaved: string | null): string =>
       `One file, for a new phone or safekeeping. ${lastSaved ? `Last saved ${lastSaved}.` : 'None saved yet.'}`,

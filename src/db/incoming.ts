@@ -1,4 +1,4 @@
-// A copy's database, checked and upgraded in memory before it replaces the journal.
+// A backup's database, checked and upgraded in memory before it replaces the journal.
 import { deserializeDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { isPhotoFileName } from '@/domain/photos';
 import type { Day, Settings } from '@/domain/records';
@@ -20,7 +20,7 @@ export interface Holdings {
 export interface IncomingDatabase {
   holdings: Holdings;
   /** Makes it the journal, with these settings, and with its photos marked as still to move in. */
-  install: (settings: Pick<Settings, 'lockEnabled' | 'copySavedOn'>) => Promise<void>;
+  install: (settings: Pick<Settings, 'lockEnabled' | 'backupSavedOn'>) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -73,10 +73,10 @@ export async function openIncoming(bytes: Uint8Array, today: Day): Promise<Incom
   return {
     holdings,
     close,
-    async install({ lockEnabled, copySavedOn }) {
+    async install({ lockEnabled, backupSavedOn }) {
       await sessionOn(database).runAsync(
         'UPDATE settings SET lockEnabled = ?, copySavedOn = ?, restorePending = 1',
-        [Number(lockEnabled), copySavedOn],
+        [Number(lockEnabled), backupSavedOn],
       );
       await replaceDatabase(database);
     },

@@ -3,7 +3,8 @@ import type { Sql, Stored } from './sql';
 
 export async function readSettings(sql: Sql): Promise<Settings> {
   const [row] = await sql.getAllAsync<Stored<Settings>>(
-    'SELECT onboardedOn, lockEnabled, theme, copySavedOn, restorePending FROM settings',
+    `SELECT onboardedOn, lockEnabled, theme, copySavedOn AS backupSavedOn, restorePending
+     FROM settings`,
     [],
   );
   if (!row) throw new Error('The settings row is missing');
@@ -32,7 +33,7 @@ export async function readLockEnabled(sql: Sql): Promise<boolean> {
   return !!row.lockEnabled;
 }
 
-export async function writeCopySavedOn(sql: Sql, day: Day): Promise<void> {
+export async function writeBackupSavedOn(sql: Sql, day: Day): Promise<void> {
   await sql.runAsync('UPDATE settings SET copySavedOn = ?', [day]);
 }
 

@@ -9,5 +9,5 @@ export function closePhotoFile(uri: string): void {
   URL.revokeObjectURL(uri);
 }
 
-/** The browser's camera and picker keep no copies. */
-export async function clearPhotoCopies(): Promise<void> {}
+/** The browser's camera and picker cache nothing. */
+export async function clearPhotoCache(): Promise<void> {}

@@ -142,7 +142,7 @@ export interface Settings {
   onboardedOn: Day | null;
   lockEnabled: boolean;
   theme: ThemeChoice;
-  copySavedOn: Day | null;
+  backupSavedOn: Day | null;
   /** The database is a restored one, and its photos are still to move in. */
   restorePending: boolean;
 }

@@ -2,8 +2,8 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type ReactElement } from 'react';
 import { useStillness } from '@/components/motion';
-import { RestoreScreen } from '@/screens/copies/RestoreScreen';
-import { SaveCopyScreen } from '@/screens/copies/SaveCopyScreen';
+import { BackupScreen } from '@/screens/backup/BackupScreen';
+import { RestoreScreen } from '@/screens/backup/RestoreScreen';
 import { GuideScreen } from '@/screens/guide/GuideScreen';
 import { NoteEditor } from '@/screens/journal/NoteEditor';
 import { SavedNoteEditor } from '@/screens/journal/SavedNoteEditor';
@@ -80,7 +80,7 @@ export function Navigation({ opened }: { opened: boolean }): ReactElement {
           </>
         )}
         <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
-        <Stack.Screen name="SaveCopy" getComponent={() => SaveCopyScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
         <Stack.Screen name="Restore" getComponent={() => RestoreScreen} />
         <Stack.Screen name="Erase" getComponent={() => EraseScreen} />
       </Stack.Navigator>

@@ -37,7 +37,7 @@ export type Routes = {
   SavedPhotoEditor: { photo: Photo };
   Compare: { photo: Photo };
   Recovery: undefined;
-  SaveCopy: undefined;
+  Backup: undefined;
   Restore: undefined;
   Erase: undefined;
 };

@@ -31,8 +31,8 @@ export function useStartUpJobs(navigation: Navigation): void {
     let mounted = true;
     let stopListening: (() => void) | undefined;
 
-    // In this order: a tapped reminder waits for nothing, old copies go before the user can make a
-    // new one, and the sweep would clear a picked file.
+    // In this order: a tapped reminder waits for nothing, a staged backup goes before the user can
+    // make another, and the sweep would clear a picked file.
     const jobs = [
       afterPaint,
       async () => void (stopListening = answerReminderTaps(navigation)),

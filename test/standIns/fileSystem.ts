@@ -54,7 +54,7 @@ class File extends Entry {
       offset: 0,
       readBytes: (length) => toBytes(this.text.slice(handle.offset, (handle.offset += length))),
       writeBytes: (bytes) => {
-        media.before?.('write copy');
+        media.before?.('write backup');
         media.files.set(this.uri, this.text + toText(bytes));
       },
       close() {},

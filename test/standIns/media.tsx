@@ -1,5 +1,5 @@
 // Stand-ins for the image libraries, after their published types. A picture
-// is the text "WIDTHxHEIGHT". Like the real ones, they leave copies in the cache folder.
+// is the text "WIDTHxHEIGHT". Like the real ones, they leave files in the cache folder.
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 

@@ -54,7 +54,7 @@ function Privacy(): ReactElement {
 }
 
 export function SettingsScreen(): ReactElement {
-  const copySavedOn = useSettings((state) => state.copySavedOn);
+  const backupSavedOn = useSettings((state) => state.backupSavedOn);
   const theme = useSettings((state) => state.theme);
   return (
     <Screen>
@@ -74,7 +74,7 @@ export function SettingsScreen(): ReactElement {
           />
         </Section>
         <Section label={copy.settings.data}>
-          <DataActions saveHint={copy.copies.hint(copySavedOn && format.date(copySavedOn))} />
+          <DataActions saveHint={copy.backup.hint(backupSavedOn && format.date(backupSavedOn))} />
         </Section>
         <Section label={copy.settings.about}>
           <Card gap="xs">

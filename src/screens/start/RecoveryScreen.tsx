@@ -22,7 +22,7 @@ export function RecoveryScreen(): ReactElement {
       {!opened && (
         <Button kind="primary" label={copy.tryAgain} onPress={() => startOver(openApp)} />
       )}
-      <DataActions saveHint={copy.copies.rescueHint} />
+      <DataActions saveHint={copy.backup.rescueHint} />
     </Screen>
   );
 }

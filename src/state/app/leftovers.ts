@@ -2,7 +2,7 @@
 import { copy } from '@/copy';
 import { write } from '@/db/connection';
 import { writeRestoreFinished } from '@/db/settings';
-import { clearStagedCopy } from '@/device/copyFiles';
+import { clearStagedBackup } from '@/device/backupFiles';
 import { listFiles, moveFile, removeFolder } from '@/device/files';
 import { logError } from '@/device/log';
 import { tellNextScreen } from '@/state/core/toast';
@@ -10,9 +10,9 @@ import { sweepPhotos } from '@/state/records/photos';
 import { cancelAllReminders } from '@/state/records/reminders';
 import { useSettings } from '@/state/records/settings';
 
-/** What an erase, or a copy that was being saved or checked, left behind. */
+/** What an erase, or a backup that was being saved or checked, left behind. */
 export async function clearLeftovers(): Promise<void> {
-  await clearStagedCopy();
+  await clearStagedBackup();
   await removeFolder('erasing');
   if (!useSettings.getState().restorePending) await removeFolder('incoming');
 }

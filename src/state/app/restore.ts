@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
-import { readCopy } from '@/archive/copyFormat';
-import { Cancelled, paceUntil } from '@/archive/pace';
-import { Refusal, type RefusalCause } from '@/archive/refusal';
+import { readBackup } from '@/backup/layout';
+import { Cancelled, paceUntil } from '@/backup/pace';
+import { Refusal, type RefusalCause } from '@/backup/refusal';
 import { copy } from '@/copy';
 import { isDamage } from '@/db/damage';
 import { openIncoming, type Holdings, type IncomingDatabase } from '@/db/incoming';
 import { NewerFormat } from '@/db/migrations';
-import { chooseOrigin } from '@/device/copyFiles';
-import type { Origin } from '@/device/copyPlaces';
+import { chooseOrigin } from '@/device/backupFiles';
+import type { Origin } from '@/device/backupPlaces';
 import { isOutOfSpace } from '@/device/errors';
 import { removeFolder, writeFile } from '@/device/files';
 import { logError } from '@/device/log';
@@ -65,7 +65,7 @@ async function check(origin: Origin, signal: AbortSignal): Promise<void> {
     await moveInPhotos();
     await removeFolder('incoming');
     await origin(async (source) => {
-      const { savedOn, database, photoNames, readPhoto } = await readCopy(
+      const { savedOn, database, photoNames, readPhoto } = await readBackup(
         source,
         paceUntil(signal),
       );
@@ -83,7 +83,7 @@ async function check(origin: Origin, signal: AbortSignal): Promise<void> {
 }
 
 /** Asks for a file and begins to check it. False if none was chosen. */
-export async function chooseCopy(): Promise<boolean> {
+export async function chooseBackup(): Promise<boolean> {
   const origin = (await confirmOwner()) && (await chooseOrigin());
   if (!origin) return false;
   checking.abort();
@@ -95,7 +95,7 @@ export async function chooseCopy(): Promise<boolean> {
 
 export function abandonRestore(): void {
   checking.abort();
-  // Once a copy is installed, its photos are the journal's.
+  // Once a backup is installed, its photos are the journal's.
   inTurn(() => incoming && discard()).catch(logError);
 }
 
@@ -103,7 +103,7 @@ export function abandonRestore(): void {
  * One transaction swaps the database, and marks the photos as still to move in. A start that finds
  * the mark finishes the move, so a kill leaves one journal or the other.
  */
-export async function installCopy(): Promise<void> {
+export async function installBackup(): Promise<void> {
   const { now } = useRestore.getState();
   if (now.stage !== 'ready') return;
   // Reminders that cannot be scheduled are switched off once Today is on screen.
@@ -112,7 +112,7 @@ export async function installCopy(): Promise<void> {
     const database = incoming;
     if (!database) return;
     const { lockEnabled } = useSettings.getState();
-    const settings = { lockEnabled, copySavedOn: now.savedOn };
+    const settings = { lockEnabled, backupSavedOn: now.savedOn };
     await replaceJournal(() => database.install(settings), copy.restore.failed);
     await closeIncoming().catch(logError);
   });

@@ -8,7 +8,7 @@ import { listFiles, removeFile, removeFolder, writeFile } from '@/device/files';
 import { newId } from '@/device/ids';
 import { logError } from '@/device/log';
 import { encodePhoto } from '@/device/photoEncoder';
-import { clearPhotoCopies } from '@/device/photoFiles';
+import { clearPhotoCache } from '@/device/photoFiles';
 import {
   dayTaken,
   filesOf,
@@ -41,7 +41,7 @@ export interface Picked {
 }
 
 /**
- * Gets a picture and encodes it in memory. Whatever happens, its cached copies are cleared. The
+ * Gets a picture and encodes it in memory. Whatever happens, the cache is cleared. The
  * picker stays outside the queue: if Android closes the window behind it, it never answers.
  */
 export async function preparePhoto(
@@ -64,7 +64,7 @@ export async function preparePhoto(
     else notify({ text: failed, detail: causes[reason] });
     return undefined;
   } finally {
-    await inTurn(clearPhotoCopies).catch(leaveToSweep);
+    await inTurn(clearPhotoCache).catch(leaveToSweep);
   }
 }
 
@@ -114,13 +114,13 @@ export function deletePhoto(photo: Photo): Promise<Outcome> {
     inTurn(async () => {
       await save(['journal'], (sql) => removePhoto(sql, photo.id));
       await removeFiles(photo.fileName)
-        .then(clearPhotoCopies)
+        .then(clearPhotoCache)
         .catch(() => notify({ text: copy.photo.filesRemain }));
     }),
   );
 }
 
-/** Removes the files that have no record, and every cached copy. */
+/** Removes the files that have no record, and clears the cache. */
 export function sweepPhotos(): Promise<void> {
   return inTurn(async () => {
     const wanted = new Set((await read(readPhotoFileNames)).flatMap(filesOf));
@@ -128,6 +128,6 @@ export function sweepPhotos(): Promise<void> {
     else
       for (const name of await listFiles('photos'))
         if (!wanted.has(name)) await removeFile('photos', name);
-    await clearPhotoCopies();
+    await clearPhotoCache();
   });
 }

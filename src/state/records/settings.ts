@@ -8,7 +8,7 @@ export const useSettings = createStore<Settings>(() => ({
   onboardedOn: null,
   lockEnabled: false,
   theme: 'system',
-  copySavedOn: null,
+  backupSavedOn: null,
   restorePending: false,
 }));
 

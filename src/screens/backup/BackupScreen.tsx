@@ -5,12 +5,12 @@ import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
-import { saveCopy } from '@/state/app/saveCopy';
+import { saveBackup } from '@/state/app/backup';
 import { tellNextScreen } from '@/state/core/toast';
 import { useHoldDraft } from '@/state/view/drafts';
 import { toStep, Working } from './Working';
 
-export function SaveCopyScreen({ navigation }: ScreenProps<'SaveCopy'>): ReactElement {
+export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const running = useRef<AbortController>(null);
   const [step, setStep] = useState<number>();
   const [rescued, setRescued] = useState(false);
@@ -21,29 +21,29 @@ export function SaveCopyScreen({ navigation }: ScreenProps<'SaveCopy'>): ReactEl
     if (running.current) return;
     running.current = new AbortController();
     setStep(0);
-    const saved = await saveCopy(running.current.signal, (part) => setStep(toStep(part)));
+    const saved = await saveBackup(running.current.signal, (part) => setStep(toStep(part)));
     running.current = null;
     setStep(undefined);
     setRescued(saved === 'rescued');
     if (saved !== 'saved') return;
     if (!navigation.isFocused()) return;
-    tellNextScreen(copy.copies.saved);
+    tellNextScreen(copy.backup.saved);
     navigation.goBack();
   };
 
   return (
     <Screen top={<BackButton />}>
       <Text variant="page" heading={1}>
-        {copy.copies.title}
+        {copy.backup.title}
       </Text>
-      <Text tone="secondary">{copy.copies.body}</Text>
-      <Text variant="control">{copy.copies.warning}</Text>
-      {rescued && <Notice text={copy.copies.rescued} />}
+      <Text tone="secondary">{copy.backup.body}</Text>
+      <Text variant="control">{copy.backup.warning}</Text>
+      {rescued && <Notice text={copy.backup.rescued} />}
       {step === undefined ? (
-        <Button kind="primary" label={copy.copies.confirm} onPress={() => void save()} />
+        <Button kind="primary" label={copy.backup.confirm} onPress={() => void save()} />
       ) : (
         <>
-          <Working label={copy.copies.saving} step={step} />
+          <Working label={copy.backup.saving} step={step} />
           <Button label={copy.cancel} onPress={() => running.current?.abort()} />
         </>
       )}

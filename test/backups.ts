@@ -10,26 +10,26 @@ const filesUnder = (folder) =>
 /** Every row and every byte of every photo. */
 export const journal = () => ({ rows: sqlite.dump(), photos: filesUnder('documents/photos') });
 
-/** Whatever a copy has left in the app's own folders. */
+/** Whatever a backup has left in the app's own folders. */
 export const strays = () =>
   [...media.files.keys()].filter((path) => !/^(documents\/photos|outside)\//.test(path));
 
-export const savedCopies = () =>
+export const savedBackups = () =>
   Object.values(filesUnder('outside')).map((text) => Buffer.from(text, 'latin1'));
 
-export async function saveCopy() {
+export async function saveBackup() {
   await tab('Settings');
   await press('Save a copy', 'Save the file');
-  return savedCopies().at(-1);
+  return savedBackups().at(-1);
 }
 
-export async function pickCopy(bytes) {
+export async function pickBackup(bytes) {
   media.pickedFile = bytes;
   await press('Restore from a copy');
 }
 
 export async function restore(bytes) {
-  await pickCopy(bytes);
+  await pickBackup(bytes);
   await press('Replace everything');
 }
 
@@ -41,7 +41,7 @@ export function rezipped(zip, change) {
   return zipSync(files);
 }
 
-/** A copy with other contents, and a manifest that agrees with them. */
+/** A backup with other contents, and a manifest that agrees with them. */
 export const forged = (zip, { database, photos = {}, ...rest }) =>
   rezipped(zip, (files) => {
     const manifest = { ...JSON.parse(Buffer.from(files[MANIFEST]).toString()), ...rest };

@@ -1,7 +1,7 @@
 export type RefusalCause =
   'notOurs' | 'cutShort' | 'altered' | 'damaged' | 'newer' | 'unsupported' | 'tooLarge';
 
-/** A file is no copy that can be restored, or the journal is too large to become one. */
+/** A file is no backup that can be restored, or the journal is too large to become one. */
 export class Refusal extends Error {
   constructor(readonly reason: RefusalCause) {
     super(reason);

@@ -1,11 +1,11 @@
-import { writeCopy } from '@/archive/copyFormat';
-import { Cancelled, paceUntil } from '@/archive/pace';
-import { Refusal } from '@/archive/refusal';
+import { writeBackup } from '@/backup/layout';
+import { Cancelled, paceUntil } from '@/backup/pace';
+import { Refusal } from '@/backup/refusal';
 import { copy } from '@/copy';
 import { DATABASE_NAME, read, serializeDatabase, write } from '@/db/connection';
 import { readPhotoFileNames } from '@/db/photos';
-import { writeCopySavedOn } from '@/db/settings';
-import { chooseDestination, readRawDatabase } from '@/device/copyFiles';
+import { writeBackupSavedOn } from '@/db/settings';
+import { chooseDestination, readRawDatabase } from '@/device/backupFiles';
 import { listFiles, readFile } from '@/device/files';
 import { logError } from '@/device/log';
 import { filesOf, isPhotoFileName } from '@/domain/photos';
@@ -17,7 +17,7 @@ import { useSettings } from '@/state/records/settings';
 import { moveInPhotos } from './leftovers';
 import { confirmOwner } from './lock';
 
-/** `rescued`: the database could not be read, so the copy holds its raw file. */
+/** `rescued`: the database could not be read, so the backup holds its raw file. */
 export type Saved = 'saved' | 'rescued';
 
 interface Snapshot {
@@ -39,9 +39,9 @@ async function takeSnapshot(): Promise<Snapshot> {
   }
 }
 
-async function recordCopy(copySavedOn: Day): Promise<void> {
-  await write((sql) => writeCopySavedOn(sql, copySavedOn));
-  useSettings.setState({ copySavedOn });
+async function recordBackup(backupSavedOn: Day): Promise<void> {
+  await write((sql) => writeBackupSavedOn(sql, backupSavedOn));
+  useSettings.setState({ backupSavedOn });
 }
 
 async function save(
@@ -58,26 +58,26 @@ async function save(
     return readFile('photos', name);
   };
   await destination(
-    copy.copies.fileStem(savedOn, kind),
-    (sink) => writeCopy(sink, { savedOn, database, photoNames, readPhoto }, paceUntil(signal)),
+    copy.backup.fileStem(savedOn, kind),
+    (sink) => writeBackup(sink, { savedOn, database, photoNames, readPhoto }, paceUntil(signal)),
     signal,
   );
   // The file is there, whether or not its date can be recorded.
-  if (kind === 'saved') await recordCopy(savedOn).catch(logError);
+  if (kind === 'saved') await recordBackup(savedOn).catch(logError);
   return kind;
 }
 
 /** Resolves once the file is in its place, or with nothing if it was cancelled or has failed. */
-export async function saveCopy(
+export async function saveBackup(
   signal: AbortSignal,
   onProgress: (part: number) => void,
 ): Promise<Saved | undefined> {
   if (!(await confirmOwner())) return undefined;
-  const failure = { text: copy.copies.failed };
+  const failure = { text: copy.backup.failed };
   const outcome = await attempt(
     () =>
       save(signal, onProgress).catch((error) => {
-        if (error instanceof Refusal) notify({ ...failure, detail: copy.copies.tooLarge });
+        if (error instanceof Refusal) notify({ ...failure, detail: copy.backup.tooLarge });
         else if (!(error instanceof Cancelled)) throw error;
         return undefined;
       }),

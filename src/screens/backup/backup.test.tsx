@@ -2,13 +2,13 @@ import { jan, setClock } from '@test/actions';
 import {
   forged,
   journal,
-  pickCopy,
+  pickBackup,
   restore,
   rezipped,
-  saveCopy,
-  savedCopies,
+  saveBackup,
+  savedBackups,
   strays,
-} from '@test/copies';
+} from '@test/backups';
 import {
   choose,
   entries,
@@ -52,11 +52,11 @@ test('ten years, saved, erased and restored, are equal row for row and byte for 
     media.files.set(`documents/photos/${name}`, `\xff\xd8PK\x07\x08PK\x03\x04${name}`);
   }
   await launch();
-  const zip = await saveCopy();
+  const zip = await saveBackup();
   const before = JSON.stringify(journal().rows);
   const { photos } = journal();
   await erase();
-  await pickCopy(zip);
+  await pickBackup(zip);
   expect(shows('3652 days of history, 3000 notes and 1000 photos')).toBe(true);
   await press('Replace everything');
   expect(JSON.stringify(journal().rows) === before).toBe(true);
@@ -66,7 +66,7 @@ test('ten years, saved, erased and restored, are equal row for row and byte for 
 test('a copy from the first release that made them restores', async () => {
   setClock(jan(7));
   await launch();
-  await pickCopy(fixture('copy-1.zip'));
+  await pickBackup(fixture('copy-1.zip'));
   expect(shows(/^Saved on (6 January|January 6,) 2027$/)).toBe(true);
   await press('Replace everything');
   expect([shows('Your journal is restored'), reminders.scheduled]).toEqual([true, { PM: '22:10' }]);
@@ -81,25 +81,25 @@ describe('saving', () => {
   test('warns first, names the file with its date, and records the day', async () => {
     await tab('Settings');
     await press('Save a copy');
-    expect([shows(/^Anyone who has the file can read it/), savedCopies()]).toEqual([true, []]);
+    expect([shows(/^Anyone who has the file can read it/), savedBackups()]).toEqual([true, []]);
     await press('Save the file');
     expect(media.under('outside')).toEqual([expect.stringMatching(/2027-01-04-\d{6}\.zip$/)]);
     expect([shows('Copy saved'), shows(/Last saved .*2027/), strays()]).toEqual([true, true, []]);
     const { fileName } = sqlite.dump().photos[0];
-    expect(Buffer.from(unzipSync(savedCopies()[0])[`photos/${fileName}`]).toString()).toBe(
+    expect(Buffer.from(unzipSync(savedBackups()[0])[`photos/${fileName}`]).toString()).toBe(
       '2048x1536',
     );
   });
 
-  test.each(['read', 'write copy', 'copy'])(
+  test.each(['read', 'write backup', 'copy'])(
     'that fails at "%s" says so, and leaves nothing',
     async (stage) => {
       media.before = (now) => {
         if (now === stage) throw new Error('ENOSPC (No space left on device)');
       };
-      await saveCopy();
+      await saveBackup();
       expect([shows("Couldn't save the copy"), shows(/out of space/)]).toEqual([true, true]);
-      expect([savedCopies(), strays(), sqlite.dump().settings[0].copySavedOn]).toEqual([
+      expect([savedBackups(), strays(), sqlite.dump().settings[0].copySavedOn]).toEqual([
         [],
         [],
         null,
@@ -109,26 +109,26 @@ describe('saving', () => {
 
   test('is no success if the file arrives short', async () => {
     media.before = (stage) => (stage === 'copy' ? 100 : undefined);
-    await saveCopy();
-    expect([shows("Couldn't save the copy"), savedCopies()]).toEqual([true, []]);
+    await saveBackup();
+    expect([shows("Couldn't save the copy"), savedBackups()]).toEqual([true, []]);
   });
 
   test.each(['read', 'copy'])('can be cancelled at "%s"', async (stage) => {
     let release;
     media.before = (now) =>
       now === stage ? new Promise((resolve) => (release = resolve)) : undefined;
-    await saveCopy();
+    await saveBackup();
     expect(get('progressbar', 'Saving your copy')).toBeVisible();
     await press('Cancel');
     await run(() => release());
-    expect([savedCopies(), strays(), shows(/Copy saved|Couldn't/)]).toEqual([[], [], false]);
+    expect([savedBackups(), strays(), shows(/Copy saved|Couldn't/)]).toEqual([[], [], false]);
     expect(get('button', 'Save the file')).toBeVisible();
   });
 
   test('does nothing if no folder is picked', async () => {
     media.picksFolder = false;
-    await saveCopy();
-    expect([savedCopies(), shows(/Copy saved|Couldn't/)]).toEqual([[], false]);
+    await saveBackup();
+    expect([savedBackups(), shows(/Copy saved|Couldn't/)]).toEqual([[], false]);
   });
 });
 
@@ -139,7 +139,7 @@ describe('restoring', () => {
     await live();
     await tab('Settings');
     await choose('switch', 'AM reminder');
-    zip = await saveCopy();
+    zip = await saveBackup();
     saved = journal();
     await tab('Today');
     await savePhoto('Later photo');
@@ -148,7 +148,7 @@ describe('restoring', () => {
   });
 
   test('asks first, and Cancel changes nothing', async () => {
-    await pickCopy(zip);
+    await pickBackup(zip);
     expect(shows('1 day of history, 1 note and 1 photo')).toBe(true);
     await press('Cancel');
     expect([journal(), strays()]).toEqual([current, []]);
@@ -157,11 +157,11 @@ describe('restoring', () => {
   test("needs the owner while the lock is on, and keeps this phone's setting", async () => {
     await choose('switch', 'App lock');
     auth.succeeds = false;
-    await pickCopy(zip);
+    await pickBackup(zip);
     expect(find('button', 'Replace everything')).toBeNull();
-    const copies = savedCopies().length;
+    const backups = savedBackups().length;
     await press('Save a copy', 'Save the file', 'Back');
-    expect(savedCopies()).toHaveLength(copies);
+    expect(savedBackups()).toHaveLength(backups);
     auth.succeeds = true;
     await restore(zip);
     expect([sqlite.dump().settings[0].lockEnabled, auth.covered]).toEqual([1, true]);
@@ -235,7 +235,7 @@ describe('restoring', () => {
       [patched((bytes) => bytes.writeUInt32LE(3e8, directory + 24)), /too large/],
       [patched((bytes) => bytes.writeUInt16LE(60_000, zip.length - 12)), /too large/],
     ]) {
-      await pickCopy(bytes);
+      await pickBackup(bytes);
       expect([String(cause), shows(cause), find('button', 'Replace everything')]).toEqual([
         String(cause),
         true,
@@ -265,7 +265,7 @@ describe('restoring', () => {
           if (fault === 'kill') left = { database: sqlite.file(), files: new Map(media.files) };
           throw new Error('I/O error');
         };
-        await pickCopy(zip);
+        await pickBackup(zip);
         if (find('button', 'Replace everything')) await press('Replace everything');
         stages += Number(stages === failing);
         sqlite.before = media.before = undefined;

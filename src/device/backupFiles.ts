@@ -1,23 +1,23 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import { Platform } from 'react-native';
-import { Cancelled } from '@/archive/pace';
-import type { Destination, Origin } from './copyPlaces';
+import { Cancelled } from '@/backup/pace';
+import type { Destination, Origin } from './backupPlaces';
 import { logError } from './log';
 
 const staging = (): Directory => new Directory(Paths.cache, 'JournalCopy');
 
-export async function clearStagedCopy(): Promise<void> {
+export async function clearStagedBackup(): Promise<void> {
   if (staging().exists) staging().delete();
 }
 
 async function withStagedFile<T>(name: string, task: (file: File) => Promise<T>): Promise<T> {
   try {
-    await clearStagedCopy();
+    await clearStagedBackup();
     staging().create();
     return await task(new File(staging(), name));
   } finally {
-    await clearStagedCopy().catch(logError);
+    await clearStagedBackup().catch(logError);
   }
 }
 
@@ -42,7 +42,7 @@ export async function chooseDestination(): Promise<Destination | undefined> {
     /cancel/i.test(String(error)) ? undefined : Promise.reject(error),
   );
   if (!folder) return undefined;
-  // With the time in its name, a second copy on one day replaces nothing.
+  // With the time in its name, a second backup on one day replaces nothing.
   const time = new Date().toTimeString().slice(0, 8).replace(/:/g, '');
   return (stem, fill, signal) =>
     withStagedFile(`${stem}-${time}.zip`, async (file) => {
@@ -53,13 +53,13 @@ export async function chooseDestination(): Promise<Destination | undefined> {
     });
 }
 
-/** Undefined if the user cancels. Any file can be chosen: a renamed copy may have any type. */
+/** Undefined if the user cancels. Any file can be chosen: a renamed backup may have any type. */
 export async function chooseOrigin(): Promise<Origin | undefined> {
   const { result: picked } = await File.pickFileAsync();
   if (!picked) return undefined;
   return (task) =>
     withStagedFile('picked.zip', async (file) => {
-      // iOS hands over a temporary copy of its own. Android's address is not one to keep open.
+      // iOS hands over a temporary file of its own. Android's address is not one to keep open.
       await (Platform.OS === 'ios' ? picked.move(file) : picked.copy(file));
       const handle = file.open(FileMode.ReadOnly);
       const read = async (offset: number, length: number): Promise<Uint8Array> => {

@@ -1,4 +1,4 @@
-import type { Destination, Origin } from './copyPlaces';
+import type { Destination, Origin } from './backupPlaces';
 import { bytesOf, directory, removeDirectory } from './opfs';
 
 const STAGING = 'staged';
@@ -7,7 +7,7 @@ const DOWNLOAD_START_MS = 2000;
 /** expo-sqlite keeps each file in a pool, behind a header of this size that starts with its path. */
 const POOL_HEADER = 4096;
 
-export function clearStagedCopy(): Promise<void> {
+export function clearStagedBackup(): Promise<void> {
   return removeDirectory(STAGING);
 }
 
@@ -15,7 +15,7 @@ export function clearStagedCopy(): Promise<void> {
 export async function chooseDestination(): Promise<Destination | undefined> {
   return async (stem, fill) => {
     try {
-      const file = await (await directory(STAGING)).getFileHandle('copy.zip', { create: true });
+      const file = await (await directory(STAGING)).getFileHandle('backup.zip', { create: true });
       const stream = await file.createWritable();
       await fill((bytes) => stream.write(bytes as BufferSource)).then(
         () => stream.close(),
@@ -26,7 +26,7 @@ export async function chooseDestination(): Promise<Destination | undefined> {
       await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_START_MS));
       URL.revokeObjectURL(href);
     } finally {
-      await clearStagedCopy();
+      await clearStagedBackup();
     }
   };
 }

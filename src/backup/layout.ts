@@ -1,4 +1,5 @@
-// A copy is a ZIP of the database, the photos, and a manifest that lists both with their checksums.
+// A backup, which users call a copy, is a ZIP of the database, the photos, and a manifest that lists
+// both with their checksums.
 import { strFromU8, strToU8 } from 'fflate';
 import { isRealDay } from '@/domain/dates';
 import { isPhotoFileName } from '@/domain/photos';
@@ -27,7 +28,7 @@ export interface Contents {
   readPhoto: (name: string) => Promise<Uint8Array>;
 }
 
-export async function writeCopy(sink: Sink, contents: Contents, pace: Pace): Promise<void> {
+export async function writeBackup(sink: Sink, contents: Contents, pace: Pace): Promise<void> {
   const zip = writeZip(sink, pace);
   const manifest: Manifest = {
     layout: LAYOUT,
@@ -61,7 +62,7 @@ function parseManifest(bytes: Uint8Array): Manifest {
  * Only what the manifest lists is ever read. It may lie in a folder, among other files, as it does
  * after a computer has zipped it again.
  */
-export async function readCopy(source: ByteSource, pace: Pace): Promise<Contents> {
+export async function readBackup(source: ByteSource, pace: Pace): Promise<Contents> {
   const entries = await listEntries(source);
   const [found] = entries
     .filter(({ name }) => `/${name}`.endsWith(`/${MANIFEST}`))

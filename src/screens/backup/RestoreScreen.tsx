@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import type { ScreenProps } from '@/navigation/routes';
-import { abandonRestore, installCopy, useRestore } from '@/state/app/restore';
+import { abandonRestore, installBackup, useRestore } from '@/state/app/restore';
 import { useHoldDraft } from '@/state/view/drafts';
 import { toStep, Working } from './Working';
 
@@ -55,7 +55,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
             <Button
               kind="destructive"
               label={copy.restore.confirm}
-              onPress={() => void installCopy()}
+              onPress={() => void installBackup()}
             />
           </>
         )}

@@ -1,5 +1,5 @@
-import type { ByteSource } from '@/archive/zipReader';
-import type { Sink } from '@/archive/zipWriter';
+import type { ByteSource } from '@/backup/zipReader';
+import type { Sink } from '@/backup/zipWriter';
 
 /** Stages the file that `fill` writes, and then puts it where the user chose. */
 export type Destination = (

@@ -1,4 +1,4 @@
-import { journal, restore, saveCopy, savedCopies } from '@test/copies';
+import { journal, restore, saveBackup, savedBackups } from '@test/backups';
 import {
   erase,
   eraseFromHere,
@@ -22,7 +22,7 @@ beforeEach(async () => {
   await onboard();
   await writeNote('Secret note');
   await savePhoto('Secret caption');
-  zip = await saveCopy();
+  zip = await saveBackup();
   whole = journal();
   file = sqlite.file();
   media.files.delete(media.under('outside')[0]);
@@ -52,7 +52,7 @@ describe.each([
   test('is never reset, and can be saved as it is, with the photos', async () => {
     expect([shows(/damaged/), shows(/Nothing is lost/)]).toEqual([true, false]);
     await press('Save a copy', 'Save the file');
-    const { 'journal.db': raw, ...others } = unzipSync(savedCopies()[0]);
+    const { 'journal.db': raw, ...others } = unzipSync(savedBackups()[0]);
     expect([damaged.equals(raw), damaged.equals(sqlite.file())]).toEqual([true, true]);
     expect([Object.keys(others).length, shows(/may not restore/)]).toEqual([3, true]);
   });
@@ -80,7 +80,11 @@ test("where the lock's setting cannot be read, each way out asks for the passcod
   media.pickedFile = zip;
   await press('Save a copy', 'Save the file', 'Back', 'Restore from a copy');
   await eraseFromHere();
-  expect([auth.prompts, savedCopies(), media.under('documents/photos').length]).toEqual([3, [], 2]);
+  expect([auth.prompts, savedBackups(), media.under('documents/photos').length]).toEqual([
+    3,
+    [],
+    2,
+  ]);
 });
 
 test('on a full disk, a write says so, and Erase works', async () => {
