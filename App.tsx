@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { StillnessContext, useSystemStillness } from '@/components/motion';
+import { LessMotionContext, useSystemLessMotion } from '@/components/motion';
 import { applySystemTheme, startOver } from '@/device/system';
 import { Navigation } from '@/navigation/Navigation';
 import { Replacing, Trouble } from '@/screens/start/Trouble';
@@ -33,7 +33,7 @@ function Phase(): ReactElement {
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fonts);
   const { phase } = useStart();
-  const reduceMotion = useSystemStillness();
+  const lessMotion = useSystemLessMotion();
   const choice = useSettings((state) => state.theme);
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? system : choice;
@@ -52,7 +52,7 @@ export function App(): ReactElement | null {
   if (waiting) return null;
   return (
     <SchemeContext value={scheme}>
-      <StillnessContext value={reduceMotion}>
+      <LessMotionContext value={lessMotion}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics} style={{ backgroundColor: page }}>
           <StatusBar style={barStyle} />
           <NavigationBar style={barStyle} />
@@ -62,7 +62,7 @@ export function App(): ReactElement | null {
             </ErrorBoundary>
           </View>
         </SafeAreaProvider>
-      </StillnessContext>
+      </LessMotionContext>
     </SchemeContext>
   );
 }

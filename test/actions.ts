@@ -46,8 +46,8 @@ export const marker = async (day) => statusOn(await history(day), day);
 
 /** Opens the day as Day detail does, and taps a step. */
 export function tapOn(day, stepId, slot = 'AM') {
-  pickDay('record', day);
-  return tapStep({ view: 'record', day, slot }, stepId);
+  pickDay('dayDetail', day);
+  return tapStep({ view: 'dayDetail', day, slot }, stepId);
 }
 
 export async function tap(day, ...stepNames) {

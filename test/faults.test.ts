@@ -77,7 +77,7 @@ test.each(
   Object.entries({
     ticking: () => tapOn(jan(5), step('Moisturize').id),
     unticking: () => tapOn(jan(5), step('Cleanse').id),
-    'ticking all': () => tickAll({ view: 'plan', day: jan(5), slot: 'AM' }),
+    'ticking all': () => tickAll({ view: 'todayTab', day: jan(5), slot: 'AM' }),
     "adding a step's product": () =>
       saveProduct(productDraft('Oil'), undefined, step('Moisturize').id),
     'adding a step': () => addStep('Toner', { productIds: [product.id] }),

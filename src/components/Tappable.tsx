@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { motion, size } from '@/theme/measures';
-import { useStillness } from './motion';
+import { useLessMotion } from './motion';
 import { useMeantPress } from './useMeantPress';
 import { webOnly } from './webOnly';
 
@@ -19,7 +19,7 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: large enough for a thumb, and it shows the press. */
 export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactElement {
-  const still = useStillness();
+  const lessMotion = useLessMotion();
   const press = useMeantPress(onPress, rest['aria-label']);
 
   // react-native-web answers the space bar only on buttons.
@@ -40,7 +40,7 @@ export function Tappable({ role = 'button', onPress, style, ...rest }: Props): R
         styles.target,
         style,
         pressed && styles.dimmed,
-        pressed && !still && styles.pressed,
+        pressed && !lessMotion && styles.pressed,
       ]}
       // A phone holds the pressed look for a moment by itself.
       {...webOnly({ onKeyDown, delayPressOut: motion.pressHold })}

@@ -6,7 +6,7 @@ import { themed } from '@/theme/colors';
 import { motion, radius, size, space } from '@/theme/measures';
 import { useAnnouncement } from './announce';
 import { Stack } from './layout';
-import { useStillness } from './motion';
+import { useLessMotion } from './motion';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -52,7 +52,7 @@ interface Props {
 /** It takes its room from the foot of the content, so it covers nothing and moves no row. */
 function Strip({ message, below }: Props & { message: ToastMessage }): ReactElement {
   const styles = useStyles();
-  const still = useStillness();
+  const lessMotion = useLessMotion();
   const [height, setHeight] = useState<number>(size.target);
   useAnnouncement([message.text, message.detail].filter(Boolean).join(' '), true);
 
@@ -70,7 +70,7 @@ function Strip({ message, below }: Props & { message: ToastMessage }): ReactElem
         config={{ success: () => bubble }}
         swipeable={false}
         topOffset={0}
-        animationConfig={{ type: 'timing', duration: still ? 0 : motion.quick }}
+        animationConfig={{ type: 'timing', duration: lessMotion ? 0 : motion.quick }}
       />
     </View>
   );

@@ -2,14 +2,14 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 import { motion } from '@/theme/measures';
 
-export const StillnessContext = createContext(false);
+export const LessMotionContext = createContext(false);
 
-export function useStillness(): boolean {
-  return useContext(StillnessContext);
+export function useLessMotion(): boolean {
+  return useContext(LessMotionContext);
 }
 
 /** Follows the system's setting. The app's root passes it down. */
-export function useSystemStillness(): boolean {
+export function useSystemLessMotion(): boolean {
   const [reduced, setReduced] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
@@ -21,7 +21,7 @@ export function useSystemStillness(): boolean {
 
 /** A value that springs to `target`, or jumps there under Reduce Motion. */
 export function useSpring(target: number, from = target): Animated.Value {
-  const reduced = useStillness();
+  const reduced = useLessMotion();
   const [value] = useState(() => new Animated.Value(reduced ? target : from));
   useEffect(() => {
     if (reduced) return value.setValue(target);

@@ -2,8 +2,8 @@ import { isEditable } from './dates';
 import { itemsOn, routineOn, tally, type DayItem, type History, type Tally } from './history';
 import type { Day, Slot } from './records';
 
-/** `plan` is Today's list. `record` is Day detail's, with every tick under its saved name. */
-export type ChecklistView = 'plan' | 'record';
+/** The screen that shows a list. Day detail has every tick, under its saved name. */
+export type ChecklistView = 'todayTab' | 'dayDetail';
 
 /** Whether a day can be ticked, is history, or is still to come. */
 export type Tense = 'open' | 'past' | 'future';
@@ -33,10 +33,10 @@ export function checklistOn(
   const { today, onboardedOn } = history;
   const wholeDay = itemsOn(history, day);
   const items = wholeDay.filter((item) => item.slot === slot);
-  const underCurrentName = view === 'plan' && day === today;
+  const underCurrentName = view === 'todayTab' && day === today;
   return {
     items: items
-      .filter((item) => view === 'record' || item.standing !== 'dropped')
+      .filter((item) => view === 'dayDetail' || item.standing !== 'dropped')
       .map((item) => (underCurrentName ? item : { ...item, name: item.tickedAs })),
     count: tally(items),
     hasSteps: routineOn(history, day).some((step) => step.slot === slot),

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type ReactElement } from 'react';
-import { useStillness } from '@/components/motion';
+import { useLessMotion } from '@/components/motion';
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { RestoreScreen } from '@/screens/backup/RestoreScreen';
 import { GuideScreen } from '@/screens/guide/GuideScreen';
@@ -21,7 +21,7 @@ import { ChangeStarter } from '@/screens/routines/ChangeStarter';
 import { StepEditor } from '@/screens/routines/StepEditor';
 import { EraseScreen } from '@/screens/settings/EraseScreen';
 import { RecoveryScreen } from '@/screens/start/RecoveryScreen';
-import { TodayOverDraft } from '@/screens/today/TodayScreen';
+import { TodayOverWork } from '@/screens/today/TodayScreen';
 import { useSettings } from '@/state/records/settings';
 import { palettes, SchemeContext } from '@/theme/colors';
 import type { Routes } from './routes';
@@ -42,13 +42,13 @@ const ZOOMING = { fullScreenGestureEnabled: false };
 export function Navigation({ opened }: { opened: boolean }): ReactElement {
   const onboarded = useSettings((state) => state.onboardedOn !== null);
   const scheme = useContext(SchemeContext);
-  const stillness = useStillness() ? ({ animation: 'none' } as const) : {};
+  const noAnimation = useLessMotion() ? ({ animation: 'none' } as const) : {};
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: palettes[scheme].page } };
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, ...stillness }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, ...noAnimation }}>
         {opened && onboarded && (
           <>
             <Stack.Screen name="Tabs" getComponent={() => Tabs} />
@@ -59,7 +59,7 @@ export function Navigation({ opened }: { opened: boolean }): ReactElement {
               <Stack.Screen name="PhotoViewer" getComponent={() => PhotoViewer} />
               <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
             </Stack.Group>
-            <Stack.Group screenOptions={{ ...MODAL, ...stillness }}>
+            <Stack.Group screenOptions={{ ...MODAL, ...noAnimation }}>
               <Stack.Screen name="ChangeStarter" getComponent={() => ChangeStarter} />
               <Stack.Screen name="StepEditor" getComponent={() => StepEditor} />
               <Stack.Screen name="ProductEditor" getComponent={() => ProductEditor} />
@@ -67,7 +67,7 @@ export function Navigation({ opened }: { opened: boolean }): ReactElement {
               <Stack.Screen name="SavedNoteEditor" getComponent={() => SavedNoteEditor} />
               <Stack.Screen name="PhotoEditor" getComponent={() => PhotoEditor} />
               <Stack.Screen name="SavedPhotoEditor" getComponent={() => SavedPhotoEditor} />
-              <Stack.Screen name="TodayOverDraft" getComponent={() => TodayOverDraft} />
+              <Stack.Screen name="TodayOverWork" getComponent={() => TodayOverWork} />
             </Stack.Group>
           </>
         )}

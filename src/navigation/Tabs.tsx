@@ -16,7 +16,10 @@ if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const backToToday = { blur: () => pickDay('plan', null), tabPress: () => pickDay('plan', null) };
+const backToToday = {
+  blur: () => pickDay('todayTab', null),
+  tabPress: () => pickDay('todayTab', null),
+};
 
 export function Tabs({ navigation }: ScreenProps<'Tabs'>): ReactElement {
   useStartUpJobs(navigation);

@@ -16,7 +16,7 @@ export type Routes = {
   StarterPM: undefined;
   Summary: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  TodayOverDraft: undefined;
+  TodayOverWork: undefined;
   DayDetail: undefined;
   Guide: { slot: Slot };
   ChangeStarter: { slot: Slot };

@@ -5,8 +5,8 @@ import { interruptedPick } from '@/device/picker';
 import { clearLeftovers } from '@/state/app/leftovers';
 import { preparePhoto, sweepPhotos } from '@/state/records/photos';
 import { onReminderTap, rescheduleReminders } from '@/state/records/reminders';
-import { hasDraft } from '@/state/view/drafts';
 import { revealReminder } from '@/state/view/today';
+import { hasUnsavedWork } from '@/state/view/unsavedWork';
 import type { ScreenProps } from './routes';
 
 type Navigation = ScreenProps<'Tabs'>['navigation'];
@@ -14,7 +14,7 @@ type Navigation = ScreenProps<'Tabs'>['navigation'];
 function answerReminderTaps(navigation: Navigation): () => void {
   return onReminderTap((slot) => {
     revealReminder(slot);
-    if (hasDraft()) navigation.navigate('TodayOverDraft');
+    if (hasUnsavedWork()) navigation.navigate('TodayOverWork');
     else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
   });
 }

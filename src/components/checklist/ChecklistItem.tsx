@@ -17,10 +17,10 @@ export function ChecklistItem(props: Props): ReactElement {
   const { view, day, slot, stepId, kind, type, name, products, done, standing } = props;
   const { index, last, mark } = props;
   const facts = [
-    ...products.map((product) => productWords(product, view === 'record')),
+    ...products.map((product) => productWords(product, view === 'dayDetail')),
     ...(standing === 'scheduled' ? [] : [copy.checklist[standing]]),
   ].join('\n');
-  const guided = view === 'plan' && mark === 'circle' && !facts && !formerName({ kind, name });
+  const guided = view === 'todayTab' && mark === 'circle' && !facts && !formerName({ kind, name });
   const hint = guided && kind ? starterSteps[kind].hint : undefined;
 
   return (

@@ -37,7 +37,7 @@ interface FootProps extends Place {
 
 /** "Tick all" stays once the routine is done, so that the card keeps its height. */
 function Foot({ view, day, slot, tickable, finished }: FootProps): ReactElement | null {
-  const guided = useHasGuide(slot) && view === 'plan';
+  const guided = useHasGuide(slot) && view === 'todayTab';
   if (!guided && !tickable) return null;
   return (
     <>

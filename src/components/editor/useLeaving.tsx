@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState, type ReactNode } from 'react';
 import { copy } from '@/copy';
 import type { Outcome } from '@/state/core/attempt';
-import { useHoldDraft } from '@/state/view/drafts';
+import { useUnsavedWork } from '@/state/view/unsavedWork';
 import { ConfirmSheet, type Question } from '../ConfirmSheet';
 
 export interface Removal extends Question {
@@ -24,7 +24,7 @@ export function useLeaving(dirty: boolean, removal?: Removal, onDiscard?: () => 
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const [deleting, setDeleting] = useState(false);
 
-  useHoldDraft(dirty);
+  useUnsavedWork(dirty);
   usePreventRemove(dirty || deleting, ({ data }) => {
     if (stage.current === 'done') navigation.dispatch(data.action);
     else if (deleting) setDeleting(false);

@@ -7,14 +7,14 @@ import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveBackup } from '@/state/app/backup';
 import { tellNextScreen } from '@/state/core/toast';
-import { useHoldDraft } from '@/state/view/drafts';
+import { useUnsavedWork } from '@/state/view/unsavedWork';
 import { toStep, Working } from './Working';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const running = useRef<AbortController>(null);
   const [step, setStep] = useState<number>();
   const [rescued, setRescued] = useState(false);
-  useHoldDraft(step !== undefined);
+  useUnsavedWork(step !== undefined);
   useEffect(() => () => running.current?.abort(), []);
 
   const save = async (): Promise<void> => {

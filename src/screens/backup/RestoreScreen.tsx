@@ -12,7 +12,7 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { abandonRestore, installBackup, useRestore } from '@/state/app/restore';
-import { useHoldDraft } from '@/state/view/drafts';
+import { useUnsavedWork } from '@/state/view/unsavedWork';
 import { toStep, Working } from './Working';
 
 function Holds({ date, counts }: { date: string; counts: string }): ReactElement {
@@ -29,7 +29,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     useShallow(({ now }) => (now.stage === 'checking' ? { ...now, part: toStep(now.part) } : now)),
   );
   const chooseAnother = useStartRestore();
-  useHoldDraft(now.stage !== 'refused');
+  useUnsavedWork(now.stage !== 'refused');
   useEffect(() => abandonRestore, []);
 
   return (

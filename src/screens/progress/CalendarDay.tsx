@@ -31,7 +31,7 @@ export function CalendarDay({ day, today, status, hasEntry }: Props): ReactEleme
       aria-label={name.filter(Boolean).join(', ')}
       style={[styles.day, isToday && styles.today]}
       onPress={() => {
-        pickDay('record', day);
+        pickDay('dayDetail', day);
         navigate('DayDetail');
       }}
     >

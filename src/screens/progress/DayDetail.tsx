@@ -32,7 +32,7 @@ function Entries({ day }: { day: Day }): ReactElement {
 }
 
 function DayRecord(): ReactElement {
-  const day = useShownDay('record');
+  const day = useShownDay('dayDetail');
   const tense = tenseOf(day, useToday());
   const { error, retry } = useMonthError(monthOf(day));
   return (
@@ -40,14 +40,14 @@ function DayRecord(): ReactElement {
       top={
         <Stack gap="sm">
           <BackButton />
-          <DayHeader view="record" />
+          <DayHeader view="dayDetail" />
         </Stack>
       }
     >
       {tense !== 'open' && <ReadOnlyLine tense={tense} />}
       <LoadFailed error={error} retry={retry} />
       {SLOTS.map((slot) => (
-        <RoutineSection key={slot} view="record" day={day} slot={slot} />
+        <RoutineSection key={slot} view="dayDetail" day={day} slot={slot} />
       ))}
       <Entries day={day} />
     </Screen>

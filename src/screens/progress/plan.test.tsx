@@ -46,8 +46,8 @@ test('every marker, count and Day detail is what the plan says', async () => {
   for (const n of DAYS) {
     goTo(date(n), n % 3 ? '23:30' : '00:30');
     if (n === SWAP) await use('Rich Balm');
-    pickDay('plan', null);
-    if (status(n) === 'all') await tickAll({ view: 'plan', day: date(n), slot: 'PM' });
+    pickDay('todayTab', null);
+    if (status(n) === 'all') await tickAll({ view: 'todayTab', day: date(n), slot: 'PM' });
     for (const item of await items(date(n), 'PM')) {
       if (!item.done && done(n).includes(item.name)) await tapOn(date(n), item.stepId, 'PM');
     }

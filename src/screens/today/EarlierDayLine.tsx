@@ -26,7 +26,7 @@ export function EarlierDayLine({ editable }: { editable: boolean }): ReactElemen
         kind="quiet"
         label={copy.today.backToToday}
         style={common.start}
-        onPress={() => pickDay('plan', null)}
+        onPress={() => pickDay('todayTab', null)}
       />
     </Line>
   );

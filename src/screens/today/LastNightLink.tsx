@@ -18,7 +18,7 @@ import { useCramped } from '@/theme/type';
 export function LastNightLink({ today }: { today: Day }): ReactElement | null {
   const styles = useStyles();
   const cramped = useCramped();
-  const lastNight = useChecklist(shiftDay(today, -1), 'PM', 'plan');
+  const lastNight = useChecklist(shiftDay(today, -1), 'PM', 'todayTab');
   if (!lastNight || stillOpen(lastNight.items).length === 0) return null;
   const hint = copy.today.pastMidnight(format.weekday(weekdayOf(today)));
   return (

@@ -28,15 +28,15 @@ function RoutinesLink({ slot }: { slot: Slot }): ReactElement {
   return <Button label={copy.checklist.toRoutines} onPress={open} />;
 }
 
-export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElement {
+export function TodayScreen({ overWork }: { overWork?: boolean }): ReactElement {
   const styles = useStyles();
   const cramped = useCramped();
   const today = useToday();
-  const day = useShownDay('plan');
+  const day = useShownDay('todayTab');
   const smallHours = useIsSmallHours();
   const { error, retry } = useMonthError(monthOf(day));
   const { scroll, measure } = useRevealSlot();
-  const linkFor = (slot: Slot): ReactNode => !overDraft && <RoutinesLink slot={slot} />;
+  const linkFor = (slot: Slot): ReactNode => !overWork && <RoutinesLink slot={slot} />;
   const earlier = day !== today;
 
   // It stays in view with the date, unless large text would leave the list no room.
@@ -50,9 +50,9 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
     <Frame
       top={
         <Stack gap="sm">
-          {overDraft && <BackButton />}
+          {overWork && <BackButton />}
           <Stack gap={earlier ? 'tiny' : 'md'} style={[styles.header, earlier && styles.earlier]}>
-            <DayHeader view="plan" />
+            <DayHeader view="todayTab" />
             {!cramped && aboutTheDay}
           </Stack>
         </Stack>
@@ -62,24 +62,24 @@ export function TodayScreen({ overDraft }: { overDraft?: boolean }): ReactElemen
         <Stack testID="above-PM" onLayout={(event) => measure('above', event)}>
           {cramped && aboutTheDay}
           <LoadFailed error={error} retry={retry} />
-          <RoutineSection view="plan" day={day} slot="AM" whenEmpty={linkFor('AM')} />
+          <RoutineSection view="todayTab" day={day} slot="AM" whenEmpty={linkFor('AM')} />
         </Stack>
         <RoutineSection
-          view="plan"
+          view="todayTab"
           day={day}
           slot="PM"
           whenEmpty={linkFor('PM')}
           onLayout={(event) => measure('PM', event)}
         />
-        {!overDraft && <AddButtons source="today" />}
+        {!overWork && <AddButtons source="today" />}
       </Scroll>
     </Frame>
   );
 }
 
 /** Today for a reminder that is tapped while an editor holds unsaved work. Back returns to it. */
-export function TodayOverDraft(): ReactElement {
-  return <TodayScreen overDraft />;
+export function TodayOverWork(): ReactElement {
+  return <TodayScreen overWork />;
 }
 
 const useStyles = themed((colors) => ({

@@ -9,8 +9,8 @@ import { withdraw } from '@/state/core/toast';
 
 /** The day that the user opened on Today and in Day detail, or null to follow the clock. */
 export const usePickedDay = createStore<Record<ChecklistView, Day | null>>(() => ({
-  plan: null,
-  record: null,
+  todayTab: null,
+  dayDetail: null,
 }));
 
 let touchedAt: Instant = instant();
@@ -23,7 +23,7 @@ export function useShownDay(view: ChecklistView): Day {
 /** Null or the current date follows the clock again. Only Day detail shows a later day. */
 export function pickDay(view: ChecklistView, day: Day | null): void {
   const { today } = syncClock();
-  const follows = day === null || day === today || (view === 'plan' && day > today);
+  const follows = day === null || day === today || (view === 'todayTab' && day > today);
   touchedAt = instant();
   // An offer to undo is about the day that is being left.
   withdraw(view);
@@ -33,7 +33,7 @@ export function pickDay(view: ChecklistView, day: Day | null): void {
 /** Goes back to today wherever a day that can be ticked is open. */
 export function leaveEditableDays(): void {
   const { today } = useClock.getState();
-  for (const view of ['plan', 'record'] as const) {
+  for (const view of ['todayTab', 'dayDetail'] as const) {
     const day = usePickedDay.getState()[view];
     if (day && isEditable(day, today)) usePickedDay.setState({ [view]: null });
   }

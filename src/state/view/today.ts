@@ -17,19 +17,19 @@ export const useReveal = createStore<{ slot: Slot; tappedAt?: number }>(() => ({
 
 /** Shows the current date at the routine of a tapped reminder. */
 export function revealReminder(slot: Slot): void {
-  pickDay('plan', null);
+  pickDay('todayTab', null);
   useReveal.setState({ slot, tappedAt: Date.now() }, true);
 }
 
 /** Shows the current date at the routine for this hour, unless a reminder was tapped `since`. */
 export function revealNow(since: number): void {
-  pickDay('plan', null);
+  pickDay('todayTab', null);
   const { tappedAt = 0 } = useReveal.getState();
   if (tappedAt <= since) useReveal.setState({ slot: slotForNow() }, true);
 }
 
 export function revealLastNight(): void {
-  pickDay('plan', shiftDay(useClock.getState().today, -1));
+  pickDay('todayTab', shiftDay(useClock.getState().today, -1));
   useReveal.setState({ slot: 'PM' }, true);
 }
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 let open = 0;
 
 /** Marks a screen as holding unfinished work, which nothing may close. */
-export function useHoldDraft(dirty: boolean): void {
+export function useUnsavedWork(dirty: boolean): void {
   useEffect(() => {
     if (!dirty) return;
     open += 1;
@@ -13,6 +13,6 @@ export function useHoldDraft(dirty: boolean): void {
   }, [dirty]);
 }
 
-export function hasDraft(): boolean {
+export function hasUnsavedWork(): boolean {
   return open > 0;
 }
