@@ -78,6 +78,8 @@ test('the tap that started the app is reported and cleared, and so are later one
 });
 
 test('a reminder shows while the app is in front', async () => {
+  expect(Notifications.setNotificationHandler).not.toHaveBeenCalled();
+  scheduler.showWhileInFront();
   const [handler] = Notifications.setNotificationHandler.mock.lastCall;
   expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
 });

@@ -19,17 +19,17 @@ async function createChannel(): Promise<void> {
   }).catch(logError);
 }
 
-// Without a handler, nothing shows while the app is in front.
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: true,
-    shouldSetBadge: false,
-  }),
-});
-
 export const scheduler: ReminderScheduler = {
+  showWhileInFront: () =>
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    }),
+
   async schedule(slot, time) {
     await createChannel();
     return Notifications.scheduleNotificationAsync({

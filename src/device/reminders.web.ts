@@ -3,6 +3,7 @@ import type { ReminderScheduler } from './reminderScheduler';
 
 /** A browser can ask for permission, but it cannot schedule a notification. */
 export const scheduler: ReminderScheduler = {
+  showWhileInFront: () => {},
   schedule: () => Promise.reject(new NeedsPhone()),
   cancel: async () => {},
   cancelAll: async () => {},

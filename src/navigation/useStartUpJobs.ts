@@ -4,7 +4,11 @@ import { logError } from '@/device/log';
 import { interruptedPick } from '@/device/picker';
 import { clearLeftovers } from '@/state/app/leftovers';
 import { preparePhoto, sweepPhotos } from '@/state/records/photos';
-import { onReminderTap, rescheduleReminders } from '@/state/records/reminders';
+import {
+  onReminderTap,
+  rescheduleReminders,
+  showRemindersWhileInFront,
+} from '@/state/records/reminders';
 import { revealReminder } from '@/state/view/today';
 import { hasUnsavedWork } from '@/state/view/unsavedWork';
 import type { ScreenProps } from './routes';
@@ -36,6 +40,7 @@ export function useStartUpJobs(navigation: Navigation): void {
     const jobs = [
       afterPaint,
       async () => void (stopListening = answerReminderTaps(navigation)),
+      async () => showRemindersWhileInFront(),
       clearLeftovers,
       () => reopenInterruptedPick(navigation),
       rescheduleReminders,

@@ -20,6 +20,7 @@ export const reminders = {
 };
 
 export const scheduler: ReminderScheduler = {
+  showWhileInFront: () => void reminders.calls.push('showWhileInFront'),
   async schedule(slot, time) {
     reminders.calls.push(`schedule ${slot} ${time}`);
     if (reminders.broken) throw new Error('Scheduling failed');

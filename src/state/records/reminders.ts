@@ -113,6 +113,10 @@ export function cancelAllReminders(): Promise<void> {
   return inTurn(() => scheduler.cancelAll());
 }
 
+export function showRemindersWhileInFront(): void {
+  scheduler.showWhileInFront();
+}
+
 export function onReminderTap(listener: (slot: Slot) => void): () => void {
   return scheduler.onTap(listener);
 }
