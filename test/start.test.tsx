@@ -119,6 +119,20 @@ test('days from before format 2 list no products, and later ones do', async () =
   expect(counts).toEqual([0, 1, 1]);
 });
 
+test.each([
+  ['right', jan(9)],
+  ['behind the journal', jan(6)],
+])('upgraded with a clock that is %s, version 1 days keep their steps', async (_name, today) => {
+  setClock(today);
+  await openApp();
+  goTo(jan(20));
+  const listed = async (day) => (await items(jan(day))).map((item) => item.name).join();
+  expect([await listed(6), await listed(7)]).toEqual([
+    'Cleanse,Serum,Moisturize,Sunscreen',
+    'Cleanse,Toner 🧴,Cream,Sunscreen',
+  ]);
+});
+
 test('version 1 ticks that were made as today before the onboarding date get their markers', async () => {
   sqlite.rows(`UPDATE settings SET onboardedOn = '2028-01-04';
     UPDATE routines SET createdAt = '2028-01-04T08:00:00.000Z'`);

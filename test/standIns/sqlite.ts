@@ -46,6 +46,14 @@ export const sqlite = {
     );
   },
 
+  /** Holds every statement that matches, until the function that it returns is called. */
+  hold(pattern = /./) {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    sqlite.before = (source) => pattern.test(source) && held;
+    return release;
+  },
+
   /** Fails every statement that matches, until `before` is cleared. */
   fail(pattern) {
     sqlite.before = (source) => {

@@ -90,14 +90,26 @@ test('check 6: 6 days ago can be ticked, and 7 or 8 days ago cannot', async () =
 
 test('a tick shows before it is saved, and rapid taps end as the screen shows', async () => {
   await onboard();
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  sqlite.before = () => held;
+  const release = sqlite.hold();
   await tick(...Array(5).fill('Cleanse, AM'), 'Sunscreen, AM', 'Sunscreen, AM');
   expect([shows('1 of 3 done'), ticks()]).toEqual([true, []]);
   await run(release);
   expect([shows('1 of 3 done'), ticks()]).toEqual([true, ['2027-01-04 Cleanse']]);
 });
+
+test.each(['AM', 'PM'])(
+  'an %s tick shows at once, and at every stage of its save',
+  async (slot) => {
+    await onboard('Basic', 'Basic');
+    const rows = jest.spyOn(line, 'StepLine');
+    const held = [];
+    sqlite.before = () => new Promise((resolve) => held.push(resolve));
+    await tick(`Cleanse, ${slot}`);
+    do expect(get('checkbox', `Cleanse, ${slot}`)).toBeChecked();
+    while (held.length > 0 && !(await run(held.shift())));
+    expect([ticks().length, rows.mock.calls.every(([props]) => props.done)]).toEqual([1, true]);
+  },
+);
 
 test('a tick goes back with a toast, even if the day cannot be read again', async () => {
   await onboard();

@@ -246,6 +246,17 @@ describe('a wrong clock', () => {
     expect([await count(jan(7)), await marker(jan(7))]).toEqual(['4 of 4', 'full']);
   });
 
+  test('in 2028, an edit holds for a day that was ticked before it, and is ticked again', async () => {
+    await begin();
+    await tap(jan(4), 'Cleanse');
+    goTo('2028-01-06');
+    await addStep('Toner');
+    goTo(jan(4));
+    await tap(jan(4), 'Moisturize');
+    goTo(jan(20));
+    expect(await count(jan(4))).toBe('2 of 4');
+  });
+
   test('in 2028 at onboarding, the days that are ticked as today have markers', async () => {
     goTo('2028-01-04');
     await begin();
