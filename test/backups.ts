@@ -1,6 +1,6 @@
 import { unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
-import { press, tab } from './screens';
+import { choose, onboard, press, savePhoto, tab, tick, writeNote } from './screens';
 import { media } from './standIns/media';
 import { sqlite } from './standIns/sqlite';
 
@@ -31,6 +31,26 @@ export async function pickBackup(bytes) {
 export async function restore(bytes) {
   await pickBackup(bytes);
   await press('Replace everything');
+}
+
+export async function live() {
+  await onboard();
+  await tick('Cleanse, AM');
+  await writeNote('Kept note');
+  await savePhoto('Kept photo');
+}
+
+/** A backup, the journal that it holds, and the journal one photo later. It ends in Settings. */
+export async function backUpAndCarryOn() {
+  await live();
+  await tab('Settings');
+  await choose('switch', 'AM reminder');
+  const zip = await saveBackup();
+  const saved = journal();
+  await tab('Today');
+  await savePhoto('Later photo');
+  await tab('Settings');
+  return { zip, saved, current: journal() };
 }
 
 const MANIFEST = 'skincare-journal.json';

@@ -2,7 +2,8 @@
 const android = require('./configFor')('android', [
   'src/components/Guarded.test.tsx',
   'src/device/reminders.test.ts',
-  'src/screens/{backup,photos,settings}/*.test.tsx',
+  'src/screens/backup/backup.test.tsx',
+  'src/screens/{photos,settings}/*.test.tsx',
   'test/phone.test.tsx',
 ]);
 
