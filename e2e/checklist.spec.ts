@@ -55,7 +55,8 @@ test.describe('history tells the truth', () => {
     await app.tab('Today');
     await expect(app.text('0 of 4 done')).toBeVisible();
     await app.press('Previous day');
-    await app.tap(app.step('Toner, AM, Added later'));
+    await app.press('Other steps, AM');
+    await app.tap(app.step('Toner, AM'));
     await expect(app.text('4 of 4 done')).toBeVisible();
     await app.press('Previous day');
     await expect(app.text('3 of 3 done')).toBeVisible();

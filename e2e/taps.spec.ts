@@ -7,7 +7,7 @@ import { tour } from './support/tour';
 
 /** Their second tap is their own action again, which the test of fast taps covers. */
 const REPEATS =
-  /^((Previous|Next) (day|month)|(More|Fewer|Clear) days|Move (up|down)|Steps this month|Choose month|Flip camera|Dry)/;
+  /^((Previous|Next) (day|month)|(More|Fewer|Clear) days|Move (up|down)|Steps this month|Other steps|Choose month|Flip camera|Dry)/;
 
 /** One name for all the controls of a kind. */
 const kindOf = (name: string) =>

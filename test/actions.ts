@@ -42,12 +42,14 @@ export const history = async (day) =>
 export const items = async (day, slot = 'AM') =>
   itemsOn(await history(day), day).filter((item) => item.slot === slot);
 
+export const due = async (day, slot?) => (await items(day, slot)).filter((item) => item.scheduled);
+
 export const marker = async (day) => statusOn(await history(day), day);
 
 /** Opens the day as Day detail does, and taps a step. */
 export function tapOn(day, stepId, slot = 'AM') {
   pickDay('dayDetail', day);
-  return tapStep({ view: 'dayDetail', day, slot }, stepId);
+  return tapStep({ view: 'dayDetail', day, slot }, { stepId });
 }
 
 export async function tap(day, ...stepNames) {
@@ -56,7 +58,7 @@ export async function tap(day, ...stepNames) {
   }
 }
 
-export const tapAll = async (day) => tap(day, ...(await items(day)).map((item) => item.name));
+export const tapAll = async (day) => tap(day, ...(await due(day)).map((item) => item.name));
 
 export async function count(day) {
   const { done, total } = tally(await items(day));
@@ -64,13 +66,13 @@ export async function count(day) {
 }
 
 export function addStep(name, values = {}, slot = 'AM') {
-  const fresh = { activeDays: WEEKDAYS, rhythm: null, kind: null, productIds: [] };
+  const fresh = { activeDays: WEEKDAYS, rhythm: null, paused: false, kind: null, productIds: [] };
   return saveStep(slot, { name, ...fresh, place: stepsOf(slot).length, ...values });
 }
 
 export function editStep(name, values, slot = 'AM') {
-  const { id, activeDays, rhythm, kind, products } = step(name, slot);
-  const saved = { name, activeDays, rhythm, kind, productIds: products.map((p) => p.id) };
+  const { id, activeDays, rhythm, paused, kind, products } = step(name, slot);
+  const saved = { name, activeDays, rhythm, paused, kind, productIds: products.map((p) => p.id) };
   return saveStep(slot, { ...saved, place: names(slot).indexOf(name), ...values }, id);
 }
 

@@ -102,7 +102,7 @@ async function days(app: App, stop: Stop) {
   for (const ticks of [2, 'all', 1, 'all', 'all']) {
     for (const slot of ticks === 'all' ? ['AM', 'PM'] : []) {
       await app.press(`Tick all, ${slot}`);
-      await expect(app.text(new RegExp(`^Ticked . ${slot} steps`))).toBeVisible();
+      await expect(app.text(new RegExp(`^${slot} routine: . steps ticked`))).toBeVisible();
     }
     for (let i = 0; i < ticks; i++) await app.tap(app.page.getByRole('checkbox').nth(i));
     await app.press('Previous day');
@@ -113,6 +113,11 @@ async function days(app: App, stop: Stop) {
   await stop('today-read-only');
   await app.press('Back to today');
   await stop('today');
+  await app.press('Previous day');
+  await app.press('Other steps, PM');
+  await app.tap(app.step('Retinoid, PM'));
+  await stop('other-steps');
+  await app.press('Back to today');
   await app.press('Tick all, PM');
   await expect(app.button('Undo')).toBeVisible();
   await app.press('Undo');

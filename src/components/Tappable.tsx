@@ -20,7 +20,8 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: large enough for a thumb, and it shows the press. */
 export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactElement {
   const lessMotion = useLessMotion();
-  const press = useMeantPress(onPress, rest['aria-label']);
+  // A button that changes its name is another control. A checkbox only says how it stands.
+  const press = useMeantPress(onPress, role === 'checkbox' ? '' : rest['aria-label']);
 
   // react-native-web answers the space bar only on buttons.
   const onKeyDown = (event: KeyboardEvent): void => {

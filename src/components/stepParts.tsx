@@ -37,7 +37,7 @@ export function StepTile({ type, bare }: TileProps): ReactElement {
 
 interface RailProps {
   index: number;
-  last: boolean;
+  last?: boolean;
   done?: boolean;
 }
 

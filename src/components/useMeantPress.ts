@@ -21,7 +21,6 @@ export function useMeantPress(
   onPress: () => void,
   name = '',
 ): (event?: GestureResponderEvent) => void {
-  // A control that changes its name is another control.
   const control = useId() + name;
   return (event) => {
     if (!isMeant(control, event)) return;

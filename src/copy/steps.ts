@@ -2,13 +2,15 @@ import { shiftDay } from '@/domain/dates';
 import { WEEKDAYS, type Day, type ProductLabel, type Step } from '@/domain/records';
 import { nextDue } from '@/domain/repeats';
 import { nameKey } from '@/domain/text';
+import { copy } from '.';
 import { format } from './format';
 import { starterSteps } from './starters';
 
 export const everyFewDays = (days: number): string => `Every ${days} days`;
 
 /** When a step repeats, unless that is every day. */
-export function repeatLine({ activeDays, rhythm }: Step, today: Day): string | undefined {
+export function repeatLine({ activeDays, rhythm, paused }: Step, today: Day): string | undefined {
+  if (paused) return copy.step.paused;
   if (rhythm) {
     const next = nextDue(rhythm, today);
     const near = { [today]: 'today', [shiftDay(today, 1)]: 'tomorrow' }[next];

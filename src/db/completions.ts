@@ -1,19 +1,14 @@
-import type { MonthRecords, SavedTick } from '@/domain/history';
+import type { MonthRecords } from '@/domain/history';
 import type { Day, Tick } from '@/domain/records';
-import type { Sql, Stored } from './sql';
+import type { Sql } from './sql';
 
 export async function readTicks(sql: Sql, first: Day, last: Day): Promise<MonthRecords['ticks']> {
-  const rows = await sql.getAllAsync<Stored<Omit<SavedTick, 'done'>>>(
-    `SELECT c.stepId, c.date, c.slot, c.stepNameSnapshot AS name, c.addedLater,
-       coalesce(s.kind, (SELECT p.type FROM step_products sp JOIN products p ON p.id = sp.productId
-         WHERE sp.stepId = s.id ORDER BY sp.position LIMIT 1)) AS type
-     FROM completions c JOIN steps s ON s.id = c.stepId WHERE c.date BETWEEN ? AND ?`,
+  const rows = await sql.getAllAsync<Tick>(
+    'SELECT stepId, date, slot, stepNameSnapshot AS name FROM completions WHERE date BETWEEN ? AND ?',
     [first, last],
   );
-  const ticks: Record<Day, SavedTick[]> = {};
-  for (const row of rows) {
-    (ticks[row.date] ??= []).push({ ...row, addedLater: !!row.addedLater, done: true });
-  }
+  const ticks: Record<Day, Tick[]> = {};
+  for (const row of rows) (ticks[row.date] ??= []).push(row);
   return ticks;
 }
 
@@ -39,9 +34,9 @@ export async function writeTicks(
   now: string,
 ): Promise<void> {
   await sql.runAsync(
-    `INSERT INTO completions (id, stepId, stepNameSnapshot, slot, date, completedAt, addedLater)
+    `INSERT INTO completions (id, stepId, stepNameSnapshot, slot, date, completedAt)
      SELECT value ->> 'id', value ->> 'stepId', value ->> 'name', value ->> 'slot',
-       value ->> 'date', ?, value ->> 'addedLater'
+       value ->> 'date', ?
      FROM json_each(?) WHERE TRUE ON CONFLICT (stepId, date) DO NOTHING`,
     [now, JSON.stringify(ticks)],
   );

@@ -11,8 +11,9 @@ const NEWEST_VERSION = '(SELECT max(id) FROM versions)';
 export async function recordVersion(sql: Sql, today: Day): Promise<void> {
   await sql.execAsync(`
     INSERT INTO versions DEFAULT VALUES;
-    INSERT INTO version_steps (version, stepId, name, kind, position, activeDays, rhythm, products)
-      SELECT ${NEWEST_VERSION}, id, name, kind, position, activeDays, rhythm, products
+    INSERT INTO version_steps
+      (version, stepId, name, kind, position, activeDays, rhythm, paused, products)
+      SELECT ${NEWEST_VERSION}, id, name, kind, position, activeDays, rhythm, paused, products
       FROM (${CURRENT_STEPS} WHERE NOT s.archived);`);
   await sql.runAsync(
     `INSERT INTO days (date, version) VALUES (?, ${NEWEST_VERSION})
@@ -48,7 +49,7 @@ export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
     sql.getAllAsync<Stored<RecordedDay> & { date: Day }>(`${DAYS_IN_FORCE} ORDER BY date`, range),
     sql.getAllAsync<StoredStep & { version: number }>(
       `SELECT v.version, s.id, r.slot, v.name, v.kind, v.position, v.activeDays, v.rhythm,
-         0 AS archived, v.products
+         v.paused, 0 AS archived, v.products
        FROM version_steps v JOIN steps s ON s.id = v.stepId JOIN routines r ON r.id = s.routineId
        WHERE v.version IN (SELECT version FROM (${DAYS_IN_FORCE})) ORDER BY r.slot, v.position`,
       range,

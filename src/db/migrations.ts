@@ -1,12 +1,13 @@
 import type { Day } from '@/domain/records';
 import { toFormat1 } from './formats/format1';
 import { toFormat2 } from './formats/format2';
+import { toFormat3 } from './formats/format3';
 import type { Sql } from './sql';
 
 type Migration = (sql: Sql, today: Day) => Promise<void>;
 
 /** Entry n takes format version n to n + 1. A released entry never changes. */
-export const MIGRATIONS: readonly Migration[] = [toFormat1, toFormat2];
+export const MIGRATIONS: readonly Migration[] = [toFormat1, toFormat2, toFormat3];
 
 export class NewerFormat extends Error {}
 

@@ -5,6 +5,7 @@ import type { Sql, SqlValue } from './sql';
 export interface StoredStep extends Pick<Step, 'id' | 'slot' | 'name' | 'kind' | 'position'> {
   activeDays: string;
   rhythm: string | null;
+  paused: number;
   archived: number;
   products: string;
 }
@@ -14,6 +15,7 @@ export function parseStep(row: StoredStep): Step {
     ...row,
     activeDays: JSON.parse(row.activeDays),
     rhythm: row.rhythm ? JSON.parse(row.rhythm) : null,
+    paused: !!row.paused,
     archived: !!row.archived,
     products: JSON.parse(row.products),
   };
@@ -21,7 +23,7 @@ export function parseStep(row: StoredStep): Step {
 
 /** The steps as they stand now, in the shape of `StoredStep`. */
 export const CURRENT_STEPS = `
-  SELECT s.id, r.slot, s.name, s.kind, s.position, s.activeDays, s.rhythm, s.archived,
+  SELECT s.id, r.slot, s.name, s.kind, s.position, s.activeDays, s.rhythm, s.paused, s.archived,
     (SELECT json_group_array(json_object('id', p.id, 'name', p.name, 'brand', p.brand,
         'type', p.type, 'hasNamesake', json(iif(
           (SELECT count(*) FROM products WHERE nameKey = p.nameKey) > 1, 'true', 'false')))
@@ -55,14 +57,15 @@ export function readStepsWith(sql: Sql, productId: string): Promise<Step[]> {
 /** Saves a whole routine in this order, apart from its steps' products. */
 export async function writeSteps(sql: Sql, steps: readonly Step[], now: string): Promise<void> {
   await sql.runAsync(
-    `INSERT INTO steps (id, routineId, name, kind, position, activeDays, rhythm, archived, createdAt)
+    `INSERT INTO steps
+       (id, routineId, name, kind, position, activeDays, rhythm, paused, archived, createdAt)
      SELECT value ->> 'id', (SELECT id FROM routines WHERE slot = value ->> 'slot'),
        value ->> 'name', value ->> 'kind', key, value ->> 'activeDays', value ->> 'rhythm',
-       value ->> 'archived', ?
+       value ->> 'paused', value ->> 'archived', ?
      FROM json_each(?) WHERE TRUE
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, kind = excluded.kind,
        position = excluded.position, activeDays = excluded.activeDays, rhythm = excluded.rhythm,
-       archived = excluded.archived`,
+       paused = excluded.paused, archived = excluded.archived`,
     [now, JSON.stringify(steps)],
   );
 }

@@ -15,7 +15,10 @@ export function tenseOf(day: Day, today: Day): Tense {
 
 /** One routine on one day, as it is shown. */
 export interface Checklist {
+  /** The scheduled steps. On a day that cannot be changed, its extras follow them. */
   items: DayItem[];
+  /** What else can be ticked. */
+  others: DayItem[];
   count: Tally;
   /** False if the routine had no steps at all, rather than none on this day. */
   hasSteps: boolean;
@@ -32,20 +35,26 @@ export function checklistOn(
 ): Checklist {
   const { today, onboardedOn } = history;
   const wholeDay = itemsOn(history, day);
-  const items = wholeDay.filter((item) => item.slot === slot);
-  const underCurrentName = view === 'todayTab' && day === today;
+  const tense = tenseOf(day, today);
+  const inSlot = wholeDay.filter((item) => item.slot === slot);
+  const listed =
+    view === 'todayTab' && day === today
+      ? inSlot.filter(
+          (item) => item.scheduled || history.steps.some(({ id }) => id === item.stepId),
+        )
+      : inSlot.map((item) => ({ ...item, name: item.tickedAs }));
+  const isOther = (item: DayItem): boolean => tense === 'open' && !item.scheduled;
   return {
-    items: items
-      .filter((item) => view === 'dayDetail' || item.standing !== 'dropped')
-      .map((item) => (underCurrentName ? item : { ...item, name: item.tickedAs })),
-    count: tally(items),
-    hasSteps: routineOn(history, day).some((step) => step.slot === slot),
+    items: listed.filter((item) => !isOther(item)),
+    others: listed.filter(isOther),
+    count: tally(listed),
+    hasSteps: listed.length > 0 || routineOn(history, day).some((step) => step.slot === slot),
     beforeStart: day < onboardedOn && day < today && !wholeDay.some((item) => item.done),
-    tense: tenseOf(day, today),
+    tense,
   };
 }
 
 /** The steps that the day scheduled and that are still to do. */
 export function stillOpen(items: readonly DayItem[]): DayItem[] {
-  return items.filter((item) => item.standing === 'scheduled' && !item.done);
+  return items.filter((item) => item.scheduled && !item.done);
 }

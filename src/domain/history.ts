@@ -3,7 +3,7 @@
 import { isEditable } from './dates';
 import type { Day, ProductLabel, ProductType, Step, Tick } from './records';
 import { isDue } from './repeats';
-import { typeOf } from './steps';
+import { blankStep, typeOf } from './steps';
 import { nameKey } from './text';
 
 export interface RecordedDay {
@@ -16,12 +16,9 @@ export interface MonthRecords {
   /** In date order: the month's recorded days, the last one before them, and the onboarding day. */
   days: Readonly<Record<Day, RecordedDay>>;
   versions: Readonly<Record<number, readonly Step[]>>;
-  ticks: Partial<Record<Day, readonly SavedTick[]>>;
+  ticks: Partial<Record<Day, readonly Tick[]>>;
   firstTickOn: Day | null;
 }
-
-/** With the type of its step, for a day whose routine does not hold that step. */
-export type SavedTick = Tick & { type: ProductType | null };
 
 export interface History extends MonthRecords {
   today: Day;
@@ -30,17 +27,15 @@ export interface History extends MonthRecords {
   steps: readonly Step[];
 }
 
-/** `dropped`: ticked, then deleted or taken off this day on the same day. */
-export type Standing = 'scheduled' | 'addedLater' | 'dropped';
-
-export interface DayItem extends Pick<Step, 'slot' | 'kind' | 'name'> {
+export interface DayItem extends Pick<Step, 'slot' | 'kind' | 'name' | 'paused'> {
   stepId: string;
   type: ProductType | null;
   /** The name under which it was ticked, else `name`. */
   tickedAs: string;
   products: readonly ProductLabel[];
   done: boolean;
-  standing: Standing;
+  /** False for the routine's other steps. One of those that is ticked is an extra. */
+  scheduled: boolean;
 }
 
 export type DayStatus = 'full' | 'partial' | 'none' | 'unscheduled';
@@ -65,76 +60,59 @@ export function routineOn(history: History, day: Day): readonly Step[] {
   return version === undefined ? history.steps : (history.versions[version] ?? []);
 }
 
-/** The current steps that an earlier day can still take: it lacked them, and they would be due. */
-function addedSince(history: History, day: Day, routine: readonly Step[]): Step[] {
-  if (!isEditable(day, history.today)) return [];
-  return history.steps.filter(
-    (step) => !routine.some(({ id }) => id === step.id) && isDue(step, day),
-  );
-}
-
 const sameName = (a: Step, b: Step): boolean =>
   a.slot === b.slot && nameKey(a.name) === nameKey(b.name);
 
-/** Each offered step goes before the listed step that follows it in the current routines. */
-function merged(scheduled: Step[], offered: Step[], current: readonly Step[]): Step[] {
-  const list = [...scheduled];
-  let place = list.length;
-  for (const step of [...current].reverse()) {
-    const listedAt = list.findIndex(({ id }) => id === step.id);
-    if (offered.includes(step)) list.splice(place, 0, step);
-    else if (listedAt >= 0) place = listedAt;
-  }
-  return list;
+const withId = (steps: readonly Step[], id: string): Step | undefined =>
+  steps.find((step) => step.id === id);
+
+/**
+ * The steps that a day did not schedule: those that were ticked, and while it can be changed, all
+ * the current ones. They are as they stood on that day. One that it lacked has no products.
+ */
+function otherSteps(history: History, day: Day, due: Step[], ticks: readonly Tick[]): Step[] {
+  const routine = routineOn(history, day);
+  const current = isEditable(day, history.today) ? history.steps : [];
+  const onlyTicked = ticks
+    .filter(({ stepId }) => !withId(due, stepId) && !withId(current, stepId))
+    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .map(({ stepId, slot, name }) => blankStep(stepId, slot, name, null));
+  const others = [...current.filter(({ id }) => !withId(due, id)), ...onlyTicked].map(
+    (step) => withId(routine, step.id) ?? { ...step, paused: false, products: [] },
+  );
+  const extras = others.filter(({ id }) => ticks.some(({ stepId }) => stepId === id));
+  return others.filter(
+    (step, index) =>
+      extras.includes(step) ||
+      ![...due, ...extras, ...others.slice(0, index)].some((listed) => sameName(step, listed)),
+  );
 }
 
-/** The one answer to "which steps belong to this day?" */
+/** The one answer to "which steps belong to this day?" The scheduled ones come first. */
 export function itemsOn(history: History, day: Day): DayItem[] {
-  const { today } = history;
-  const shownTicks = day > today ? [] : (history.ticks[day] ?? []);
-  const ticks = new Map(shownTicks.map((tick) => [tick.stepId, tick]));
-  const routine = routineOn(history, day);
-  const scheduled = routine.filter((step) => isDue(step, day));
-  const offered = addedSince(history, day, routine).filter(
-    (step) => ticks.has(step.id) || !scheduled.some((other) => sameName(step, other)),
-  );
-
-  /** How a step stands that the day did not schedule. */
-  const standingOf = (tick?: Tick): Standing =>
-    !tick || (tick.addedLater && day < today) ? 'addedLater' : 'dropped';
-
-  const listed = merged(scheduled, offered, history.steps).map((step): DayItem => {
-    const { id: stepId, slot, kind, name } = step;
-    const tick = ticks.get(stepId);
-    const wasScheduled = scheduled.includes(step);
+  const ticks = day > history.today ? [] : (history.ticks[day] ?? []);
+  const due = routineOn(history, day).filter((step) => isDue(step, day));
+  return [...due, ...otherSteps(history, day, due, ticks)].map((step, index) => {
+    const { id: stepId, slot, kind, name, paused, products } = step;
+    const tick = ticks.find((other) => other.stepId === stepId);
     return {
-      ...{ stepId, slot, kind, name },
+      stepId,
+      slot,
+      kind,
+      name,
+      paused,
+      products,
       type: typeOf(step),
-      tickedAs: tick?.done ? tick.name : name,
-      products: wasScheduled ? step.products : [],
-      done: tick?.done ?? false,
-      standing: wasScheduled ? 'scheduled' : standingOf(tick),
+      tickedAs: tick?.name ?? name,
+      done: !!tick,
+      scheduled: index < due.length,
     };
   });
-
-  const onlyTicked = [...ticks.values()]
-    .filter((tick) => !listed.some((item) => item.stepId === tick.stepId))
-    .sort((a, b) => (a.name < b.name ? -1 : 1))
-    .map((tick): DayItem => {
-      const { stepId, slot, type, name, done } = tick;
-      const products = routine.find(({ id }) => id === stepId)?.products ?? [];
-      const standing = standingOf(tick);
-      return { stepId, slot, kind: null, type, name, tickedAs: name, products, done, standing };
-    });
-
-  return [...listed, ...onlyTicked];
 }
 
-/** "x of y done". A step added later counts only while it is ticked. */
+/** "x of y done". A step that the day did not schedule counts only while it is ticked. */
 export function tally(items: readonly DayItem[]): Tally {
-  const counted = items.filter(
-    ({ standing, done }) => standing === 'scheduled' || (standing === 'addedLater' && done),
-  );
+  const counted = items.filter(({ scheduled, done }) => scheduled || done);
   return { done: counted.filter((item) => item.done).length, total: counted.length };
 }
 
@@ -147,9 +125,8 @@ export function statusOn(history: History, day: Day): DayStatus | null {
   const { firstTickOn, onboardedOn, today, days, ticks } = history;
   const begun = day >= onboardedOn || (days[day]?.tickedAsToday && ticks[day]);
   if (!begun || !firstTickOn || day < firstTickOn || day > today) return null;
-  const items = itemsOn(history, day);
-  const count = tally(items);
+  const count = tally(itemsOn(history, day));
   if (count.total === 0) return 'unscheduled';
   if (isComplete(count)) return 'full';
-  return items.some((item) => item.done) ? 'partial' : 'none';
+  return count.done > 0 ? 'partial' : 'none';
 }

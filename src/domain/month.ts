@@ -23,8 +23,8 @@ export function stepCounts(history: History, month: Month): StepCount[] {
   const counts = new Map<string, StepCount>();
   for (const day of daysOf(month)) {
     const begun = day >= history.onboardedOn || day === history.today;
-    for (const { stepId, slot, name, done, standing } of itemsOn(history, day)) {
-      if (!done && !(begun && standing === 'scheduled')) continue;
+    for (const { stepId, slot, name, done, scheduled } of itemsOn(history, day)) {
+      if (!done && !(begun && scheduled)) continue;
       const days = (counts.get(stepId)?.days ?? 0) + Number(done);
       counts.set(stepId, { stepId, slot, name, days });
     }

@@ -75,6 +75,8 @@ export interface Step {
   activeDays: readonly number[];
   /** With a rhythm, `activeDays` is all seven. */
   rhythm: Rhythm | null;
+  /** Scheduled on no day. Its rhythm runs on meanwhile. */
+  paused: boolean;
   archived: boolean;
   products: readonly ProductLabel[];
 }
@@ -85,10 +87,6 @@ export interface Tick {
   slot: Slot;
   /** The step's name when it was ticked. */
   name: string;
-  /** The step joined the routine after this date, so the tick is what puts it on the day. */
-  addedLater: boolean;
-  /** False only in memory: an unticked step stays listed, so that a slip can be undone. */
-  done: boolean;
 }
 
 export interface Note {

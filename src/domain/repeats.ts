@@ -3,10 +3,8 @@ import type { Day, Rhythm, Step } from './records';
 
 export const RHYTHM_DAYS = { fewest: 2, most: 30 } as const;
 
-export function isDue(
-  { activeDays, rhythm }: Pick<Step, 'activeDays' | 'rhythm'>,
-  day: Day,
-): boolean {
+export function isDue({ activeDays, rhythm, paused }: Step, day: Day): boolean {
+  if (paused) return false;
   if (!rhythm) return activeDays.includes(weekdayOf(day));
   return day >= rhythm.from && daysApart(rhythm.from, day) % rhythm.days === 0;
 }

@@ -6,7 +6,7 @@ export function typeOf({ kind, products }: Step): ProductType | null {
 }
 
 export function blankStep(id: string, slot: Slot, name: string, kind: StepKind | null): Step {
-  const repeat = { activeDays: WEEKDAYS, rhythm: null };
+  const repeat = { activeDays: WEEKDAYS, rhythm: null, paused: false };
   return { id, slot, name, kind, ...repeat, position: 0, archived: false, products: [] };
 }
 

@@ -20,7 +20,10 @@ export const TEXT_RULES = {
   caption: { max: 200, tidy: tidyText },
 } satisfies Record<string, TextRule>;
 
-export interface StepDraft extends Pick<Step, 'name' | 'activeDays' | 'rhythm' | 'kind'> {
+export interface StepDraft extends Pick<
+  Step,
+  'name' | 'activeDays' | 'rhythm' | 'paused' | 'kind'
+> {
   productIds: readonly string[];
   /** How many of the routine's other steps come before it. */
   place: number;

@@ -33,8 +33,8 @@ export const size = {
   pickerList: 340,
   entryDot: 5,
   photoPreview: 300,
-  /** Widths of text: a fact's label and the screen that its table needs, and the most for a hint and a headline. */
-  line: { factLabel: 72, factTable: 350, hint: 260, headline: 300 },
+  /** Widths of text: a step's tag, a fact's label and the screen that its table needs, and the most for a hint and a headline. */
+  line: { tag: 60, factLabel: 72, factTable: 350, hint: 260, headline: 300 },
   /** Keeps a phone's proportions on a tablet and in a desktop browser. */
   page: 560,
 } as const;

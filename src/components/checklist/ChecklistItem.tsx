@@ -8,31 +8,31 @@ import { Tappable } from '../Tappable';
 import { StepLine, type Mark } from './StepLine';
 
 interface Props extends Place, DayItem {
-  index: number;
-  last: boolean;
+  /** Its place on the rail that joins the scheduled steps. */
+  index?: number;
+  last?: boolean;
   mark: Mark;
 }
 
 export function ChecklistItem(props: Props): ReactElement {
-  const { view, day, slot, stepId, kind, type, name, products, done, standing } = props;
+  const { view, day, slot, stepId, kind, type, name, products, done, scheduled, paused } = props;
   const { index, last, mark } = props;
-  const facts = [
-    ...products.map((product) => productWords(product, view === 'dayDetail')),
-    ...(standing === 'scheduled' ? [] : [copy.checklist[standing]]),
-  ].join('\n');
-  const guided = view === 'todayTab' && mark === 'circle' && !facts && !formerName({ kind, name });
-  const hint = guided && kind ? starterSteps[kind].hint : undefined;
+  const facts = products.map((product) => productWords(product, view === 'dayDetail')).join('\n');
+  const unscheduledAs = done ? copy.checklist.extra : paused ? copy.step.paused : '';
+  const tag = scheduled ? undefined : unscheduledAs;
+  const guided = view === 'todayTab' && mark === 'circle' && scheduled && !facts;
+  const hint = guided && kind && !formerName({ kind, name }) ? starterSteps[kind].hint : undefined;
 
   return (
     <Tappable
       role="checkbox"
-      aria-label={[name, slot, ...facts.split('\n')].filter(Boolean).join(', ')}
+      aria-label={[name, slot, ...facts.split('\n'), tag].filter(Boolean).join(', ')}
       accessibilityHint={hint}
       aria-checked={done}
       disabled={mark !== 'circle'}
-      onPress={() => void tapStep({ view, day, slot }, stepId)}
+      onPress={() => void tapStep({ view, day, slot }, { stepId, name })}
     >
-      <StepLine {...{ index, last, type, name, done, mark }} details={hint ?? facts} />
+      <StepLine {...{ index, last, type, name, tag, done, mark }} details={hint ?? facts} />
     </Tappable>
   );
 }

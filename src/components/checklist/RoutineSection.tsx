@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { copy } from '@/copy';
 import { stillOpen } from '@/domain/checklist';
 import { isComplete, type Tally } from '@/domain/history';
@@ -14,17 +14,21 @@ import { Icon } from '../Icon';
 import { Card, common, Divider, Row, Stack } from '../layout';
 import { SlotHeading } from '../stepParts';
 import { Text } from '../Text';
+import { webOnly } from '../webOnly';
 import { ChecklistItem } from './ChecklistItem';
+import { OtherSteps } from './OtherSteps';
 import { listCard } from './StepLine';
 
+/** With nothing to count it keeps its line, which the tick of an extra will fill. */
 function Count({ done, total, beforeStart }: Tally & { beforeStart: boolean }): ReactElement {
   const complete = isComplete({ done, total });
-  const text = beforeStart ? copy.checklist.beforeStart : copy.checklist.tally(done, total);
+  const words = beforeStart ? copy.checklist.beforeStart : copy.checklist.tally(done, total);
+  const text = total > 0 ? words : undefined;
   return (
     <Row gap="xs" {...useAnnouncement(text)}>
       {complete && <Icon name="checkmark-circle" size="small" tone="done" />}
       <Text variant="smallStrong" tone={complete ? 'done' : 'secondary'}>
-        {text}
+        {text ?? '\u00a0'}
       </Text>
     </Row>
   );
@@ -35,7 +39,7 @@ interface FootProps extends Place {
   finished: boolean;
 }
 
-/** "Tick all" stays once the routine is done, so that the card keeps its height. */
+/** Once the routine is done, "Tick all" leaves its room behind, so that the card keeps its height. */
 function Foot({ view, day, slot, tickable, finished }: FootProps): ReactElement | null {
   const guided = useHasGuide(slot) && view === 'todayTab';
   if (!guided && !tickable) return null;
@@ -45,15 +49,16 @@ function Foot({ view, day, slot, tickable, finished }: FootProps): ReactElement 
       <Row wrap style={styles.foot}>
         {guided && <GuideLink slot={slot} />}
         {tickable && (
-          <Button
-            kind="quiet"
-            icon="checkmark-done"
-            label={copy.checklist.tickAll}
-            aria-label={`${copy.checklist.tickAll}, ${slot}`}
-            disabled={finished}
-            style={common.atEnd}
-            onPress={() => void tickAll({ view, day, slot })}
-          />
+          <View aria-hidden={finished} style={[common.atEnd, finished && styles.gone]}>
+            <Button
+              kind="quiet"
+              icon="checkmark-done"
+              label={copy.checklist.tickAll}
+              aria-label={`${copy.checklist.tickAll}, ${slot}`}
+              disabled={finished}
+              onPress={() => void tickAll({ view, day, slot })}
+            />
+          </View>
         )}
       </Row>
     </>
@@ -75,20 +80,24 @@ export function RoutineSection({
 }: Props): ReactElement | null {
   const checklist = useChecklist(day, slot, view);
   if (!checklist) return null;
-  const { items, count, hasSteps, beforeStart, tense } = checklist;
+  const { items, others, count, hasSteps, beforeStart, tense } = checklist;
   const mark = tense === 'open' ? 'circle' : tense === 'past' && !beforeStart ? 'outcome' : 'none';
 
   return (
     <Stack gap="sm" testID={`routine-${slot}`} onLayout={onLayout}>
       <SlotHeading slot={slot}>
-        {count.total > 0 && <Count key={day} {...count} beforeStart={beforeStart} />}
+        <Count key={day} {...count} beforeStart={beforeStart} />
       </SlotHeading>
       <Card style={listCard}>
         {items.map((item, index) => (
           <ChecklistItem
             key={item.stepId}
-            {...{ ...item, view, day, index, mark }}
-            last={index === items.length - 1}
+            {...item}
+            view={view}
+            day={day}
+            mark={mark}
+            index={item.scheduled ? index : undefined}
+            last={!items[index + 1]?.scheduled}
           />
         ))}
         {items.length === 0 && (
@@ -99,9 +108,14 @@ export function RoutineSection({
             {!hasSteps && whenEmpty}
           </Row>
         )}
+        <OtherSteps
+          key={`${day} ${tense}`}
+          {...{ view, day, slot, others }}
+          nothingScheduled={items.length === 0}
+        />
         <Foot
           {...{ view, day, slot }}
-          tickable={tense === 'open' && items.some((item) => item.standing === 'scheduled')}
+          tickable={tense === 'open' && items.length > 0}
           finished={stillOpen(items).length === 0}
         />
       </Card>
@@ -111,5 +125,6 @@ export function RoutineSection({
 
 const styles = StyleSheet.create({
   foot: { paddingTop: space.xs, rowGap: 0 },
+  gone: { opacity: 0, ...webOnly({ visibility: 'hidden' }) },
   empty: { paddingVertical: space.md },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
 import type { ProductType } from '@/domain/records';
 import { size, space } from '@/theme/measures';
+import { useTextScale } from '@/theme/textScale';
 import { useCramped } from '@/theme/type';
 import { Icon } from '../Icon';
 import { StepRail, StepTile, TickCircle } from '../stepParts';
@@ -12,12 +13,15 @@ import { Text } from '../Text';
 export type Mark = 'circle' | 'outcome' | 'none';
 
 interface Props {
-  index: number;
-  last: boolean;
+  /** Without it, the step has no number. */
+  index?: number;
+  last?: boolean;
   type: ProductType | null;
   name: string;
   /** What stands under the name, a line each. */
   details?: string;
+  /** A word after the details. Its room is kept while it is empty, so that a tick wraps nothing. */
+  tag?: string;
   done: boolean;
   mark?: Mark;
 }
@@ -25,7 +29,7 @@ interface Props {
 function Outcome({ done }: { done: boolean }): ReactElement {
   const cramped = useCramped();
   if (done) return <Icon name="checkmark" size="large" tone="accent" />;
-  if (cramped) return <Icon name="remove" size="large" tone="secondary" />;
+  if (cramped) return <Icon name="close" size="large" tone="secondary" />;
   return (
     <Text variant="small" tone="secondary">
       {copy.checklist.notTicked}
@@ -33,19 +37,41 @@ function Outcome({ done }: { done: boolean }): ReactElement {
   );
 }
 
+function Tagged({ details, tag }: Pick<Props, 'details' | 'tag'>): ReactElement {
+  const minWidth = size.line.tag * useTextScale();
+  return (
+    <View style={styles.tagged}>
+      {!!details && (
+        <Text variant="small" tone="secondary">
+          {details}
+        </Text>
+      )}
+      <Text variant="small" tone="secondary" style={{ minWidth }}>
+        {(details && tag ? `· ${tag}` : tag) || '\u00a0'}
+      </Text>
+    </View>
+  );
+}
+
 /** How one step of a checklist looks. */
 export function StepLine(props: Props): ReactElement {
-  const { index, last, type, name, details, done, mark = 'circle' } = props;
+  const { index, last, type, name, details, tag, done, mark = 'circle' } = props;
   const cramped = useCramped();
   return (
     <View style={styles.row}>
-      {!cramped && <StepRail index={index} last={last} done={done} />}
+      {!cramped &&
+        (index === undefined ? (
+          <View style={styles.noNumber} />
+        ) : (
+          <StepRail index={index} last={last} done={done} />
+        ))}
       {!cramped && <StepTile type={type} />}
       <View style={styles.words}>
         <Text variant="strong" tone={done && mark === 'circle' ? 'secondary' : 'text'}>
           {name}
         </Text>
-        {!!details && (
+        {tag !== undefined && <Tagged details={details} tag={tag} />}
+        {tag === undefined && !!details && (
           <Text variant="small" tone="secondary">
             {details}
           </Text>
@@ -65,5 +91,7 @@ export const listCard = {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: size.stepRow },
+  noNumber: { width: size.stepDot },
+  tagged: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: space.xs },
   words: { flex: 1, gap: space.hair, paddingVertical: space.sm },
 });

@@ -144,7 +144,7 @@ describe('restoring', () => {
     setClock(jan(7));
     await restore(forged(zip, { database: fixture('version-1.db') }));
     expect(shows('1 of 4 done')).toBe(true);
-    expect(sqlite.dump().settings).toMatchObject([{ schemaVersion: 2, lockEnabled: 0 }]);
+    expect(sqlite.dump().settings).toMatchObject([{ schemaVersion: 3, lockEnabled: 0 }]);
   });
 
   test('takes a copy that was zipped again: deflated, in a folder, with stray files', async () => {

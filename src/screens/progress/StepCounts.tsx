@@ -1,8 +1,7 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/Icon';
-import { Card, common, Divider, Row } from '@/components/layout';
-import { Tappable } from '@/components/Tappable';
+import { Disclosure } from '@/components/Disclosure';
+import { Card, Divider, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import type { History } from '@/domain/history';
@@ -20,17 +19,9 @@ export function StepCounts({ history, month }: Props): ReactElement {
   const counts = open && history ? stepCounts(history, month) : undefined;
   return (
     <Card style={styles.card}>
-      <Tappable
-        aria-label={copy.calendar.steps}
-        aria-expanded={open}
-        style={common.row}
-        onPress={() => setOpen(!open)}
-      >
-        <Text variant="control" style={common.fill}>
-          {copy.calendar.steps}
-        </Text>
-        <Icon name={open ? 'chevron-up' : 'chevron-down'} size="button" tone="secondary" />
-      </Tappable>
+      <Disclosure label={copy.calendar.steps} open={open} onChange={setOpen}>
+        <Text variant="control">{copy.calendar.steps}</Text>
+      </Disclosure>
       {counts?.map(({ stepId, name, slot, days }) => (
         <Fragment key={stepId}>
           <Divider />

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChipGroup, toggled } from '@/components/Chips';
 import type { Form } from '@/components/editor/useForm';
 import { Labelled } from '@/components/Field';
-import { Card, common, Divider, Row } from '@/components/layout';
+import { Card, common, Divider, Row, Stack } from '@/components/layout';
 import { Picker } from '@/components/Picker';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
+import { Toggle } from '@/components/Toggle';
 import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import { everyFewDays } from '@/copy/steps';
@@ -14,6 +16,7 @@ import { WEEKDAYS, type Rhythm } from '@/domain/records';
 import { nextDue, RHYTHM_DAYS } from '@/domain/repeats';
 import type { StepDraft } from '@/domain/validation';
 import { useToday } from '@/state/core/clock';
+import { space } from '@/theme/measures';
 import { Stepper } from './Stepper';
 
 const MODES = ['weekdays', 'rhythm'] as const;
@@ -57,7 +60,7 @@ function FewDays({ rhythm, untouched, onChange }: RhythmProps): ReactElement {
   const today = useToday();
   const next = untouched ? nextDue(rhythm, today) : rhythm.from;
   return (
-    <Card>
+    <>
       <Stepper
         text={everyFewDays(rhythm.days)}
         value={rhythm.days}
@@ -78,7 +81,8 @@ function FewDays({ rhythm, untouched, onChange }: RhythmProps): ReactElement {
           onChange={(from) => onChange({ days: rhythm.days, from })}
         />
       </Row>
-    </Card>
+      <Divider />
+    </>
   );
 }
 
@@ -88,7 +92,7 @@ interface Props extends Form<StepDraft> {
 
 export function RepeatField({ draft, change, problems, saved }: Props): ReactElement {
   const today = useToday();
-  const { activeDays, rhythm } = draft;
+  const { activeDays, rhythm, paused } = draft;
   const firstRhythm = rhythm ?? saved ?? { days: RHYTHM_DAYS.fewest, from: today };
   return (
     <Labelled label={copy.step.repeats} problem={problems.repeat}>
@@ -99,15 +103,31 @@ export function RepeatField({ draft, change, problems, saved }: Props): ReactEle
         value={rhythm ? 'rhythm' : 'weekdays'}
         onChange={(mode) => change({ rhythm: mode === 'rhythm' ? firstRhythm : null })}
       />
-      {rhythm ? (
-        <FewDays
-          rhythm={rhythm}
-          untouched={rhythm === saved}
-          onChange={(changed) => change({ rhythm: changed })}
-        />
-      ) : (
-        <Weekdays days={activeDays} onChange={(days) => change({ activeDays: days })} />
-      )}
+      {!rhythm && <Weekdays days={activeDays} onChange={(days) => change({ activeDays: days })} />}
+      <Card gap="sm" style={styles.card}>
+        {rhythm && (
+          <FewDays
+            rhythm={rhythm}
+            untouched={rhythm === saved}
+            onChange={(changed) => change({ rhythm: changed })}
+          />
+        )}
+        <Row>
+          <Stack gap="hair" style={common.fill}>
+            <Text>{copy.step.paused}</Text>
+            <Text variant="small" tone="secondary">
+              {copy.step.pausedHint}
+            </Text>
+          </Stack>
+          <Toggle
+            label={copy.step.paused}
+            value={paused}
+            onChange={(on) => change({ paused: on })}
+          />
+        </Row>
+      </Card>
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

@@ -59,7 +59,7 @@ export function RoutineLine({ step, first, last, lifted, onDrag }: Props): React
           ))}
           {repeat && (
             <Row gap="xs">
-              <Icon name="repeat" size="fine" tone="onWash" />
+              <Icon name={step.paused ? 'pause' : 'repeat'} size="fine" tone="onWash" />
               <Text variant="small" tone="onWash">
                 {repeat}
               </Text>

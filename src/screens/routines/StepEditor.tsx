@@ -52,6 +52,7 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
     kind,
     activeDays: step?.activeDays ?? WEEKDAYS,
     rhythm: step?.rhythm ?? null,
+    paused: step?.paused ?? false,
     place: step ? routine.findIndex(({ id }) => id === step.id) : routine.length,
     productIds: step?.products.map((product) => product.id) ?? [],
   });

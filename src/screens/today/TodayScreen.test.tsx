@@ -241,11 +241,13 @@ test('a step deleted today leaves Today and stays in Day detail, where a slip ca
   expect([checklist('AM'), shows('2 of 2 done')]).toEqual([['Wash, AM', 'Moisturize, AM'], true]);
   await tab('Progress');
   await openDay(jan(4));
-  const dropped = 'Sunscreen, AM, No longer scheduled';
-  expect(checklist('AM')).toEqual(['Cleanse, AM', 'Moisturize, AM', dropped]);
-  await tick(dropped);
+  expect([checklist('AM'), shows('3 of 3 done')]).toEqual([
+    ['Cleanse, AM', 'Moisturize, AM', 'Sunscreen, AM, Extra'],
+    true,
+  ]);
+  await tick('Sunscreen, AM, Extra');
   expect(ticks()).toHaveLength(2);
-  await tick(dropped);
+  await tick('Sunscreen, AM');
   expect(ticks()).toHaveLength(3);
 });
 
@@ -280,7 +282,10 @@ describe('Tick all', () => {
       ['Cleanse', 'Moisturize', 'Sunscreen'].map((name) => `${jan(4)} ${name}`),
     );
     expect(statements.filter((source) => source === 'COMMIT')).toHaveLength(1);
-    expect(get('button', 'Tick all, AM')).toBeDisabled();
+    expect([find('button', 'Tick all, AM'), shows('AM routine: 2 steps ticked')]).toEqual([
+      null,
+      true,
+    ]);
     await press('Undo');
     expect([sqlite.dump(), shows('1 of 3 done'), find('button', 'Undo')]).toEqual([
       before,

@@ -16,7 +16,7 @@ import {
 import { sqlite } from '@test/standIns/sqlite';
 import * as fc from 'fast-check';
 import { shiftDay } from '@/domain/dates';
-import { itemsOn, statusOn } from '@/domain/history';
+import { itemsOn, statusOn, tally } from '@/domain/history';
 import { STARTER_KEYS } from '@/domain/records';
 import { syncClock } from '@/state/core/clock';
 import { resetStores } from '@/state/core/store';
@@ -26,7 +26,7 @@ import { moveStep } from './steps';
 
 const ZONES = ['America/New_York', 'Europe/Berlin', 'Pacific/Auckland'];
 const JUMPS = [-2557, -366, -9, -3, -1, 2, 11, 365, 1461];
-const EDITS = 'add rename days rhythm move delete starter attach relabel discard'.split(' ');
+const EDITS = 'add rename days rhythm pause move delete starter attach relabel discard'.split(' ');
 const KINDS = [...EDITS, 'tick', 'tick', 'tickAll', 'tickAll', 'fly', 'jump', 'correct'];
 
 const event = fc.record({
@@ -46,9 +46,9 @@ const today = () => syncClock().today;
 /** What a day counts: its rows with their products and ticks, without the steps only offered. */
 async function listOf(day) {
   return itemsOn(await history(day), day)
-    .filter((item) => item.done || item.standing === 'scheduled')
-    .map(({ tickedAs, products, done, standing }) =>
-      standing === 'scheduled' ? { tickedAs, products, done } : `${tickedAs} ${standing}`,
+    .filter((item) => item.done || item.scheduled)
+    .map(({ tickedAs, products, done, scheduled }) =>
+      scheduled ? { tickedAs, products, done } : JSON.stringify([tickedAs, products]),
     )
     .sort((a, b) => (typeof a === 'string' ? a : '').localeCompare(typeof b === 'string' ? b : ''));
 }
@@ -88,6 +88,7 @@ async function edit({ kind, n, activeDays }) {
     rename: () => editStep(name, { name: ['Serum', 'Cleanse', `Name ${n}`][n % 3] }),
     days: () => editStep(name, { activeDays, rhythm: null }),
     rhythm: () => editStep(name, { rhythm }),
+    pause: () => editStep(name, { paused: !step(name).paused }),
     move: () => moveStep('AM', step(name).id, (n % 5) - 2),
     delete: () => remove(name),
     attach: async () =>
@@ -116,9 +117,15 @@ async function checkTicks({ kind, n }) {
   );
   for (const { stepId } of chosen) await tapOn(day, stepId);
   if (chosen.every((item) => item.done)) return;
-  const scheduled = (list) => list.filter((row) => typeof row !== 'string');
-  const shown = scheduled(await listOf(day));
-  expect(scheduled((await lookBack([day]))[0])).toEqual(shown);
+  const shown = await listOf(day);
+  expect(await lookBack([day])).toEqual([shown]);
+  const [{ ticks }] = sqlite.rows(
+    `SELECT count(*) AS ticks FROM completions WHERE date = '${day}'`,
+  );
+  expect(tally(await items(day))).toEqual({ done: ticks, total: shown.length });
+  for (const { done, scheduled, paused } of await items(day)) {
+    if (done && !scheduled) seen.add(paused ? 'paused extra' : 'extra');
+  }
   if (day === today()) expect(statusOn(await history(day), day)).not.toBeNull();
 }
 
@@ -144,5 +151,7 @@ test('whatever the clock says, a ticked day keeps its list, and no edit changes 
     }),
     { seed: 20270104, numRuns: 6, endOnFailure: true },
   );
-  expect(seen).toEqual(new Set([null, 'full', 'partial', 'none', 'unscheduled']));
+  expect(seen).toEqual(
+    new Set([null, 'full', 'partial', 'none', 'unscheduled', 'extra', 'paused extra']),
+  );
 });

@@ -3,13 +3,14 @@ import { wasEverTicked } from '@/db/completions';
 import { readMonth } from '@/db/history';
 import { checklistOn, type Checklist, type ChecklistView } from '@/domain/checklist';
 import { monthOf } from '@/domain/dates';
-import type { History, MonthRecords, SavedTick } from '@/domain/history';
+import type { History, MonthRecords } from '@/domain/history';
 import type { Day, Month, Slot } from '@/domain/records';
+import { withChange, type TickChange } from '@/domain/ticks';
 import { useClock, useToday } from '@/state/core/clock';
 import { keyedRead, useRead, type Answer, type Read } from '@/state/core/queries';
 import { useRoutines } from './routines';
 import { useSettings } from './settings';
-import { useTickOverlay, withOverlay } from './tickOverlay';
+import { useTickOverlay } from './tickOverlay';
 
 export function monthRead(month: Month): Read<MonthRecords> {
   return keyedRead(['history', 'month', month], (sql) => readMonth(sql, month));
@@ -39,17 +40,16 @@ export function historyShown(records: MonthRecords): History {
   const { today } = useClock.getState();
   const { steps } = useRoutines.getState();
   const onboardedOn = useSettings.getState().onboardedOn ?? today;
-  const { unticked, waiting } = useTickOverlay.getState();
-  return withOverlay({ ...records, today, steps, onboardedOn }, unticked, waiting);
+  const history: History = { ...records, today, steps, onboardedOn };
+  return useTickOverlay.getState().waiting.reduce(withChange, history);
 }
 
 /** One routine on one day, with the ticks that still wait. Undefined until its month is read. */
 export function useChecklist(day: Day, slot: Slot, view: ChecklistView): Checklist | undefined {
   const { data: history } = useHistory(monthOf(day));
-  const here = (tick: SavedTick): boolean => tick.date === day && tick.slot === slot;
-  const unticked = useTickOverlay(useShallow((state) => state.unticked.filter(here)));
+  const here = ({ date, ticks }: TickChange): boolean => date === day && ticks[0]?.slot === slot;
   const waiting = useTickOverlay(useShallow((state) => state.waiting.filter(here)));
-  return history && checklistOn(withOverlay(history, unticked, waiting), day, slot, view);
+  return history && checklistOn(waiting.reduce(withChange, history), day, slot, view);
 }
 
 export function useWasEverTicked(stepId: string): boolean | undefined {

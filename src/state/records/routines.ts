@@ -7,7 +7,6 @@ import type { Day, Slot, StarterKey, Step } from '@/domain/records';
 import { syncClock } from '@/state/core/clock';
 import { outdate, type Topic } from '@/state/core/queries';
 import { createStore } from '@/state/core/store';
-import { useTickOverlay } from './tickOverlay';
 
 interface Routines {
   starters: Record<Slot, StarterKey>;
@@ -48,6 +47,5 @@ export async function editRoutines(
     return after;
   });
   useRoutines.setState(routines);
-  useTickOverlay.setState({ unticked: [] });
   await outdate(['history', 'steps', ...alsoOutdated]);
 }

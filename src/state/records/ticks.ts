@@ -6,8 +6,8 @@ import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { tenseOf } from '@/domain/checklist';
 import { monthOf } from '@/domain/dates';
-import { itemsOn, versionOn, type DayItem, type History, type SavedTick } from '@/domain/history';
-import type { Day, Slot } from '@/domain/records';
+import { itemsOn, versionOn, type DayItem, type History } from '@/domain/history';
+import type { Day, Slot, Tick } from '@/domain/records';
 import { attempt } from '@/state/core/attempt';
 import { outdate, queryClient } from '@/state/core/queries';
 import { notify } from '@/state/core/toast';
@@ -18,17 +18,16 @@ import { useTickOverlay } from './tickOverlay';
 export async function setTicks(
   history: History,
   date: Day,
-  items: readonly DayItem[],
+  items: readonly Omit<Tick, 'date'>[],
   done: boolean,
 ): Promise<boolean> {
-  const ticks = items.map(({ stepId, slot, type, name, standing }): SavedTick => {
-    return { stepId, date, slot, type, name, addedLater: standing === 'addedLater', done };
-  });
+  const ticks = items.map(({ stepId, slot, name }) => ({ stepId, date, slot, name }));
+  const change = { date, ticks, done };
   const lift = (): void =>
     useTickOverlay.setState(({ waiting }) => ({
-      waiting: waiting.filter((tick) => !ticks.includes(tick)),
+      waiting: waiting.filter((other) => other !== change),
     }));
-  useTickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, ...ticks] }));
+  useTickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, change] }));
 
   const now = timestamp();
   const stepIds = ticks.map((tick) => tick.stepId);
@@ -45,10 +44,6 @@ export async function setTicks(
       }),
     { text: copy.checklist.tickFailed, cause: [date, ...stepIds].join() },
   );
-  if (ok && !done) {
-    const extras = ticks.filter((_, index) => items[index]?.standing !== 'scheduled');
-    useTickOverlay.setState(({ unticked }) => ({ unticked: [...unticked, ...extras] }));
-  }
   // A tick that failed is lifted at once. The read waits behind the ticks that are still queued.
   if (!ok) lift();
   await outdate(['history']);

@@ -1,7 +1,7 @@
 import { copy } from '@/copy';
 import { haptics } from '@/device/haptics';
 import { stillOpen, type ChecklistView } from '@/domain/checklist';
-import type { Day, Slot } from '@/domain/records';
+import type { Day, Slot, Tick } from '@/domain/records';
 import { syncClock } from '@/state/core/clock';
 import { notify } from '@/state/core/toast';
 import { changeTicks, setTicks } from '@/state/records/ticks';
@@ -22,11 +22,16 @@ function dateOfTap(view: ChecklistView): [date: Day, today: Day] {
 }
 
 /** On a screen that still shows another day, the tap ticks the step and never unticks it. */
-export function tapStep({ view, day, slot }: Place, stepId: string): Promise<void> {
+export function tapStep(
+  { view, day, slot }: Place,
+  shown: Pick<Tick, 'stepId' | 'name'>,
+): Promise<void> {
   const [date, today] = dateOfTap(view);
   return changeTicks(date, today, slot, async (history, items) => {
-    const item = items.find((other) => other.stepId === stepId);
-    if (!item) return;
+    const listed = items.find(({ stepId }) => stepId === shown.stepId);
+    if (!listed && date !== day) return;
+    // A deleted step leaves its day when it is unticked, but its row stays for a second thought.
+    const item = listed ?? { ...shown, slot, done: false };
     const done = date !== day || !item.done;
     const [last, ...more] = stillOpen(items);
     const saving = setTicks(history, date, [item], done);
