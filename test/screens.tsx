@@ -81,6 +81,14 @@ const entryNodes = () =>
 export const entries = () => labels(entryNodes());
 export const dayName = (day) => screen.getByTestId(`day-${day}`).props.accessibilityLabel;
 
+export const stepCounts = () =>
+  screen.getAllByTestId('step-count').map((row) =>
+    within(row)
+      .getAllByText(/./)
+      .map((text) => text.props.children)
+      .join(' '),
+  );
+
 export async function touch(node) {
   fireEvent.press(node);
   await settle();

@@ -22,8 +22,8 @@ export function StepCounts({ history, month }: Props): ReactElement {
       <Disclosure label={copy.calendar.steps} open={open} onChange={setOpen}>
         <Text variant="control">{copy.calendar.steps}</Text>
       </Disclosure>
-      {counts?.map(({ stepId, name, slot, days }) => (
-        <Fragment key={stepId}>
+      {counts?.map(({ name, slot, days }) => (
+        <Fragment key={slot + name}>
           <Divider />
           <Row accessible spread wrap testID="step-count" style={styles.line}>
             <Row>

@@ -1,5 +1,5 @@
 import { addStep, begin, editStep, goTo, jan, remove, tap } from '@test/actions';
-import { dayName, get, launch, openDay, press, screen, shows, tab } from '@test/screens';
+import { dayName, get, launch, openDay, press, shows, stepCounts, tab } from '@test/screens';
 import { addNote } from '@/state/records/notes';
 
 async function openProgress() {
@@ -30,21 +30,39 @@ test('a new entry gets its dot at once, named before the marker', async () => {
   expect(dayName(jan(4))).toMatch(/2027, journal entry, some steps done$/);
 });
 
-test('"Steps this month" is closed at first, and lists archived, renamed and unticked steps once', async () => {
+test('"Steps this month" is closed at first, and counts by the name at the tick, in the routine\'s order', async () => {
   await begin();
   await tap(jan(4), 'Cleanse', 'Sunscreen');
   goTo(jan(5));
   await editStep('Cleanse', { name: 'Wash' });
   await remove('Sunscreen');
   await addStep('Later', { rhythm: { days: 2, from: '2027-02-01' } });
-  await tap(jan(5), 'Wash');
+  await addStep('Toner', { place: 1, paused: true });
+  await tap(jan(5), 'Wash', 'Toner');
   await openProgress();
   expect(get('button', 'Steps this month')).toBeCollapsed();
   await press('Steps this month');
-  const rows = screen.getAllByTestId('step-count');
-  const expected = ['WashAM2 days', 'MoisturizeAM0 days', 'SunscreenAM1 day'];
-  expect(rows).toHaveLength(3);
-  rows.forEach((row, index) => expect(row).toHaveTextContent(expected[index]));
+  expect(stepCounts()).toEqual([
+    'Cleanse AM 1 day',
+    'Wash AM 1 day',
+    'Toner AM 1 day',
+    'Moisturize AM 0 days',
+    'Sunscreen AM 1 day',
+  ]);
+});
+
+test('ten days of Moisturize stay its own when it becomes Retinol', async () => {
+  await begin();
+  for (let day = 4; day < 14; day++) {
+    goTo(jan(day));
+    await tap(jan(day), 'Moisturize');
+  }
+  goTo(jan(14));
+  await editStep('Moisturize', { name: 'Retinol' });
+  await tap(jan(14), 'Retinol');
+  await openProgress();
+  await press('Steps this month');
+  expect(stepCounts().slice(1, 3)).toEqual(['Moisturize AM 10 days', 'Retinol AM 1 day']);
 });
 
 test('a day from before the journal began says so, until it is ticked', async () => {
