@@ -28,6 +28,7 @@ export const format = {
   fullDay: formatter({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }, ofDay),
   date: formatter({ day: 'numeric', month: 'long', year: 'numeric' }, ofDay),
   shortDate: formatter({ day: 'numeric', month: 'short', year: 'numeric' }, ofDay),
+  dayOfMonth: formatter({ day: 'numeric', month: 'short' }, ofDay),
   month: formatter({ month: 'long', year: 'numeric' }, ofMonth),
   monthName: formatter({ month: 'long' }, ofMonth),
   shortMonthName: formatter({ month: 'short' }, ofMonth),

@@ -178,6 +178,7 @@ export const copy = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
     steps: 'Steps this month',
+    changes: 'What changed',
     days: (n: number): string => count(n, 'day'),
     noSteps: 'No step was due or ticked in this month.',
     fullDays: (n: number): string => `Days with every step done this month: ${n}`,

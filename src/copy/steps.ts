@@ -8,6 +8,13 @@ import { starterSteps } from './starters';
 
 export const everyFewDays = (days: number): string => `Every ${days} days`;
 
+/** Undefined for all seven. */
+export function weekdaysLine(activeDays: readonly number[]): string | undefined {
+  if (activeDays.length === WEEKDAYS.length) return undefined;
+  if (activeDays.length > 1) return activeDays.map(format.shortWeekday).join(', ');
+  return `Every ${activeDays.map(format.weekday).join()}`;
+}
+
 /** When a step repeats, unless that is every day. */
 export function repeatLine({ activeDays, rhythm, paused }: Step, today: Day): string | undefined {
   if (paused) return copy.step.paused;
@@ -16,9 +23,7 @@ export function repeatLine({ activeDays, rhythm, paused }: Step, today: Day): st
     const near = { [today]: 'today', [shiftDay(today, 1)]: 'tomorrow' }[next];
     return `${everyFewDays(rhythm.days)}, next ${near ?? `on ${format.shortDay(next)}`}`;
   }
-  if (activeDays.length === WEEKDAYS.length) return undefined;
-  if (activeDays.length > 1) return activeDays.map(format.shortWeekday).join(', ');
-  return `Every ${activeDays.map(format.weekday).join()}`;
+  return weekdaysLine(activeDays);
 }
 
 /** A product's name, and its brand where that is needed to tell it from another. */

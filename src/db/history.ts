@@ -1,7 +1,7 @@
 import { FIRST_DAY, rangeOf } from '@/domain/dates';
 import type { MonthRecords, RecordedDay } from '@/domain/history';
 import type { Day, Month, Step } from '@/domain/records';
-import { readFirstTickDay, readTicks } from './completions';
+import { readTicks } from './completions';
 import type { Sql, Stored } from './sql';
 import { CURRENT_STEPS, parseStep, type StoredStep } from './steps';
 
@@ -43,9 +43,11 @@ const DAYS_IN_FORCE = `
   WHERE date BETWEEN coalesce((SELECT max(date) FROM days WHERE date < ?1), ?1) AND ?2
   UNION SELECT days.* FROM settings JOIN days ON date = onboardedOn`;
 
+type WholeJournal = Omit<MonthRecords, 'days' | 'versions' | 'ticks'>;
+
 export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
   const range = rangeOf(month);
-  const [dayRows, stepRows, ticks, firstTickOn] = await Promise.all([
+  const [dayRows, stepRows, ticks, [journal]] = await Promise.all([
     sql.getAllAsync<Stored<RecordedDay> & { date: Day }>(`${DAYS_IN_FORCE} ORDER BY date`, range),
     sql.getAllAsync<StoredStep & { version: number }>(
       `SELECT v.version, s.id, r.slot, v.name, v.kind, v.position, v.activeDays, v.rhythm,
@@ -55,7 +57,10 @@ export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
       range,
     ),
     readTicks(sql, ...range),
-    readFirstTickDay(sql),
+    sql.getAllAsync<WholeJournal>(
+      'SELECT (SELECT min(date) FROM completions) AS firstTickOn, productsFromVersion FROM settings',
+      [],
+    ),
   ]);
 
   const days: Record<Day, RecordedDay> = {};
@@ -64,7 +69,7 @@ export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
   }
   const versions: Record<number, Step[]> = {};
   for (const { version, ...row } of stepRows) (versions[version] ??= []).push(parseStep(row));
-  return { days, versions, ticks, firstTickOn };
+  return { days, versions, ticks, ...(journal as WholeJournal) };
 }
 
 /** The earliest date with a tick or an entry, or of onboarding. Unreal dates of format 1 are left out. */

@@ -4,7 +4,8 @@ import { toFormat2 } from './formats/format2';
 import { toFormat3 } from './formats/format3';
 import type { Sql } from './sql';
 
-type Migration = (sql: Sql, today: Day) => Promise<void>;
+/** `openedAs` is the format that the database had before any of these ran. */
+type Migration = (sql: Sql, today: Day, openedAs: number) => Promise<void>;
 
 /** Entry n takes format version n to n + 1. A released entry never changes. */
 export const MIGRATIONS: readonly Migration[] = [toFormat1, toFormat2, toFormat3];
@@ -33,7 +34,7 @@ export async function migrate(
   if (version === 0) await beforeCreating?.();
   for (const [offset, migration] of MIGRATIONS.slice(version).entries()) {
     await sql.withTransactionAsync(async () => {
-      await migration(sql, today);
+      await migration(sql, today, version);
       await sql.runAsync('UPDATE settings SET schemaVersion = ?', [version + offset + 1]);
     });
   }

@@ -18,6 +18,8 @@ export interface MonthRecords {
   versions: Readonly<Record<number, readonly Step[]>>;
   ticks: Partial<Record<Day, readonly Tick[]>>;
   firstTickOn: Day | null;
+  /** Earlier versions come from format 1, which recorded no products. */
+  productsFromVersion: number;
 }
 
 export interface History extends MonthRecords {
@@ -73,9 +75,10 @@ const withId = (steps: readonly Step[], id: string): Step | undefined =>
 function otherSteps(history: History, day: Day, due: Step[], ticks: readonly Tick[]): Step[] {
   const routine = routineOn(history, day);
   const current = isEditable(day, history.today) ? history.steps : [];
+  const place = ({ stepId }: Tick): number => withId(routine, stepId)?.position ?? Number.MAX_VALUE;
   const onlyTicked = ticks
     .filter(({ stepId }) => !withId(due, stepId) && !withId(current, stepId))
-    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .sort((a, b) => place(a) - place(b) || (a.name < b.name ? -1 : 1))
     .map(({ stepId, slot, name }) => blankStep(stepId, slot, name, null));
   const others = [...current.filter(({ id }) => !withId(due, id)), ...onlyTicked].map(
     (step) => withId(routine, step.id) ?? { ...step, paused: false, products: [] },

@@ -1,10 +1,23 @@
+import type { Day } from '@/domain/records';
 import type { Sql } from '../sql';
 
 const TABLES = `
   ALTER TABLE steps ADD paused INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE version_steps ADD paused INTEGER NOT NULL DEFAULT 0;
-  ALTER TABLE completions DROP addedLater;`;
+  ALTER TABLE completions DROP addedLater;
+  ALTER TABLE settings ADD productsFromVersion INTEGER NOT NULL DEFAULT 0;`;
 
-export function toFormat3(sql: Sql): Promise<void> {
-  return sql.execAsync(TABLES);
+/**
+ * Marks the first version with products, if those before it are format 1's. In a journal that is in
+ * format 2 already, the sign of that is that they have ticks, and no day marked as ticked as today.
+ */
+const PRODUCTS_FROM = `
+  WITH first (id) AS (SELECT min(version) FROM version_steps WHERE products != '[]')
+  UPDATE settings SET productsFromVersion = first.id FROM first
+  WHERE first.id AND (?1 = 1 OR 0 = (SELECT max(tickedAsToday) FROM days
+    WHERE version < first.id AND date >= onboardedOn AND date IN (SELECT date FROM completions)))`;
+
+export async function toFormat3(sql: Sql, _today: Day, openedAs: number): Promise<void> {
+  await sql.execAsync(TABLES);
+  await sql.runAsync(PRODUCTS_FROM, [openedAs]);
 }

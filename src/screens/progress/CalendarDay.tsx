@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '@/components/Tappable';
@@ -7,7 +6,6 @@ import { copy } from '@/copy';
 import { format } from '@/copy/format';
 import type { DayStatus } from '@/domain/history';
 import type { Day } from '@/domain/records';
-import { pickDay } from '@/state/view/pickedDay';
 import { themed } from '@/theme/colors';
 import { radius, size, space } from '@/theme/measures';
 import { EntryDot, Marker } from './Marker';
@@ -17,11 +15,11 @@ interface Props {
   today: Day;
   status: DayStatus | null;
   hasEntry: boolean;
+  onOpen: (day: Day) => void;
 }
 
-export function CalendarDay({ day, today, status, hasEntry }: Props): ReactElement {
+export function CalendarDay({ day, today, status, hasEntry, onOpen }: Props): ReactElement {
   const styles = useStyles();
-  const { navigate } = useNavigation();
   const { spoken } = copy.calendar;
   const name = [format.fullDay(day), hasEntry && spoken.entry, status && spoken[status]];
   const isToday = day === today;
@@ -30,10 +28,7 @@ export function CalendarDay({ day, today, status, hasEntry }: Props): ReactEleme
       testID={`day-${day}`}
       aria-label={name.filter(Boolean).join(', ')}
       style={[styles.day, isToday && styles.today]}
-      onPress={() => {
-        pickDay('dayDetail', day);
-        navigate('DayDetail');
-      }}
+      onPress={() => onOpen(day)}
     >
       <Text
         variant={isToday ? 'dayStrong' : 'day'}

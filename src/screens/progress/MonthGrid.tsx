@@ -8,6 +8,7 @@ import type { DayStatus } from '@/domain/history';
 import { WEEKDAYS, type Day, type Month } from '@/domain/records';
 import { space } from '@/theme/measures';
 import { CalendarDay } from './CalendarDay';
+import { useOpenDay } from './useOpenDay';
 
 interface Props {
   month: Month;
@@ -34,6 +35,7 @@ function WeekdayLetters(): ReactElement {
 }
 
 export function MonthGrid({ month, today, markers, entryDays }: Props): ReactElement {
+  const openDay = useOpenDay();
   return (
     <View>
       <WeekdayLetters />
@@ -47,6 +49,7 @@ export function MonthGrid({ month, today, markers, entryDays }: Props): ReactEle
                 today={today}
                 status={markers?.get(day) ?? null}
                 hasEntry={!!entryDays?.includes(day)}
+                onOpen={openDay}
               />
             ) : (
               <View key={column} style={common.fill} />

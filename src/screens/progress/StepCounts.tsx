@@ -4,10 +4,13 @@ import { Disclosure } from '@/components/Disclosure';
 import { Card, Divider, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import { changesIn } from '@/domain/changes';
 import type { History } from '@/domain/history';
 import { stepCounts } from '@/domain/month';
 import type { Month } from '@/domain/records';
 import { space } from '@/theme/measures';
+import { StepName } from './StepName';
+import { WhatChanged } from './WhatChanged';
 
 interface Props {
   history: History | undefined;
@@ -26,12 +29,7 @@ export function StepCounts({ history, month }: Props): ReactElement {
         <Fragment key={slot + name}>
           <Divider />
           <Row accessible spread wrap testID="step-count" style={styles.line}>
-            <Row>
-              <Text>{name}</Text>
-              <Text variant="small" tone="secondary" style={styles.slot}>
-                {slot}
-              </Text>
-            </Row>
+            <StepName name={name} slot={slot} />
             <Text tone="secondary">{copy.calendar.days(days)}</Text>
           </Row>
         </Fragment>
@@ -41,6 +39,7 @@ export function StepCounts({ history, month }: Props): ReactElement {
           {copy.calendar.noSteps}
         </Text>
       )}
+      {open && history && <WhatChanged changes={changesIn(history, month)} />}
     </Card>
   );
 }
@@ -48,5 +47,4 @@ export function StepCounts({ history, month }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: space.xs },
   line: { paddingVertical: space.md, rowGap: 0 },
-  slot: { flexShrink: 0 },
 });

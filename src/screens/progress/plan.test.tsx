@@ -7,11 +7,10 @@ import {
   openDay,
   press,
   routine,
-  screen,
   shows,
+  stepCounts,
   tab,
 } from '@test/screens';
-import { within } from '@testing-library/react-native';
 import { pickDay } from '@/state/view/pickedDay';
 import { tickAll } from '@/state/view/taps';
 
@@ -20,17 +19,26 @@ const SWAP = 20;
 /** Berlin's clocks go forward on 28 March, which is day 27. */
 const date = (n) => new Date(Date.UTC(2027, 2, 1 + n)).toISOString().slice(0, 10);
 
+const [PAUSED, RESUMED, RENAMED] = [10, 17, 33];
+
 const PLAN = {
   Cleanse: () => true,
   Moisturize: () => true,
-  Retinoid: (n) => n % 2 === 0,
+  Retinoid: (n) => n % 2 === 0 && (n < PAUSED || n >= RESUMED),
   Exfoliant: (n) => n % 4 === 1,
   Mask: (n) => n % 4 === 3,
+  Clay: (n) => n % 4 === 3,
 };
-const due = (n) => Object.keys(PLAN).filter((name) => PLAN[name](n));
-const done = (n) => (n % 9 === 4 ? [] : n % 5 === 2 ? due(n).slice(0, -1) : due(n));
-const status = (n) =>
-  done(n).length === 0 ? 'no' : done(n).length < due(n).length ? 'some' : 'all';
+const steps = (n) => Object.keys(PLAN).filter((name) => name !== (n < RENAMED ? 'Clay' : 'Mask'));
+const due = (n) => steps(n).filter((name) => PLAN[name](n));
+const others = (n) => steps(n).filter((name) => !PLAN[name](n));
+const extras = (n) => (n % 7 === 6 ? others(n).slice(0, 1) : n % 11 === 1 ? others(n) : []);
+const done = (n) => [
+  ...(n % 9 === 4 ? [] : n % 5 === 2 ? due(n).slice(0, -1) : due(n)),
+  ...extras(n),
+];
+const total = (n) => due(n).length + extras(n).length;
+const status = (n) => (done(n).length === 0 ? 'no' : done(n).length < total(n) ? 'some' : 'all');
 const product = (n) => (n < SWAP ? 'Day Cream · Acme' : 'Rich Balm');
 
 test('every marker, count and Day detail is what the plan says', async () => {
@@ -46,6 +54,8 @@ test('every marker, count and Day detail is what the plan says', async () => {
   for (const n of DAYS) {
     goTo(date(n), n % 3 ? '23:30' : '00:30');
     if (n === SWAP) await use('Rich Balm');
+    if (n === PAUSED || n === RESUMED) await editStep('Retinoid', { paused: n === PAUSED }, 'PM');
+    if (n === RENAMED) await editStep('Mask', { name: 'Clay' }, 'PM');
     pickDay('todayTab', null);
     if (status(n) === 'all') await tickAll({ view: 'todayTab', day: date(n), slot: 'PM' });
     for (const item of await items(date(n), 'PM')) {
@@ -63,28 +73,26 @@ test('every marker, count and Day detail is what the plan says', async () => {
       expect(dayName(date(n))).toMatch(new RegExp(`, ${status(n)} steps done$`));
     const full = days.filter((n) => status(n) === 'all').length;
     expect(shows(`Days with every step done this month: ${full}`)).toBe(true);
-    const rows = screen.getAllByTestId('step-count').map((row) =>
-      within(row)
-        .getAllByText(/./)
-        .map((text) => text.props.children)
-        .join(' '),
-    );
     const ticked = (name) => days.filter((n) => done(n).includes(name)).length;
-    expect(rows.sort()).toEqual(
+    expect(stepCounts()).toEqual(
       Object.keys(PLAN)
-        .map((name) => `${name} PM ${ticked(name)} day${ticked(name) === 1 ? '' : 's'}`)
-        .sort(),
+        .filter((name) => days.some((n) => due(n).includes(name)))
+        .map((name) => `${name} PM ${ticked(name)} day${ticked(name) === 1 ? '' : 's'}`),
     );
     if (month === '2027-04') await press('Previous month');
   }
 
   await openDay(date(0));
   for (const n of DAYS) {
-    const label = (name) => `${name}, PM${name === 'Moisturize' ? `, ${product(n)}` : ''}`;
+    const paused = (name) => name === 'Retinoid' && n >= PAUSED && n < RESUMED;
+    const tag = (name) => (extras(n).includes(name) ? 'Extra' : paused(name) && 'Paused');
+    const label = (name) =>
+      [name, 'PM', name === 'Moisturize' && product(n), tag(name)].filter(Boolean).join(', ');
+    const opened = n >= DAYS.length - 7 && extras(n).length > 0;
     const checked = routine('PM').queryAllByRole('checkbox', { checked: true });
-    expect(checklist('PM')).toEqual(due(n).map(label));
+    expect(checklist('PM')).toEqual([...due(n), ...(opened ? others : extras)(n)].map(label));
     expect(checked.map((row) => row.props.accessibilityLabel)).toEqual(done(n).map(label));
-    expect(shows(`${done(n).length} of ${due(n).length} done`)).toBe(true);
+    expect(shows(`${done(n).length} of ${total(n)} done`)).toBe(true);
     await press('Next day');
   }
 });
