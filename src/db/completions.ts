@@ -12,6 +12,13 @@ export async function readTicks(sql: Sql, first: Day, last: Day): Promise<MonthR
   return ticks;
 }
 
+export const FIRST_TICK_DAY = 'SELECT min(date) AS day FROM completions';
+
+export async function readFirstTickDay(sql: Sql): Promise<Day | null> {
+  const [row] = await sql.getAllAsync<{ day: Day | null }>(FIRST_TICK_DAY, []);
+  return row?.day ?? null;
+}
+
 export async function wasEverTicked(sql: Sql, stepId: string): Promise<boolean> {
   const rows = await sql.getAllAsync('SELECT 1 FROM completions WHERE stepId = ? LIMIT 1', [
     stepId,

@@ -1,7 +1,7 @@
 import { FIRST_DAY, rangeOf } from '@/domain/dates';
 import type { MonthRecords, RecordedDay } from '@/domain/history';
 import type { Day, Month, Step } from '@/domain/records';
-import { readTicks } from './completions';
+import { FIRST_TICK_DAY, readTicks } from './completions';
 import type { Sql, Stored } from './sql';
 import { CURRENT_STEPS, parseStep, type StoredStep } from './steps';
 
@@ -53,12 +53,14 @@ export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
       `SELECT v.version, s.id, r.slot, v.name, v.kind, v.position, v.activeDays, v.rhythm,
          v.paused, 0 AS archived, v.products
        FROM version_steps v JOIN steps s ON s.id = v.stepId JOIN routines r ON r.id = s.routineId
-       WHERE v.version IN (SELECT version FROM (${DAYS_IN_FORCE})) ORDER BY r.slot, v.position`,
+       WHERE v.version IN (SELECT version FROM (${DAYS_IN_FORCE}) UNION SELECT ${NEWEST_VERSION})
+       ORDER BY r.slot, v.position`,
       range,
     ),
     readTicks(sql, ...range),
     sql.getAllAsync<WholeJournal>(
-      'SELECT (SELECT min(date) FROM completions) AS firstTickOn, productsFromVersion FROM settings',
+      `SELECT (${FIRST_TICK_DAY}) AS firstTickOn, ${NEWEST_VERSION} AS newestVersion,
+         productsFromVersion FROM settings`,
       [],
     ),
   ]);

@@ -7,22 +7,30 @@ export interface LocalTime {
   zone: string;
 }
 
-/** Read from a new formatter each time: Hermes' Date keeps its old offset after a zone change. */
-export function localTime(): LocalTime {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    hour12: false,
-  });
-  const parts = formatter.formatToParts(new Date());
+/** It keeps the zone in which it was built. On Android, building one for a named locale is slow. */
+let kept: { zone: string; formatter: Intl.DateTimeFormat } | undefined;
+
+const timeZone = (): string => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** Read from a formatter, because Hermes' Date keeps its old offset after a zone change. */
+export function localTime(zone: string = timeZone()): LocalTime {
+  if (kept?.zone !== zone) {
+    const formatter = new Intl.DateTimeFormat('en-US', {
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      hour12: false,
+    });
+    kept = { zone, formatter };
+  }
+  const parts = kept.formatter.formatToParts(new Date());
   const part = (type: string): string => parts.find((p) => p.type === type)?.value ?? '';
   return {
     today: `${part('year')}-${part('month')}-${part('day')}`,
     // With hour12 off, en-US calls the first hour of the day 24.
     hour: Number(part('hour')) % 24,
-    zone: formatter.resolvedOptions().timeZone,
+    zone,
   };
 }
 

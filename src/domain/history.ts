@@ -15,9 +15,11 @@ export interface RecordedDay {
 export interface MonthRecords {
   /** In date order: the month's recorded days, the last one before them, and the onboarding day. */
   days: Readonly<Record<Day, RecordedDay>>;
+  /** Those that the days show, and the newest. */
   versions: Readonly<Record<number, readonly Step[]>>;
   ticks: Partial<Record<Day, readonly Tick[]>>;
   firstTickOn: Day | null;
+  newestVersion: number;
   /** Earlier versions come from format 1, which recorded no products. */
   productsFromVersion: number;
 }

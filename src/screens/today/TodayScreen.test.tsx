@@ -24,6 +24,7 @@ import { ScrollView } from 'react-native';
 import * as line from '@/components/checklist/StepLine';
 import * as text from '@/components/Text';
 import { logError } from '@/device/log';
+import * as month from '@/domain/month';
 
 const ticks = () =>
   sqlite.rows('SELECT * FROM completions').map((row) => `${row.date} ${row.stepNameSnapshot}`);
@@ -131,6 +132,23 @@ test("a tick redraws only its row and its section's count", async () => {
   await tick('Serum, AM');
   expect(rows.mock.calls.map(([props]) => props.name)).toEqual(['Serum']);
   expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 2, 'Serum']);
+});
+
+test('a tick reads nothing, builds no formatter, and leaves the hidden calendar alone', async () => {
+  await onboard();
+  await tab('Progress');
+  await tab('Today');
+  const grids = jest.spyOn(month, 'markersOf');
+  const formatters = jest.spyOn(Intl, 'DateTimeFormat');
+  const statements = [];
+  sqlite.before = (source) => void statements.push(source.split(' ')[0]);
+  await tick('Cleanse, AM');
+  expect(statements).toEqual(['BEGIN', 'INSERT', 'INSERT', 'COMMIT']);
+  expect([formatters.mock.calls, grids.mock.calls]).toEqual([[], []]);
+  formatters.mockRestore();
+  fireEvent.press(get('tab', 'Progress'));
+  expect(dayName(jan(4))).toMatch(/, some steps done$/);
+  await settle();
 });
 
 test('a tick has a light haptic, and finishing a routine a success one', async () => {

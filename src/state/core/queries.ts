@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   notifyManager,
   QueryCache,
@@ -6,13 +7,14 @@ import {
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import { useId } from 'react';
 import { read, write } from '@/db/connection';
 import { isDamage } from '@/db/damage';
 import type { Sql } from '@/db/sql';
 import { logError } from '@/device/log';
 
 /** The first part of every query's key. A write names the topics that it outdates. */
-export type Topic = 'history' | 'steps' | 'products' | 'journal' | 'drafts';
+export type Topic = 'history' | 'steps' | 'products' | 'journal' | 'drafts' | 'once';
 
 type Key = readonly [Topic, ...string[]];
 export type Read<T> = UseQueryOptions<T, Error, T, Key>;
@@ -39,9 +41,32 @@ export interface Answer<T> {
 
 export { isDamage };
 
+/** A screen out of view is not redrawn for a new answer. It has the latest in its first frame back. */
 export function useRead<T>(options: Read<T>): Answer<T> {
-  const { data, error, refetch } = useQuery(options, queryClient);
+  const { data, error, refetch } = useQuery(
+    useIsFocused() ? options : { ...options, notifyOnChangeProps: [] },
+    queryClient,
+  );
   return { data, error, retry: () => void refetch() };
+}
+
+/** Read when its component mounts, and never kept. No write needs to outdate it. */
+export function useFreshRead<T>(task: (sql: Sql) => Promise<T>): Answer<T> {
+  return useRead({ ...keyedRead(['once', useId()], task), gcTime: 0 });
+}
+
+/** For a write that knows what it did: changes a topic's answers without reading them again. */
+export function reviseAnswers<T, Name extends string>(
+  topic: Topic,
+  revise: (answer: T, name: Name) => T,
+): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    const [itsTopic, name] = query.queryKey;
+    const { data } = query.state;
+    if (itsTopic !== topic || data === undefined) continue;
+    const revised = revise(data as T, name as Name);
+    if (revised !== data) query.setState({ data: revised });
+  }
 }
 
 /** Reads again what is on screen and forgets the rest, so that no screen opens on an old answer. */

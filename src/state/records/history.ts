@@ -7,13 +7,25 @@ import type { History, MonthRecords } from '@/domain/history';
 import type { Day, Month, Slot } from '@/domain/records';
 import { withChange, type TickChange } from '@/domain/ticks';
 import { useClock, useToday } from '@/state/core/clock';
-import { keyedRead, useRead, type Answer, type Read } from '@/state/core/queries';
+import {
+  keyedRead,
+  reviseAnswers,
+  useFreshRead,
+  useRead,
+  type Answer,
+  type Read,
+} from '@/state/core/queries';
 import { useRoutines } from './routines';
 import { useSettings } from './settings';
 import { useTickOverlay } from './tickOverlay';
 
 export function monthRead(month: Month): Read<MonthRecords> {
-  return keyedRead(['history', 'month', month], (sql) => readMonth(sql, month));
+  return keyedRead(['history', month], (sql) => readMonth(sql, month));
+}
+
+/** Puts what a write has done into the months in memory. */
+export function reviseMonths(revise: (records: MonthRecords, month: Month) => MonthRecords): void {
+  reviseAnswers('history', revise);
 }
 
 /** A month as it is saved. */
@@ -53,6 +65,5 @@ export function useChecklist(day: Day, slot: Slot, view: ChecklistView): Checkli
 }
 
 export function useWasEverTicked(stepId: string): boolean | undefined {
-  return useRead(keyedRead(['history', 'ticked', stepId], (sql) => wasEverTicked(sql, stepId)))
-    .data;
+  return useFreshRead((sql) => wasEverTicked(sql, stepId)).data;
 }

@@ -1,5 +1,5 @@
 import { copy } from '@/copy';
-import { removeTicks, writeTicks } from '@/db/completions';
+import { readFirstTickDay, removeTicks, writeTicks } from '@/db/completions';
 import { write } from '@/db/connection';
 import { recordTickedDay } from '@/db/history';
 import { timestamp } from '@/device/clock';
@@ -8,13 +8,46 @@ import { tenseOf } from '@/domain/checklist';
 import { monthOf } from '@/domain/dates';
 import { itemsOn, versionOn, type DayItem, type History } from '@/domain/history';
 import type { Day, Slot, Tick } from '@/domain/records';
+import { recordOfTick, withChange, withRecordedDay, type TickChange } from '@/domain/ticks';
 import { attempt } from '@/state/core/attempt';
 import { outdate, queryClient } from '@/state/core/queries';
 import { notify } from '@/state/core/toast';
-import { historyShown, monthRead } from './history';
+import { historyShown, monthRead, reviseMonths } from './history';
 import { useTickOverlay } from './tickOverlay';
 
-/** Shows the change at once, and queues "set these steps on this date to this value" behind it. */
+/** Saves the change, and writes it into every month in memory, so that none is read again. */
+async function saveChange(history: History, change: TickChange): Promise<void> {
+  const { date, ticks, done } = change;
+  const now = timestamp();
+  const firstTickLeft = await write(async (sql) => {
+    if (!done) {
+      await removeTicks(
+        sql,
+        date,
+        ticks.map((tick) => tick.stepId),
+      );
+      return readFirstTickDay(sql);
+    }
+    await writeTicks(
+      sql,
+      ticks.map((tick) => ({ ...tick, id: newId() })),
+      now,
+    );
+    await recordTickedDay(sql, date, versionOn(history, date));
+    return date;
+  });
+
+  const record = done && recordOfTick(history, date);
+  reviseMonths((before, month) => {
+    let records = month === monthOf(date) ? withChange(before, change) : before;
+    if (record) records = withRecordedDay(records, month, history, { [date]: record });
+    const { firstTickOn } = records;
+    const holds = firstTickOn === firstTickLeft || (firstTickOn && firstTickOn < date);
+    return holds ? records : { ...records, firstTickOn: firstTickLeft };
+  });
+}
+
+/** Shows the change at once, and queues its write behind it. */
 export async function setTicks(
   history: History,
   date: Day,
@@ -23,31 +56,16 @@ export async function setTicks(
 ): Promise<boolean> {
   const ticks = items.map(({ stepId, slot, name }) => ({ stepId, date, slot, name }));
   const change = { date, ticks, done };
-  const lift = (): void =>
-    useTickOverlay.setState(({ waiting }) => ({
-      waiting: waiting.filter((other) => other !== change),
-    }));
   useTickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, change] }));
-
-  const now = timestamp();
-  const stepIds = ticks.map((tick) => tick.stepId);
-  const { ok } = await attempt(
-    () =>
-      write(async (sql) => {
-        if (!done) return removeTicks(sql, date, stepIds);
-        await writeTicks(
-          sql,
-          ticks.map((tick) => ({ ...tick, id: newId() })),
-          now,
-        );
-        await recordTickedDay(sql, date, versionOn(history, date));
-      }),
-    { text: copy.checklist.tickFailed, cause: [date, ...stepIds].join() },
-  );
-  // A tick that failed is lifted at once. The read waits behind the ticks that are still queued.
-  if (!ok) lift();
-  await outdate(['history']);
-  lift();
+  const { ok } = await attempt(() => saveChange(history, change), {
+    text: copy.checklist.tickFailed,
+    cause: [date, ...ticks.map((tick) => tick.stepId)].join(),
+  });
+  useTickOverlay.setState(({ waiting }) => ({
+    waiting: waiting.filter((other) => other !== change),
+  }));
+  // It may have been saved all the same. The read waits behind the ticks that are still queued.
+  if (!ok) await outdate(['history']);
   return ok;
 }
 

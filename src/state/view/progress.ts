@@ -2,7 +2,7 @@ import { readFirstRecordDay } from '@/db/history';
 import { monthOf } from '@/domain/dates';
 import type { Day, JournalFilter, Month } from '@/domain/records';
 import { useClock } from '@/state/core/clock';
-import { keyedRead, useRead, type Answer } from '@/state/core/queries';
+import { useFreshRead, type Answer } from '@/state/core/queries';
 import { createStore } from '@/state/core/store';
 
 interface Progress {
@@ -23,9 +23,5 @@ export function showMonth(month: Month | null): void {
 
 /** Ticks and entries both move it, so it is read each time that it is shown. */
 export function useFirstRecordDay(): Answer<Day | null> {
-  return useRead({
-    ...keyedRead(['history', 'first'], readFirstRecordDay),
-    staleTime: 0,
-    gcTime: 0,
-  });
+  return useFreshRead(readFirstRecordDay);
 }

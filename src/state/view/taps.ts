@@ -2,7 +2,7 @@ import { copy } from '@/copy';
 import { haptics } from '@/device/haptics';
 import { stillOpen, type ChecklistView } from '@/domain/checklist';
 import type { Day, Slot, Tick } from '@/domain/records';
-import { syncClock } from '@/state/core/clock';
+import { syncClock, useClock } from '@/state/core/clock';
 import { notify } from '@/state/core/toast';
 import { changeTicks, setTicks } from '@/state/records/ticks';
 import { leaveUnattendedDays, usePickedDay } from './pickedDay';
@@ -16,7 +16,8 @@ export interface Place {
 
 /** The date that a tap is meant for. It is today, whatever the screen shows, unless a day is picked. */
 function dateOfTap(view: ChecklistView): [date: Day, today: Day] {
-  const { today } = syncClock();
+  // The zone is looked at every minute, and on each return to the app.
+  const { today } = syncClock(useClock.getState().zone);
   leaveUnattendedDays();
   return [usePickedDay.getState()[view] ?? today, today];
 }
