@@ -66,13 +66,13 @@ export async function count(day) {
 }
 
 export function addStep(name, values = {}, slot = 'AM') {
-  const fresh = { activeDays: WEEKDAYS, rhythm: null, paused: false, kind: null, productIds: [] };
+  const fresh = { activeDays: WEEKDAYS, rhythm: null, paused: false, productIds: [] };
   return saveStep(slot, { name, ...fresh, place: stepsOf(slot).length, ...values });
 }
 
 export function editStep(name, values, slot = 'AM') {
-  const { id, activeDays, rhythm, paused, kind, products } = step(name, slot);
-  const saved = { name, activeDays, rhythm, paused, kind, productIds: products.map((p) => p.id) };
+  const { id, activeDays, rhythm, paused, products } = step(name, slot);
+  const saved = { name, activeDays, rhythm, paused, productIds: products.map((p) => p.id) };
   return saveStep(slot, { ...saved, place: names(slot).indexOf(name), ...values }, id);
 }
 

@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import * as addButtons from '@/components/journal/AddButtons';
 import { MIGRATIONS } from '@/db/migrations';
 import { openApp } from '@/state/app/start';
-import { goTo, items, jan, marker, setClock } from './actions';
+import { changeStarter } from '@/state/records/starters';
+import { goTo, items, jan, marker, names, setClock } from './actions';
 import {
   checklist,
   dayName,
@@ -21,7 +22,7 @@ import { sqlite } from './standIns/sqlite';
 
 const VERSION_1 = fs.readFileSync('test/fixtures/version-1.db');
 
-const DERIVED = /^(schemaVersion|erasePending|addedLater|(name|brand|search)Key)$/;
+const DERIVED = /^(schemaVersion|erasePending|addedLater|kind|(name|brand|search)Key)$/;
 const usersOwn = (tables) =>
   JSON.parse(JSON.stringify(tables, (key, value) => (DERIVED.test(key) ? undefined : value)));
 
@@ -118,10 +119,17 @@ test('a migration that is interrupted at any statement rolls back, and runs whol
   expect(shows('1 of 4 done')).toBe(true);
 });
 
+test("a starter step that was renamed before format 3 becomes the user's own", async () => {
+  await openApp();
+  await changeStarter('AM', 'blank');
+  expect(names()).toEqual(['Toner 🧴', 'Cream']);
+});
+
 test('days from before format 2 list no products, and later ones do', async () => {
   await openApp();
   goTo(jan(9));
-  const cream = async (day) => (await items(jan(day))).find((item) => item.kind === 'moisturizer');
+  const cream = async (day) =>
+    (await items(jan(day))).find((item) => /Moisturize|Cream/.test(item.name));
   const counts = await Promise.all(
     [6, 7, 8].map(async (day) => (await cream(day)).products.length),
   );

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { purposeOf, starterNames, starterSteps, starterSummaries } from '@/copy/starters';
+import { purposeOf, starterNames, starterSummaries } from '@/copy/starters';
 import { haptics } from '@/device/haptics';
 import { STARTER_KEYS, type Slot, type StarterKey, type StepKind } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
+import { STEP_NAMES } from '@/domain/steps';
 import { themed } from '@/theme/colors';
 import { radius, space, stroke } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
@@ -23,7 +24,7 @@ interface Props {
 
 /** "Cleanse, moisturize, sunscreen" */
 function contents(kinds: readonly StepKind[]): string {
-  const list = kinds.map((kind) => starterSteps[kind].name).join(', ');
+  const list = kinds.map((kind) => STEP_NAMES[kind]).join(', ');
   return list.charAt(0) + list.slice(1).toLowerCase();
 }
 
@@ -40,7 +41,7 @@ function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactEleme
           <StepRail index={index} last={index === kinds.length - 1} />
           {!cramped && <StepTile bare type={kind} />}
           <View style={styles.step}>
-            <Text variant="control">{starterSteps[kind].name}</Text>
+            <Text variant="control">{STEP_NAMES[kind]}</Text>
             <Text variant="small" tone="secondary">
               {purposeOf(kind, slot)}
             </Text>
@@ -61,7 +62,7 @@ export function StarterChooser({ slot, value, onChange, blankNote }: Props): Rea
         const kinds = STARTERS[starter][slot];
         const summary = on || kinds.length === 0 ? starterSummaries[starter] : contents(kinds);
         const inside = kinds.length
-          ? kinds.map((kind) => `${starterSteps[kind].name}: ${purposeOf(kind, slot)}`)
+          ? kinds.map((kind) => `${STEP_NAMES[kind]}: ${purposeOf(kind, slot)}`)
           : [blankNote];
         return (
           <Tappable

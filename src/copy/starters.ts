@@ -1,7 +1,6 @@
 import type { Slot, StepKind } from '@/domain/records';
 
 interface StarterStep extends Record<Slot, { purpose: string; how: string }> {
-  name: string;
   /** The few words that stand under it on Today until it has a product. */
   hint: string;
   amount: string;
@@ -17,7 +16,6 @@ const sunscreen = {
 /** The starters' steps, by kind. */
 export const starterSteps: Record<StepKind, StarterStep> = {
   cleanser: {
-    name: 'Cleanse',
     hint: 'Fingertips, lukewarm water',
     amount: 'A small amount.',
     lookFor:
@@ -32,7 +30,6 @@ export const starterSteps: Record<StepKind, StarterStep> = {
     },
   },
   serum: {
-    name: 'Serum',
     hint: 'A few drops on damp skin',
     amount: 'A few drops.',
     lookFor: 'Hyaluronic acid or glycerin.',
@@ -47,7 +44,6 @@ export const starterSteps: Record<StepKind, StarterStep> = {
     },
   },
   moisturizer: {
-    name: 'Moisturize',
     hint: 'While skin is still damp',
     amount: 'A thin layer.',
     lookFor:
@@ -62,7 +58,6 @@ export const starterSteps: Record<StepKind, StarterStep> = {
     },
   },
   sunscreen: {
-    name: 'Sunscreen',
     hint: 'Two finger lengths, last',
     amount: 'Two finger lengths for the face.',
     lookFor: 'Broad spectrum, SPF 30 or higher.',

@@ -1,10 +1,8 @@
 import { shiftDay } from '@/domain/dates';
 import { WEEKDAYS, type Day, type ProductLabel, type Step } from '@/domain/records';
 import { nextDue } from '@/domain/repeats';
-import { nameKey } from '@/domain/text';
 import { copy } from '.';
 import { format } from './format';
-import { starterSteps } from './starters';
 
 export const everyFewDays = (days: number): string => `Every ${days} days`;
 
@@ -30,16 +28,4 @@ export function repeatLine({ activeDays, rhythm, paused }: Step, today: Day): st
 export function productWords(product: ProductLabel, withBrand = false): string {
   const { name, brand, hasNamesake } = product;
   return brand && (withBrand || hasNamesake) ? `${name} · ${brand}` : name;
-}
-
-/** The starter's name for a step that the user has renamed. */
-export function formerName({ kind, name }: Pick<Step, 'kind' | 'name'>): string | undefined {
-  const original = kind && starterSteps[kind].name;
-  return original && nameKey(original) !== nameKey(name) ? original : undefined;
-}
-
-/** "Eye cream, your Sunscreen" */
-export function bothNames(step: Step): string {
-  const former = formerName(step);
-  return former ? `${step.name}, your ${former}` : step.name;
 }

@@ -12,8 +12,8 @@ export async function recordVersion(sql: Sql, today: Day): Promise<void> {
   await sql.execAsync(`
     INSERT INTO versions DEFAULT VALUES;
     INSERT INTO version_steps
-      (version, stepId, name, kind, position, activeDays, rhythm, paused, products)
-      SELECT ${NEWEST_VERSION}, id, name, kind, position, activeDays, rhythm, paused, products
+      (version, stepId, name, position, activeDays, rhythm, paused, products)
+      SELECT ${NEWEST_VERSION}, id, name, position, activeDays, rhythm, paused, products
       FROM (${CURRENT_STEPS} WHERE NOT s.archived);`);
   await sql.runAsync(
     `INSERT INTO days (date, version) VALUES (?, ${NEWEST_VERSION})
@@ -50,8 +50,8 @@ export async function readMonth(sql: Sql, month: Month): Promise<MonthRecords> {
   const [dayRows, stepRows, ticks, [journal]] = await Promise.all([
     sql.getAllAsync<Stored<RecordedDay> & { date: Day }>(`${DAYS_IN_FORCE} ORDER BY date`, range),
     sql.getAllAsync<StoredStep & { version: number }>(
-      `SELECT v.version, s.id, r.slot, v.name, v.kind, v.position, v.activeDays, v.rhythm,
-         v.paused, 0 AS archived, v.products
+      `SELECT v.version, s.id, r.slot, v.name, v.position, v.activeDays, v.rhythm,
+         v.paused, 0 AS fromStarter, 0 AS archived, v.products
        FROM version_steps v JOIN steps s ON s.id = v.stepId JOIN routines r ON r.id = s.routineId
        WHERE v.version IN (SELECT version FROM (${DAYS_IN_FORCE}) UNION SELECT ${NEWEST_VERSION})
        ORDER BY r.slot, v.position`,

@@ -2,7 +2,8 @@ import type { Slot, Step } from '@/domain/records';
 import type { Sql, SqlValue } from './sql';
 
 /** A step as SQLite returns it, with its lists and its rhythm as JSON. */
-export interface StoredStep extends Pick<Step, 'id' | 'slot' | 'name' | 'kind' | 'position'> {
+export interface StoredStep extends Pick<Step, 'id' | 'slot' | 'name' | 'position'> {
+  fromStarter: number;
   activeDays: string;
   rhythm: string | null;
   paused: number;
@@ -13,6 +14,7 @@ export interface StoredStep extends Pick<Step, 'id' | 'slot' | 'name' | 'kind' |
 export function parseStep(row: StoredStep): Step {
   return {
     ...row,
+    fromStarter: !!row.fromStarter,
     activeDays: JSON.parse(row.activeDays),
     rhythm: row.rhythm ? JSON.parse(row.rhythm) : null,
     paused: !!row.paused,
@@ -23,7 +25,8 @@ export function parseStep(row: StoredStep): Step {
 
 /** The steps as they stand now, in the shape of `StoredStep`. */
 export const CURRENT_STEPS = `
-  SELECT s.id, r.slot, s.name, s.kind, s.position, s.activeDays, s.rhythm, s.paused, s.archived,
+  SELECT s.id, r.slot, s.name, s.fromStarter, s.position, s.activeDays, s.rhythm, s.paused,
+    s.archived,
     (SELECT json_group_array(json_object('id', p.id, 'name', p.name, 'brand', p.brand,
         'type', p.type, 'hasNamesake', json(iif(
           (SELECT count(*) FROM products WHERE nameKey = p.nameKey) > 1, 'true', 'false')))
@@ -58,12 +61,12 @@ export function readStepsWith(sql: Sql, productId: string): Promise<Step[]> {
 export async function writeSteps(sql: Sql, steps: readonly Step[], now: string): Promise<void> {
   await sql.runAsync(
     `INSERT INTO steps
-       (id, routineId, name, kind, position, activeDays, rhythm, paused, archived, createdAt)
+       (id, routineId, name, fromStarter, position, activeDays, rhythm, paused, archived, createdAt)
      SELECT value ->> 'id', (SELECT id FROM routines WHERE slot = value ->> 'slot'),
-       value ->> 'name', value ->> 'kind', key, value ->> 'activeDays', value ->> 'rhythm',
+       value ->> 'name', value ->> 'fromStarter', key, value ->> 'activeDays', value ->> 'rhythm',
        value ->> 'paused', value ->> 'archived', ?
      FROM json_each(?) WHERE TRUE
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, kind = excluded.kind,
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, fromStarter = excluded.fromStarter,
        position = excluded.position, activeDays = excluded.activeDays, rhythm = excluded.rhythm,
        paused = excluded.paused, archived = excluded.archived`,
     [now, JSON.stringify(steps)],

@@ -1,9 +1,9 @@
 // Which steps belong to a day. Every edit saves a whole version of the routines, and a date that is
 // ticked or edited is tied to the version that it showed. No clock reading can reach another date.
 import { isEditable } from './dates';
-import type { Day, ProductLabel, ProductType, Step, Tick } from './records';
+import type { Day, ProductLabel, Step, Tick } from './records';
 import { isDue } from './repeats';
-import { blankStep, typeOf } from './steps';
+import { blankStep } from './steps';
 import { nameKey } from './text';
 
 export interface RecordedDay {
@@ -31,9 +31,8 @@ export interface History extends MonthRecords {
   steps: readonly Step[];
 }
 
-export interface DayItem extends Pick<Step, 'slot' | 'kind' | 'name' | 'paused'> {
+export interface DayItem extends Pick<Step, 'slot' | 'name' | 'paused'> {
   stepId: string;
-  type: ProductType | null;
   /** The name under which it was ticked, else `name`. */
   tickedAs: string;
   products: readonly ProductLabel[];
@@ -81,7 +80,7 @@ function otherSteps(history: History, day: Day, due: Step[], ticks: readonly Tic
   const onlyTicked = ticks
     .filter(({ stepId }) => !withId(due, stepId) && !withId(current, stepId))
     .sort((a, b) => place(a) - place(b) || (a.name < b.name ? -1 : 1))
-    .map(({ stepId, slot, name }) => blankStep(stepId, slot, name, null));
+    .map(({ stepId, slot, name }) => blankStep(stepId, slot, name));
   const others = [...current.filter(({ id }) => !withId(due, id)), ...onlyTicked].map(
     (step) => withId(routine, step.id) ?? { ...step, paused: false, products: [] },
   );
@@ -98,16 +97,14 @@ export function itemsOn(history: History, day: Day): DayItem[] {
   const ticks = day > history.today ? [] : (history.ticks[day] ?? []);
   const due = routineOn(history, day).filter((step) => isDue(step, day));
   return [...due, ...otherSteps(history, day, due, ticks)].map((step, index) => {
-    const { id: stepId, slot, kind, name, paused, products } = step;
+    const { id: stepId, slot, name, paused, products } = step;
     const tick = ticks.find((other) => other.stepId === stepId);
     return {
       stepId,
       slot,
-      kind,
       name,
       paused,
       products,
-      type: typeOf(step),
       tickedAs: tick?.name ?? name,
       done: !!tick,
       scheduled: index < due.length,

@@ -27,7 +27,7 @@ export const PRODUCT_TYPES = [
 ] as const;
 export type ProductType = (typeof PRODUCT_TYPES)[number];
 
-/** The product type that a starter step takes. The user's own steps have no kind. */
+/** The steps that starters have, each by the type of product that it takes. */
 export type StepKind = Extract<ProductType, 'cleanser' | 'serum' | 'moisturizer' | 'sunscreen'>;
 
 export const MOODS = ['calm', 'irritated', 'dry', 'oily', 'breakout', 'good'] as const;
@@ -69,7 +69,8 @@ export interface Step {
   id: string;
   slot: Slot;
   name: string;
-  kind: StepKind | null;
+  /** A starter added it, and it still has its name. Any other step is the user's own. */
+  fromStarter: boolean;
   /** Its place among the routine's steps. An archived step keeps its own. */
   position: number;
   activeDays: readonly number[];

@@ -1,5 +1,5 @@
 import type { Slot, StarterKey, Step, StepKind } from './records';
-import { inUse } from './steps';
+import { inUse, kindOf } from './steps';
 import { nameKey } from './text';
 
 export const STARTERS: Record<StarterKey, Record<Slot, readonly StepKind[]>> = {
@@ -17,9 +17,6 @@ export const STARTERS: Record<StarterKey, Record<Slot, readonly StepKind[]>> = {
 export interface StarterPlan {
   /** The routine afterwards, in order, with its archived steps. */
   steps: Step[];
-  kept: Step[];
-  /** New steps, and archived ones that come back. */
-  added: Step[];
   removed: Step[];
 }
 
@@ -32,43 +29,20 @@ function named(steps: readonly Step[], name: string): Step | undefined {
  * is the starter's steps, made afresh.
  */
 export function planStarter(before: readonly Step[], offered: readonly Step[]): StarterPlan {
-  const wanted = (step: Step): boolean => offered.some(({ kind }) => kind === step.kind);
+  const removed = inUse(before).filter((step) => step.fromStarter && !named(offered, step.name));
   const steps = before.map((step) => ({
     ...step,
-    archived: step.archived || (step.kind !== null && !wanted(step)),
+    archived: step.archived || removed.includes(step),
   }));
-  const isFree = (name: string): boolean => !named(inUse(steps), name);
-
-  // The starter's own steps come back first, so that none loses its name to a new one.
-  for (const { kind, name } of offered) {
-    const old = steps.find((step) => step.kind === kind);
-    const free = old?.archived && [old.name, name].find(isFree);
-    if (free) Object.assign(old, { archived: false, name: free });
-  }
 
   let previous: Step | undefined;
   for (const fresh of offered) {
-    const own = inUse(steps).find(({ kind }) => kind === fresh.kind);
-    let step = own ?? named(inUse(steps), fresh.name);
-    if (!step) {
-      // An archived step of this name comes back, unless it is another starter step, renamed.
-      step = named(
-        steps.filter(({ kind }) => kind === null),
-        fresh.name,
-      );
-      if (step) Object.assign(step, { archived: false, kind: fresh.kind });
-      else steps.splice(previous ? steps.indexOf(previous) + 1 : 0, 0, (step = fresh));
-    }
+    let step = named(inUse(steps), fresh.name) ?? named(steps, fresh.name);
+    if (!step) steps.splice(previous ? steps.indexOf(previous) + 1 : 0, 0, (step = fresh));
+    else if (step.archived) Object.assign(step, { archived: false, fromStarter: true });
     previous = step;
   }
-
-  const wasInUse = ({ id }: Step): boolean => inUse(before).some((step) => step.id === id);
-  return {
-    steps,
-    kept: inUse(steps).filter(wasInUse),
-    added: inUse(steps).filter((step) => !wasInUse(step)),
-    removed: steps.filter((step) => step.archived && wasInUse(step)),
-  };
+  return { steps, removed };
 }
 
 /**
@@ -80,11 +54,14 @@ export function returningStep(
   name: string,
   starter: StarterKey,
 ): Step | undefined {
-  const step = named(
-    routine.filter(({ archived }) => archived),
-    name,
-  );
-  if (!step) return undefined;
-  const kind = STARTERS[starter][step.slot].find((other) => other === step.kind) ?? null;
-  return { ...step, kind, archived: false };
+  const step = named(routine, name);
+  if (!step || named(inUse(routine), name)) return undefined;
+  const inStarter = STARTERS[starter][step.slot].some((kind) => kind === kindOf(step.name));
+  return { ...step, fromStarter: step.fromStarter && inStarter, archived: false };
+}
+
+/** Before the moisturizer that a starter added, or else last. `steps` are those in use. */
+export function placeForNewStep(steps: readonly Step[]): number {
+  const place = steps.findIndex((step) => step.fromStarter && kindOf(step.name) === 'moisturizer');
+  return place < 0 ? steps.length : place;
 }

@@ -1,13 +1,38 @@
 import { WEEKDAYS, type ProductType, type Slot, type Step, type StepKind } from './records';
 
-/** The type that gives a step its icon: its starter's, else that of its first product. */
-export function typeOf({ kind, products }: Step): ProductType | null {
-  return kind ?? products[0]?.type ?? null;
+export const STEP_NAMES: Record<StepKind, string> = {
+  cleanser: 'Cleanse',
+  serum: 'Serum',
+  moisturizer: 'Moisturize',
+  sunscreen: 'Sunscreen',
+};
+
+const KINDS = new Map(
+  Object.entries(STEP_NAMES).map(([kind, name]) => [name.toLowerCase(), kind as StepKind]),
+);
+
+/** Its name alone decides which directions a step has, whoever added it. */
+export function kindOf(name: string): StepKind | undefined {
+  return KINDS.get(name.trim().toLowerCase());
 }
 
-export function blankStep(id: string, slot: Slot, name: string, kind: StepKind | null): Step {
+/** The type that gives a step its icon: that of its name, else that of its first product. */
+export function typeOf({ name, products }: Pick<Step, 'name' | 'products'>): ProductType | null {
+  return kindOf(name) ?? products[0]?.type ?? null;
+}
+
+export function blankStep(id: string, slot: Slot, name: string): Step {
   const repeat = { activeDays: WEEKDAYS, rhythm: null, paused: false };
-  return { id, slot, name, kind, ...repeat, position: 0, archived: false, products: [] };
+  return {
+    id,
+    slot,
+    name,
+    fromStarter: false,
+    ...repeat,
+    position: 0,
+    archived: false,
+    products: [],
+  };
 }
 
 export function inUse(steps: readonly Step[]): Step[] {

@@ -20,10 +20,7 @@ export const TEXT_RULES = {
   caption: { max: 200, tidy: tidyText },
 } satisfies Record<string, TextRule>;
 
-export interface StepDraft extends Pick<
-  Step,
-  'name' | 'activeDays' | 'rhythm' | 'paused' | 'kind'
-> {
+export interface StepDraft extends Pick<Step, 'name' | 'activeDays' | 'rhythm' | 'paused'> {
   productIds: readonly string[];
   /** How many of the routine's other steps come before it. */
   place: number;

@@ -26,7 +26,7 @@ export type Routes = {
   /** A new product can be for a saved step, or for the one that is open in the step editor. */
   ProductEditor: {
     product?: Product;
-    type?: ProductType | null;
+    type?: ProductType;
     savedStepId?: string;
     draftStepIn?: Slot;
   };

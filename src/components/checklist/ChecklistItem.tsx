@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { copy } from '@/copy';
 import { starterSteps } from '@/copy/starters';
-import { formerName, productWords } from '@/copy/steps';
+import { productWords } from '@/copy/steps';
 import type { DayItem } from '@/domain/history';
+import { kindOf, typeOf } from '@/domain/steps';
 import { tapStep, type Place } from '@/state/view/taps';
 import { Tappable } from '../Tappable';
 import { StepLine, type Mark } from './StepLine';
@@ -15,13 +16,15 @@ interface Props extends Place, DayItem {
 }
 
 export function ChecklistItem(props: Props): ReactElement {
-  const { view, day, slot, stepId, kind, type, name, products, done, scheduled, paused } = props;
+  const { view, day, slot, stepId, name, products, done, scheduled, paused } = props;
   const { index, last, mark } = props;
   const facts = products.map((product) => productWords(product, view === 'dayDetail')).join('\n');
   const unscheduledAs = done ? copy.checklist.extra : paused ? copy.step.paused : '';
   const tag = scheduled ? undefined : unscheduledAs;
   const guided = view === 'todayTab' && mark === 'circle' && scheduled && !facts;
-  const hint = guided && kind && !formerName({ kind, name }) ? starterSteps[kind].hint : undefined;
+  const kind = kindOf(name);
+  const type = typeOf({ name, products });
+  const hint = guided && kind ? starterSteps[kind].hint : undefined;
 
   return (
     <Tappable

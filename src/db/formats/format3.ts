@@ -7,6 +7,14 @@ const TABLES = `
   ALTER TABLE completions DROP addedLater;
   ALTER TABLE settings ADD productsFromVersion INTEGER NOT NULL DEFAULT 0;`;
 
+/** A starter step that has another name becomes the user's own. */
+const STARTER_STEPS = `
+  ALTER TABLE steps ADD fromStarter INTEGER NOT NULL DEFAULT 0;
+  UPDATE steps SET fromStarter = 1 WHERE (kind, lower(name)) IN (VALUES ('cleanser', 'cleanse'),
+    ('serum', 'serum'), ('moisturizer', 'moisturize'), ('sunscreen', 'sunscreen'));
+  ALTER TABLE steps DROP kind;
+  ALTER TABLE version_steps DROP kind;`;
+
 /**
  * Marks the first version with products, if those before it are format 1's. In a journal that is in
  * format 2 already, the sign of that is that they have ticks, and no day marked as ticked as today.
@@ -18,6 +26,6 @@ const PRODUCTS_FROM = `
     WHERE version < first.id AND date >= onboardedOn AND date IN (SELECT date FROM completions)))`;
 
 export async function toFormat3(sql: Sql, _today: Day, openedAs: number): Promise<void> {
-  await sql.execAsync(TABLES);
+  await sql.execAsync(TABLES + STARTER_STEPS);
   await sql.runAsync(PRODUCTS_FROM, [openedAs]);
 }

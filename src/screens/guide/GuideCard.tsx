@@ -8,7 +8,7 @@ import { StepTile } from '@/components/stepParts';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { purposeOf, starterSteps } from '@/copy/starters';
-import { formerName, productWords } from '@/copy/steps';
+import { productWords } from '@/copy/steps';
 import type { Step, StepKind } from '@/domain/records';
 import { attachProduct, useProducts } from '@/state/records/products';
 import { size, space } from '@/theme/measures';
@@ -57,23 +57,17 @@ function ProductOffer({ step, kind }: Props): ReactElement {
   );
 }
 
-/** Headed by the starter's name for the step, whatever the user calls it. */
 export function GuideCard({ step, kind }: Props): ReactElement {
   const cramped = useCramped();
-  const { name, amount, lookFor } = starterSteps[kind];
+  const { amount, lookFor } = starterSteps[kind];
   return (
     <Card>
       <Row gap="md">
         {!cramped && <StepTile type={kind} />}
         <View style={common.fill}>
           <Text variant="sheet" heading={2}>
-            {name}
+            {step.name}
           </Text>
-          {formerName(step) && (
-            <Text variant="smallStrong" tone="onWash">
-              {copy.guide.listedAs(step.name)}
-            </Text>
-          )}
           <Text variant="small" tone="secondary">
             {purposeOf(kind, step.slot)}
           </Text>

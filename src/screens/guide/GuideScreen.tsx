@@ -3,6 +3,7 @@ import { Stack } from '@/components/layout';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import { kindOf } from '@/domain/steps';
 import type { ScreenProps } from '@/navigation/routes';
 import { useStepsOf } from '@/state/records/routines';
 import { GuideCard } from './GuideCard';
@@ -18,7 +19,10 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
         </Text>
         <Text tone="secondary">{copy.guide.caution}</Text>
       </Stack>
-      {steps.map((step) => step.kind && <GuideCard key={step.id} step={step} kind={step.kind} />)}
+      {steps.map((step) => {
+        const kind = kindOf(step.name);
+        return kind && <GuideCard key={step.id} step={step} kind={kind} />;
+      })}
     </Screen>
   );
 }

@@ -4,9 +4,10 @@ import { ReminderBanner, ReminderRow } from '@/components/ReminderRow';
 import { SlotHeading } from '@/components/stepParts';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { starterNames, starterSteps } from '@/copy/starters';
+import { starterNames } from '@/copy/starters';
 import { SLOTS } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
+import { STEP_NAMES } from '@/domain/steps';
 import { chooseReminder, beginJournal, useOnboarding } from '@/state/app/onboarding';
 import { QuestionPage } from './QuestionPage';
 
@@ -30,9 +31,7 @@ export function SummaryScreen(): ReactElement {
               </Text>
             </SlotHeading>
             {kinds.length > 0 && (
-              <Text tone="secondary">
-                {kinds.map((kind) => starterSteps[kind].name).join(', ')}
-              </Text>
+              <Text tone="secondary">{kinds.map((kind) => STEP_NAMES[kind]).join(', ')}</Text>
             )}
             <Divider />
             <ReminderRow slot={slot} reminder={reminders[slot]} onChange={chooseReminder} />

@@ -9,8 +9,8 @@ import { Screen } from '@/components/Screen';
 import { SlotHeading } from '@/components/stepParts';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { starterSteps } from '@/copy/starters';
 import { STARTERS } from '@/domain/starters';
+import { STEP_NAMES } from '@/domain/steps';
 import type { ScreenProps } from '@/navigation/routes';
 import { size, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
@@ -32,7 +32,7 @@ function Preview(): ReactElement {
               key={kind}
               index={index}
               type={kind}
-              name={starterSteps[kind].name}
+              name={STEP_NAMES[kind]}
               last={index === last}
               done={index < last}
             />

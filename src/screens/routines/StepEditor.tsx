@@ -3,10 +3,10 @@ import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
 import { Field, Labelled } from '@/components/Field';
 import { Card } from '@/components/layout';
-import { ToggleCard } from '@/components/Toggle';
 import { copy } from '@/copy';
-import { formerName } from '@/copy/steps';
 import { WEEKDAYS, type Step } from '@/domain/records';
+import { placeForNewStep } from '@/domain/starters';
+import { kindOf } from '@/domain/steps';
 import { TEXT_RULES, type StepDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useWasEverTicked } from '@/state/records/history';
@@ -46,14 +46,12 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
   const [routine] = useState(useStepsOf(slot));
   const others = routine.filter(({ id }) => id !== step?.id);
   const ticked = useWasEverTicked(step?.id ?? '');
-  const kind = step?.kind ?? null;
   const form = useForm<StepDraft>({
     name: step?.name ?? '',
-    kind,
     activeDays: step?.activeDays ?? WEEKDAYS,
     rhythm: step?.rhythm ?? null,
     paused: step?.paused ?? false,
-    place: step ? routine.findIndex(({ id }) => id === step.id) : routine.length,
+    place: step ? routine.findIndex(({ id }) => id === step.id) : placeForNewStep(routine),
     productIds: step?.products.map((product) => product.id) ?? [],
   });
   const { draft, change, problems } = form;
@@ -86,14 +84,6 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
         problem={problems.name}
         onChangeText={(name) => change({ name })}
       />
-      {kind && (draft.kind === null || formerName(draft)) && (
-        <ToggleCard
-          label={copy.step.stillYour(kind)}
-          hint={copy.step.stillYourHint}
-          value={draft.kind !== null}
-          onChange={(still) => change({ kind: still ? kind : null })}
-        />
-      )}
       <RepeatField {...form} saved={step?.rhythm ?? null} />
       {others.length > 0 && (
         <PlaceField others={others} place={draft.place} onChange={(place) => change({ place })} />
@@ -101,7 +91,9 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
       <ProductPicker
         selected={draft.productIds}
         onChange={(productIds) => change({ productIds })}
-        onNew={() => navigation.navigate('ProductEditor', { type: draft.kind, draftStepIn: slot })}
+        onNew={() =>
+          navigation.navigate('ProductEditor', { type: kindOf(draft.name), draftStepIn: slot })
+        }
       />
     </EditorFrame>
   );

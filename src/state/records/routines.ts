@@ -4,6 +4,7 @@ import { readStarters } from '@/db/routines';
 import type { Sql } from '@/db/sql';
 import { readActiveSteps } from '@/db/steps';
 import type { Day, Slot, StarterKey, Step } from '@/domain/records';
+import { kindOf } from '@/domain/steps';
 import { syncClock } from '@/state/core/clock';
 import { outdate, type Topic } from '@/state/core/queries';
 import { createStore } from '@/state/core/store';
@@ -28,9 +29,11 @@ export function useStepsOf(slot: Slot): Step[] {
   return useRoutines((state) => state.steps).filter((step) => step.slot === slot);
 }
 
-/** Whether the routine has a starter step, and so a page of directions. */
+/** Whether any of the routine's steps has directions. */
 export function useHasGuide(slot: Slot): boolean {
-  return useRoutines((state) => state.steps.some((step) => step.slot === slot && step.kind));
+  return useRoutines((state) =>
+    state.steps.some((step) => step.slot === slot && kindOf(step.name)),
+  );
 }
 
 /** One transaction that may change the routines or their products, with effect from today. */

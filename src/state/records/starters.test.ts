@@ -36,7 +36,7 @@ test('a starter brings back an archived step of the same name', async () => {
   await tap(jan(4), 'Serum');
   await remove('Serum');
   await changeStarter('AM', 'hydrating');
-  expect(step('Serum')).toMatchObject({ id, kind: 'serum' });
+  expect(step('Serum')).toMatchObject({ id, fromStarter: true });
 });
 
 test("a starter step that is added back by hand is the user's own, unless the starter has it", async () => {
@@ -46,10 +46,10 @@ test("a starter step that is added back by hand is the user's own, unless the st
   await addStep('Cleanse');
   await changeStarter('AM', 'basic');
   await addStep('Serum');
-  expect([step('Cleanse').kind, step('Serum').kind]).toEqual(['cleanser', null]);
+  expect([step('Cleanse').fromStarter, step('Serum').fromStarter]).toEqual([true, false]);
 });
 
-test('any run of changes that ends at the first starter restores its order, products and repeats', async () => {
+test('any run of changes that ends at the first starter restores it, and keeps own and renamed steps', async () => {
   const starter = fc.constantFrom(...STARTER_KEYS);
   const name = fc.constantFrom('Cleanse', 'Serum', 'Sunscreen', 'Toner', 'Oil', 'Wash', 'Mist');
   const edit = fc.record({ kind: fc.nat(4), name, n: fc.noBias(fc.nat(99)) });
@@ -58,6 +58,7 @@ test('any run of changes that ends at the first starter restores its order, prod
       await sqlite.reset();
       resetStores();
       await begin(first);
+      const untouched = new Map(stepsOf().map(({ id, name }) => [id, name]));
       for (const { kind, name, n } of edits) {
         const target = names()[n % names().length];
         if (kind === 0 || !target) await addStep(name, { place: n % 5 });
@@ -70,9 +71,18 @@ test('any run of changes that ends at the first starter restores its order, prod
             activeDays: [1 + (n % 7)],
             productIds: [await addProduct(`${n}`)],
           });
+        for (const now of stepsOf())
+          if (untouched.get(now.id) !== now.name) untouched.delete(now.id);
       }
+      const mine = arrangement().filter(({ id }) => !untouched.has(id));
+      // It adds afresh the steps that were renamed.
+      await changeStarter('AM', first);
       const before = arrangement();
-      for (const other of [...run, first]) await changeStarter('AM', other);
+      for (const other of [...run, first]) {
+        await changeStarter('AM', other);
+        expect(arrangement().filter(({ id }) => mine.some((it) => it.id === id))).toEqual(mine);
+        if (other === 'blank') expect(arrangement()).toEqual(mine);
+      }
       expect(arrangement()).toEqual(before);
     }),
     { seed: 20270106, numRuns: 80 },

@@ -1,4 +1,3 @@
-import { starterSteps } from '@/copy/starters';
 import { writeRoutine } from '@/db/routines';
 import type { Sql } from '@/db/sql';
 import { readAllSteps, writeSteps } from '@/db/steps';
@@ -6,15 +5,16 @@ import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
 import type { Slot, StarterKey, Step } from '@/domain/records';
 import { planStarter, STARTERS, type StarterPlan } from '@/domain/starters';
-import { blankStep } from '@/domain/steps';
+import { blankStep, STEP_NAMES } from '@/domain/steps';
 import { attempt, type Outcome } from '@/state/core/attempt';
 import { keyedRead, useRead, type Answer } from '@/state/core/queries';
 import { editRoutines } from './routines';
 
 function offeredBy(starter: StarterKey, slot: Slot): Step[] {
-  return STARTERS[starter][slot].map((kind) =>
-    blankStep(newId(), slot, starterSteps[kind].name, kind),
-  );
+  return STARTERS[starter][slot].map((kind) => ({
+    ...blankStep(newId(), slot, STEP_NAMES[kind]),
+    fromStarter: true,
+  }));
 }
 
 /** Creates the routine from a starter, or changes it to one. Call it inside a transaction. */

@@ -6,7 +6,7 @@ import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
 import type { Day, Slot, Step } from '@/domain/records';
 import { returningStep } from '@/domain/starters';
-import { blankStep, inUse, withStepAt } from '@/domain/steps';
+import { blankStep, inUse, kindOf, withStepAt } from '@/domain/steps';
 import { validStep, type StepDraft } from '@/domain/validation';
 import { attempt, type Outcome } from '@/state/core/attempt';
 import { editRoutines } from './routines';
@@ -25,11 +25,11 @@ export function saveStep(slot: Slot, draft: StepDraft, id?: string): Promise<Out
   return editSteps(slot, async (sql, routine, today) => {
     const saved = inUse(routine).find((step) => step.id === id);
     const others = inUse(routine).filter((step) => step !== saved);
-    const { productIds, place, kind, ...values } = validStep(draft, others, today, saved);
-    const step = saved
-      ? { ...saved, kind }
-      : (returningStep(routine, values.name, (await readStarters(sql))[slot]) ??
-        blankStep(newId(), slot, values.name, null));
+    const known = saved ?? returningStep(routine, draft.name, (await readStarters(sql))[slot]);
+    const { productIds, place, ...values } = validStep(draft, others, today, known);
+    const step = known
+      ? { ...known, fromStarter: known.fromStarter && kindOf(known.name) === kindOf(values.name) }
+      : blankStep(newId(), slot, values.name);
     await writeSteps(sql, withStepAt(routine, { ...step, ...values }, place), timestamp());
     await writeStepProducts(sql, step.id, productIds);
   });
