@@ -113,6 +113,8 @@ export const copy = {
     newTitle: (slot: string): string => `New ${slot} step`,
     editTitle: (slot: string): string => `Edit ${slot} step`,
     name: 'Step name',
+    returning: (name: string): string =>
+      `You had ${name} before. It comes back, and its history goes on.`,
     repeats: 'Repeats',
     modes: { weekdays: 'Days of the week', rhythm: 'Every few days' },
     days: 'Days',

@@ -21,7 +21,8 @@ export interface StarterPlan {
 }
 
 function named(steps: readonly Step[], name: string): Step | undefined {
-  return steps.filter((step) => nameKey(step.name) === nameKey(name)).at(-1);
+  const key = nameKey(name);
+  return key ? steps.findLast((step) => nameKey(step.name) === key) : undefined;
 }
 
 /**

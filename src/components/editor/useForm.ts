@@ -4,6 +4,8 @@ import type { Problems } from '@/domain/validation';
 
 export interface Form<Draft> {
   draft: Draft;
+  /** The fields that the user has set. */
+  edits: Partial<Draft>;
   dirty: boolean;
   problems: Problems;
   change: (values: Partial<Draft>) => void;
@@ -15,18 +17,23 @@ const same = (a: unknown, b: unknown): boolean =>
   Array.isArray(a) && Array.isArray(b) ? shallow(new Set(a), new Set(b)) : shallow(a, b);
 
 /** An editor's draft. Any change clears the last save's problems, since it may have mended them. */
-export function useForm<Draft extends object>(saved: Draft, start?: Partial<Draft>): Form<Draft> {
+export function useForm<Draft extends object>(
+  saved: Draft,
+  start: Partial<Draft> = {},
+): Form<Draft> {
   const [initial] = useState(saved);
-  const [draft, setDraft] = useState({ ...saved, ...start });
+  const [edits, setEdits] = useState(start);
+  const draft = { ...initial, ...edits };
   const [problems, showProblems] = useState<Problems>({});
   const fields = Object.keys(initial) as (keyof Draft)[];
   return {
     draft,
+    edits,
     dirty: fields.some((key) => !same(draft[key], initial[key])),
     problems,
     showProblems,
     change: (values) => {
-      setDraft((current) => ({ ...current, ...values }));
+      setEdits((current) => ({ ...current, ...values }));
       showProblems({});
     },
   };

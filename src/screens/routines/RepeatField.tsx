@@ -103,7 +103,12 @@ export function RepeatField({ draft, change, problems, saved }: Props): ReactEle
         value={rhythm ? 'rhythm' : 'weekdays'}
         onChange={(mode) => change({ rhythm: mode === 'rhythm' ? firstRhythm : null })}
       />
-      {!rhythm && <Weekdays days={activeDays} onChange={(days) => change({ activeDays: days })} />}
+      {!rhythm && (
+        <Weekdays
+          days={activeDays}
+          onChange={(days) => change({ activeDays: days, rhythm: null })}
+        />
+      )}
       <Card gap="sm" style={styles.card}>
         {rhythm && (
           <FewDays

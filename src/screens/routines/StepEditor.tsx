@@ -3,14 +3,16 @@ import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
 import { Field, Labelled } from '@/components/Field';
 import { Card } from '@/components/layout';
+import { Notice } from '@/components/Notice';
 import { copy } from '@/copy';
-import { WEEKDAYS, type Step } from '@/domain/records';
+import type { Step } from '@/domain/records';
 import { placeForNewStep } from '@/domain/starters';
-import { kindOf } from '@/domain/steps';
+import { blankStep, kindOf } from '@/domain/steps';
 import { TEXT_RULES, type StepDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useWasEverTicked } from '@/state/records/history';
 import { useStepsOf } from '@/state/records/routines';
+import { useReturningStep } from '@/state/records/starters';
 import { deleteStep, saveStep } from '@/state/records/steps';
 import { ProductPicker } from './ProductPicker';
 import { RepeatField } from './RepeatField';
@@ -40,20 +42,26 @@ function PlaceField({ others, place, onChange }: PlaceProps): ReactElement {
   );
 }
 
+function arrangementOf(step: Step): Pick<StepDraft, 'activeDays' | 'rhythm' | 'productIds'> {
+  const { activeDays, rhythm, products } = step;
+  return { activeDays, rhythm, productIds: products.map(({ id }) => id) };
+}
+
 export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): ReactElement {
   const { slot, step, attach } = route.params;
   // As it was on opening: a save changes the routine while the editor is still on screen.
   const [routine] = useState(useStepsOf(slot));
   const others = routine.filter(({ id }) => id !== step?.id);
   const ticked = useWasEverTicked(step?.id ?? '');
-  const form = useForm<StepDraft>({
+  const typed = useForm<StepDraft>({
     name: step?.name ?? '',
-    activeDays: step?.activeDays ?? WEEKDAYS,
-    rhythm: step?.rhythm ?? null,
     paused: step?.paused ?? false,
+    ...arrangementOf(step ?? blankStep('', slot, '')),
     place: step ? routine.findIndex(({ id }) => id === step.id) : placeForNewStep(routine),
-    productIds: step?.products.map((product) => product.id) ?? [],
   });
+  const returning = useReturningStep(slot, step ? '' : typed.draft.name);
+  const filledIn = returning && { ...arrangementOf(returning), place: returning.place };
+  const form = { ...typed, draft: { ...typed.draft, ...filledIn, ...typed.edits } };
   const { draft, change, problems } = form;
 
   const [attached, setAttached] = useState(attach);
@@ -84,11 +92,13 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
         problem={problems.name}
         onChangeText={(name) => change({ name })}
       />
+      {returning && <Notice calm text={copy.step.returning(returning.name)} />}
       <RepeatField {...form} saved={step?.rhythm ?? null} />
       {others.length > 0 && (
         <PlaceField others={others} place={draft.place} onChange={(place) => change({ place })} />
       )}
       <ProductPicker
+        key={returning?.id}
         selected={draft.productIds}
         onChange={(productIds) => change({ productIds })}
         onNew={() =>
