@@ -7,7 +7,7 @@ import { openApp } from '@/state/app/start';
 import { clearToast, useToast } from '@/state/core/toast';
 import { addNote, changeNote, deleteNote } from '@/state/records/notes';
 import { addPhoto, changePhoto, deletePhoto } from '@/state/records/photos';
-import { deleteProduct, saveProduct } from '@/state/records/products';
+import { deleteProduct, saveProduct, saveProductFor } from '@/state/records/products';
 import { changeReminder, useReminders } from '@/state/records/reminders';
 import { useRoutines } from '@/state/records/routines';
 import { chooseTheme, useSettings } from '@/state/records/settings';
@@ -78,8 +78,7 @@ test.each(
     ticking: () => tapOn(jan(5), step('Moisturize').id),
     unticking: () => tapOn(jan(5), step('Cleanse').id),
     'ticking all': () => tickAll({ view: 'todayTab', day: jan(5), slot: 'AM' }),
-    "adding a step's product": () =>
-      saveProduct(productDraft('Oil'), undefined, step('Moisturize').id),
+    "adding a step's product": () => saveProductFor(step('Moisturize').id, productDraft('Oil')),
     'adding a step': () => addStep('Toner', { productIds: [product.id] }),
     'changing a step': () => editStep('Cleanse', { name: 'Wash', productIds: [] }),
     'archiving a step': () => remove('Cleanse'),

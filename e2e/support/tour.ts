@@ -74,6 +74,8 @@ async function routines(app: App, stop: Stop) {
   await app.press('How to, PM');
   await expect(app.button('Use Gentle Gel Cleanser')).toBeVisible();
   await stop('guide');
+  await app.press('Add another cleanser');
+  await app.press('Cancel');
   await app.press('Use Gentle Gel Cleanser');
   await app.press('Add your moisturizer');
   await app.type('Product name', 'Night Cream');

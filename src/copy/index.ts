@@ -106,6 +106,7 @@ export const copy = {
     amount: 'How much',
     lookFor: 'Look for',
     add: (kind: StepKind): string => `Add your ${kind}`,
+    addAnother: (kind: StepKind): string => `Add another ${kind}`,
     use: (product: string): string => `Use ${product}`,
   },
 

@@ -8,9 +8,8 @@ export function readProducts(sql: Sql): Promise<Product[]> {
   return sql.getAllAsync(PRODUCTS, []);
 }
 
-/** The products with this name, other than the one with this id. */
-export function readNamesakes(sql: Sql, id: string, name: string): Promise<Product[]> {
-  return sql.getAllAsync(`${PRODUCTS} WHERE nameKey = ? AND id != ?`, [nameKey(name), id]);
+export function readProductsNamed(sql: Sql, name: string): Promise<Product[]> {
+  return sql.getAllAsync(`${PRODUCTS} WHERE nameKey = ?`, [nameKey(name)]);
 }
 
 export async function writeProduct(sql: Sql, product: Product): Promise<void> {

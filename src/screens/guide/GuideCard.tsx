@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Card, common, Row, Stack } from '@/components/layout';
 import { StepTile } from '@/components/stepParts';
@@ -10,10 +8,10 @@ import { copy } from '@/copy';
 import { purposeOf, starterSteps } from '@/copy/starters';
 import { productWords } from '@/copy/steps';
 import type { Step, StepKind } from '@/domain/records';
-import { attachProduct, useProducts } from '@/state/records/products';
 import { size, space } from '@/theme/measures';
 import { useTextScale } from '@/theme/textScale';
 import { useCramped } from '@/theme/type';
+import { ProductOffer } from './ProductOffer';
 
 interface Props {
   step: Step;
@@ -30,30 +28,6 @@ function Fact({ label, text }: { label: string; text: string }): ReactElement {
       </Text>
       <Text style={!cramped && common.fill}>{text}</Text>
     </View>
-  );
-}
-
-/** The library's newest product of this type is offered too: one cleanser often serves both routines. */
-function ProductOffer({ step, kind }: Props): ReactElement {
-  const { navigate } = useNavigation();
-  const [owned] = (useProducts().data ?? [])
-    .filter((product) => product.type === kind)
-    .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1));
-  return (
-    <Stack gap="xs">
-      <Button
-        icon="add"
-        label={copy.guide.add(kind)}
-        onPress={() => navigate('ProductEditor', { type: kind, savedStepId: step.id })}
-      />
-      {owned && (
-        <Button
-          kind="quiet"
-          label={copy.guide.use(owned.name)}
-          onPress={() => void attachProduct(step.id, owned.id)}
-        />
-      )}
-    </Stack>
   );
 }
 
@@ -86,7 +60,7 @@ export function GuideCard({ step, kind }: Props): ReactElement {
           </Text>
         </Row>
       ))}
-      {step.products.length === 0 && <ProductOffer step={step} kind={kind} />}
+      {step.products.length === 0 && <ProductOffer stepId={step.id} kind={kind} />}
     </Card>
   );
 }

@@ -1,5 +1,19 @@
-import { addProduct, addStep, begin, editStep, step } from '@test/actions';
-import { find, get, launch, press, routine, screen, shows, tab, tick, type } from '@test/screens';
+import { addProduct, addStep, begin, editStep, goTo, jan, step } from '@test/actions';
+import {
+  checklist,
+  find,
+  get,
+  labels,
+  launch,
+  press,
+  routine,
+  run,
+  screen,
+  shows,
+  tab,
+  tick,
+  type,
+} from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
 import { changeStarter } from '@/state/records/starters';
 import { moveStep } from '@/state/records/steps';
@@ -40,7 +54,7 @@ test("the page follows the user's order", async () => {
   expect(headings()).toEqual(['Your morning, step by step', 'Sunscreen', 'Cleanse', 'Moisturize']);
 });
 
-test('"Add your cleanser" saves and attaches at once, and the evening can use it too', async () => {
+test('"Add your cleanser" saves and attaches at once', async () => {
   await begin('basic', 'basic');
   await launch();
   await press('How to, AM', 'Add your cleanser');
@@ -52,8 +66,54 @@ test('"Add your cleanser" saves and attaches at once, and the evening can use it
   sqlite.before = undefined;
   await press('Save');
   expect([shows('Gel'), find('button', 'Add your cleanser')]).toEqual([true, null]);
-  await press('Back', 'How to, PM', 'Use Gel', 'Back');
-  expect(screen.getAllByRole('checkbox', { name: /^Cleanse, .M, Gel$/ })).toHaveLength(2);
+});
+
+test('a beginner gives both routines a cleanser and a moisturizer, and types each name once', async () => {
+  await begin('basic', 'basic');
+  await launch();
+  await press('How to, AM');
+  for (const [kind, name] of Object.entries({ cleanser: 'Oat Wash', moisturizer: 'Day Cream' })) {
+    await press(`Add your ${kind}`);
+    await type('Product name', name);
+    await press('Save');
+  }
+  await press('Back', 'How to, PM');
+  expect(labels(screen.getAllByRole('button'))).toEqual([
+    'Back',
+    'Use Oat Wash',
+    'Add another cleanser',
+    'Use Day Cream',
+    'Add another moisturizer',
+  ]);
+  await press('Use Oat Wash', 'Use Day Cream', 'Back');
+  expect(checklist('PM')).toEqual(['Cleanse, PM, Oat Wash', 'Moisturize, PM, Day Cream']);
+});
+
+test('the name of a product that is owned attaches it, and loses nothing of either entry', async () => {
+  await begin();
+  const id = await addProduct('Oat Wash', { type: 'other', notes: 'Mild' });
+  await launch();
+  await press('How to, AM', 'Add your cleanser');
+  await type('Product name', 'oat wash ');
+  await type('Notes', 'Second bottle');
+  await press('Save');
+  expect(step('Cleanse').products).toMatchObject([{ id, name: 'Oat Wash' }]);
+  expect(sqlite.dump().products).toMatchObject([
+    { type: 'cleanser', notes: 'Mild\nSecond bottle' },
+  ]);
+});
+
+test('of two namesakes, the one that the other routine uses is offered, with its brand', async () => {
+  await begin('basic', 'basic');
+  const id = await addProduct('Hydrating Cleanser', { brand: 'Older' });
+  goTo(jan(5));
+  await addProduct('Hydrating Cleanser', { brand: 'Newer' });
+  await launch();
+  await press('How to, PM');
+  expect(get('button', 'Use Hydrating Cleanser · Newer')).toBeVisible();
+  await run(() => editStep('Cleanse', { productIds: [id] }));
+  await press('Use Hydrating Cleanser · Older');
+  expect(step('Cleanse', 'PM').products).toMatchObject([{ id }]);
 });
 
 test('Serum, renamed Retinol, has no advice that was written for a hydrating serum', async () => {

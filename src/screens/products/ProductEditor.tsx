@@ -12,7 +12,7 @@ import { TEXT_RULES, type Problem, type ProductDraft } from '@/domain/validation
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/state/core/clock';
 import { tellNextScreen } from '@/state/core/toast';
-import { deleteProduct, saveProduct, useStepsWith } from '@/state/records/products';
+import { deleteProduct, saveProduct, saveProductFor, useStepsWith } from '@/state/records/products';
 
 interface OpenedProps {
   value: Day | null;
@@ -61,7 +61,9 @@ export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'
     <EditorFrame
       title={product ? copy.products.editTitle : copy.products.newTitle}
       form={form}
-      save={(values) => saveProduct(values, product, savedStepId)}
+      save={(values) =>
+        savedStepId ? saveProductFor(savedStepId, values) : saveProduct(values, product)
+      }
       onSaved={leave}
       removal={
         product && {

@@ -1,11 +1,12 @@
 import { copy } from '@/copy';
-import { readNamesakes, readProducts, removeProduct, writeProduct } from '@/db/products';
+import { readProducts, readProductsNamed, removeProduct, writeProduct } from '@/db/products';
 import type { Sql } from '@/db/sql';
 import { readStepsWith, writeStepProducts } from '@/db/steps';
 import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
-import type { Product, Step } from '@/domain/records';
-import { searchKey } from '@/domain/text';
+import { enteredAgain } from '@/domain/products';
+import type { Day, Product, Step } from '@/domain/records';
+import { nameKey, searchKey } from '@/domain/text';
 import { validProduct, type ProductDraft } from '@/domain/validation';
 import { attempt, type Outcome } from '@/state/core/attempt';
 import { keyedRead, useRead, type Answer } from '@/state/core/queries';
@@ -33,24 +34,44 @@ export function useStepsWith(productId: string): Step[] | undefined {
     .data;
 }
 
-/** Changes `saved`, or adds a product, and returns its id. It becomes the product of `forStepId`. */
-export function saveProduct(
+async function storeProduct(
+  sql: Sql,
+  today: Day,
   draft: ProductDraft,
   saved?: Product,
-  forStepId?: string,
-): Promise<Outcome<string>> {
-  return attempt(async () => {
-    const { id, createdAt } = saved ?? { id: newId(), createdAt: timestamp() };
-    await editRoutines(
+): Promise<string> {
+  const { id, createdAt } = saved ?? { id: newId(), createdAt: timestamp() };
+  const namesakes = (await readProductsNamed(sql, draft.name)).filter((other) => other.id !== id);
+  await writeProduct(sql, { ...validProduct(draft, namesakes, today, saved), id, createdAt });
+  return id;
+}
+
+/** Changes `saved`, or adds a product, and returns its id. */
+export function saveProduct(draft: ProductDraft, saved?: Product): Promise<Outcome<string>> {
+  return attempt(() =>
+    editRoutines((sql, today) => storeProduct(sql, today, draft, saved), ['products']),
+  );
+}
+
+/** Makes it the step's product. If the library has it already, that one is used. */
+export function saveProductFor(stepId: string, draft: ProductDraft): Promise<Outcome<string>> {
+  return attempt(() =>
+    editRoutines(
       async (sql, today) => {
-        const values = validProduct(draft, await readNamesakes(sql, id, draft.name), today, saved);
-        await writeProduct(sql, { ...values, id, createdAt });
-        if (forStepId) await writeStepProducts(sql, forStepId, [id]);
+        const namesakes = await readProductsNamed(sql, draft.name);
+        const owned = namesakes.find(({ brand }) => nameKey(brand) === nameKey(draft.brand));
+        const id = await storeProduct(
+          sql,
+          today,
+          owned ? enteredAgain(owned, draft) : draft,
+          owned,
+        );
+        await writeStepProducts(sql, stepId, [id]);
+        return id;
       },
       ['products'],
-    );
-    return id;
-  });
+    ),
+  );
 }
 
 export function attachProduct(stepId: string, productId: string): Promise<Outcome> {

@@ -37,18 +37,19 @@ export function useHasGuide(slot: Slot): boolean {
 }
 
 /** One transaction that may change the routines or their products, with effect from today. */
-export async function editRoutines(
-  edit: (sql: Sql, today: Day) => Promise<void>,
+export async function editRoutines<T>(
+  edit: (sql: Sql, today: Day) => Promise<T>,
   alsoOutdated: readonly Topic[] = [],
-): Promise<void> {
+): Promise<T> {
   const { today } = syncClock();
-  const routines = await write(async (sql) => {
+  const [routines, result] = await write(async (sql) => {
     const before = await readActiveSteps(sql);
-    await edit(sql, today);
+    const edited = await edit(sql, today);
     const after = await readRoutines(sql);
     if (JSON.stringify(after.steps) !== JSON.stringify(before)) await recordVersion(sql, today);
-    return after;
+    return [after, edited] as const;
   });
   useRoutines.setState(routines);
   await outdate(['history', 'steps', ...alsoOutdated]);
+  return result;
 }
