@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
-import { purposeOf, starterNames, starterSummaries } from '@/copy/starters';
+import { starterNames, starterSteps, starterSummaries } from '@/copy/starters';
 import { haptics } from '@/device/haptics';
 import { STARTER_KEYS, type Slot, type StarterKey, type StepKind } from '@/domain/records';
 import { STARTERS } from '@/domain/starters';
@@ -43,7 +43,7 @@ function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactEleme
           <View style={styles.step}>
             <Text variant="control">{STEP_NAMES[kind]}</Text>
             <Text variant="small" tone="secondary">
-              {purposeOf(kind, slot)}
+              {starterSteps[kind][slot].purpose}
             </Text>
           </View>
         </Row>
@@ -62,7 +62,7 @@ export function StarterChooser({ slot, value, onChange, blankNote }: Props): Rea
         const kinds = STARTERS[starter][slot];
         const summary = on || kinds.length === 0 ? starterSummaries[starter] : contents(kinds);
         const inside = kinds.length
-          ? kinds.map((kind) => `${STEP_NAMES[kind]}: ${purposeOf(kind, slot)}`)
+          ? kinds.map((kind) => `${STEP_NAMES[kind]}: ${starterSteps[kind][slot].purpose}`)
           : [blankNote];
         return (
           <Tappable

@@ -101,7 +101,7 @@ export const copy = {
   guide: {
     link: 'How to',
     title: { AM: 'Your morning, step by step', PM: 'Your evening, step by step' },
-    caution: 'Begin one new product at a time. A label or your clinician comes first.',
+    caution: "If a product's label or your clinician says otherwise, follow them.",
     how: 'How',
     amount: 'How much',
     lookFor: 'Look for',

@@ -5,12 +5,11 @@ interface StarterStep extends Record<Slot, { purpose: string; how: string }> {
   hint: string;
   amount: string;
   lookFor: string;
-  aside?: string;
 }
 
 const sunscreen = {
-  purpose: 'Shields your skin from the sun.',
-  how: 'Put it on last, 15 minutes before going out. Repeat every two hours outdoors, and after swimming or sweating.',
+  purpose: 'Shields your skin from the sun, on cloudy days too.',
+  how: 'Put it on last, over your face, neck and ears, 15 minutes before going out. Repeat every two hours outdoors, and after swimming or sweating.',
 };
 
 /** The starters' steps, by kind. */
@@ -22,18 +21,18 @@ export const starterSteps: Record<StepKind, StarterStep> = {
       'Gentle and non-abrasive, with no alcohol. Creamy for dry skin, a gel or foam for oily skin.',
     AM: {
       purpose: 'A fresh start after the night.',
-      how: 'Wash gently with fingertips and lukewarm water, then pat dry.',
+      how: 'Wet your face with lukewarm water, and wash gently with your fingertips. Rinse, then pat dry.',
     },
     PM: {
       purpose: 'Washes the day away, gently.',
-      how: 'Take your time with fingertips and lukewarm water, then pat dry.',
+      how: 'Wet your face with lukewarm water, and take your time with your fingertips. Rinse, then pat dry.',
     },
   },
   serum: {
     hint: 'A few drops on damp skin',
     amount: 'A few drops.',
-    lookFor: 'Hyaluronic acid or glycerin.',
-    aside: 'You can change its days in Routines.',
+    lookFor:
+      'Hyaluronic acid or glycerin. These directions are for a hydrating serum: for any other kind, follow its label.',
     AM: {
       purpose: 'A light layer of hydration for the day.',
       how: 'Smooth it onto damp skin after cleansing, under your moisturizer.',
@@ -58,12 +57,22 @@ export const starterSteps: Record<StepKind, StarterStep> = {
     },
   },
   sunscreen: {
-    hint: 'Two finger lengths, last',
-    amount: 'Two finger lengths for the face.',
-    lookFor: 'Broad spectrum, SPF 30 or higher.',
+    hint: 'Face, neck and ears',
+    amount: 'For your face, squeeze a line along the whole length of two fingers.',
+    lookFor: 'Broad spectrum, water-resistant, and SPF 30 or higher.',
     AM: sunscreen,
     PM: sunscreen,
   },
+};
+
+/** The guide's last card. Its facts are from the American Academy of Dermatology's public advice. */
+export const somethingNew = {
+  title: 'Trying something new',
+  advice: [
+    'Begin one new product at a time. First try it on a coin-sized spot on the inside of your arm, twice a day for 7 to 10 days.',
+    'If your skin turns red, itchy or swollen, wash it off and stop using it. For a severe reaction, see a clinician.',
+    'To rest a step without losing it, open it in Routines and switch on Paused.',
+  ],
 };
 
 export const starterNames = { basic: 'Basic', hydrating: 'Hydrating', blank: 'Blank' };
@@ -74,9 +83,3 @@ export const starterSummaries = {
   hydrating: 'Basic, with a hydrating serum',
   blank: 'Add your own steps',
 };
-
-/** What a step is for, as its starter's card says it. */
-export function purposeOf(kind: StepKind, slot: Slot): string {
-  const { aside, [slot]: guidance } = starterSteps[kind];
-  return aside ? `${guidance.purpose} ${aside}` : guidance.purpose;
-}

@@ -5,7 +5,7 @@ import { Card, common, Row, Stack } from '@/components/layout';
 import { StepTile } from '@/components/stepParts';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
-import { purposeOf, starterSteps } from '@/copy/starters';
+import { starterSteps } from '@/copy/starters';
 import { productWords } from '@/copy/steps';
 import type { Step, StepKind } from '@/domain/records';
 import { size, space } from '@/theme/measures';
@@ -34,6 +34,7 @@ function Fact({ label, text }: { label: string; text: string }): ReactElement {
 export function GuideCard({ step, kind }: Props): ReactElement {
   const cramped = useCramped();
   const { amount, lookFor } = starterSteps[kind];
+  const { purpose, how } = starterSteps[kind][step.slot];
   return (
     <Card>
       <Row gap="md">
@@ -43,12 +44,12 @@ export function GuideCard({ step, kind }: Props): ReactElement {
             {step.name}
           </Text>
           <Text variant="small" tone="secondary">
-            {purposeOf(kind, step.slot)}
+            {purpose}
           </Text>
         </View>
       </Row>
       <Stack gap="sm">
-        <Fact label={copy.guide.how} text={starterSteps[kind][step.slot].how} />
+        <Fact label={copy.guide.how} text={how} />
         <Fact label={copy.guide.amount} text={amount} />
         <Fact label={copy.guide.lookFor} text={lookFor} />
       </Stack>

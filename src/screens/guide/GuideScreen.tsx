@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Stack } from '@/components/layout';
+import { Card, Stack } from '@/components/layout';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
+import { somethingNew } from '@/copy/starters';
 import { kindOf } from '@/domain/steps';
 import type { ScreenProps } from '@/navigation/routes';
 import { useStepsOf } from '@/state/records/routines';
@@ -23,6 +24,14 @@ export function GuideScreen({ route }: ScreenProps<'Guide'>): ReactElement {
         const kind = kindOf(step.name);
         return kind && <GuideCard key={step.id} step={step} kind={kind} />;
       })}
+      <Card>
+        <Text variant="sheet" heading={2}>
+          {somethingNew.title}
+        </Text>
+        {somethingNew.advice.map((paragraph) => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
+      </Card>
     </Screen>
   );
 }
