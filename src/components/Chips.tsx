@@ -7,56 +7,63 @@ import { Row } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-interface Props<T> {
-  label: string;
+interface ChipProps {
   role: 'radio' | 'checkbox';
-  options: readonly T[];
-  selected: readonly (T | null)[];
-  nameOf: (option: T) => string;
-  /** What the chip shows, if shorter than its name. */
-  textOf?: (option: T) => string;
-  onPress: (option: T) => void;
+  name: string;
+  /** Shown in place of its name, on a narrow chip that shares its row. */
+  short?: string;
+  on: boolean;
+  onPress: () => void;
 }
 
-export function ChipGroup<T extends string | number>(props: Props<T>): ReactElement {
-  const { label, role, options, selected, nameOf, textOf = nameOf, onPress } = props;
+export function Chip({ role, name, short, on, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
-  const short = props.textOf !== undefined;
   return (
-    <Row
-      wrap
-      gap={short ? 'xs' : 'sm'}
-      role={role === 'radio' ? 'radiogroup' : 'group'}
-      aria-label={label}
+    <Tappable
+      role={role}
+      aria-label={name}
+      aria-checked={on}
+      style={[styles.chip, !!short && styles.narrow, on && styles.on]}
+      onPress={() => {
+        haptics.chose();
+        onPress();
+      }}
     >
-      {options.map((option) => {
-        const on = selected.includes(option);
-        return (
-          <Tappable
-            key={option}
-            role={role}
-            aria-label={nameOf(option)}
-            aria-checked={on}
-            style={[styles.chip, short && styles.short, on && styles.on]}
-            onPress={() => {
-              haptics.chose();
-              onPress(option);
-            }}
-          >
-            <Text variant={short ? 'smallStrong' : 'control'} tone={on ? 'onAccent' : 'secondary'}>
-              {textOf(option)}
-            </Text>
-          </Tappable>
-        );
-      })}
-    </Row>
+      <Text
+        variant={short ? 'smallStrong' : 'control'}
+        tone={on ? 'onAccent' : 'secondary'}
+        style={!!short && styles.short}
+      >
+        {short ?? name}
+      </Text>
+    </Tappable>
   );
 }
 
-export function Chips<T extends string | number>(props: Props<T>): ReactElement {
+interface Props<T> {
+  label: string;
+  options: readonly T[];
+  value: T | null;
+  nameOf: (option: T) => string;
+  onPress: (option: T) => void;
+}
+
+/** A choice of one among a few. */
+export function Chips<T extends string>(props: Props<T>): ReactElement {
+  const { label, options, value, nameOf, onPress } = props;
   return (
-    <Labelled label={props.label}>
-      <ChipGroup {...props} />
+    <Labelled label={label}>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Chip
+            key={option}
+            role="radio"
+            name={nameOf(option)}
+            on={option === value}
+            onPress={() => onPress(option)}
+          />
+        ))}
+      </Row>
     </Labelled>
   );
 }
@@ -77,6 +84,12 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  short: { minWidth: size.target + 2, paddingHorizontal: space.sm },
+  narrow: { flexGrow: 1, paddingHorizontal: 0 },
+  // The chips grow from the width of their text, so this keeps them equal.
+  short: {
+    minWidth: size.target - 2 * stroke.hairline,
+    paddingHorizontal: space.xs,
+    textAlign: 'center',
+  },
   on: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

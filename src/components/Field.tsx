@@ -31,7 +31,8 @@ export function ProblemLine({ problem }: { problem?: Problem }): ReactElement | 
 
 interface LabelledProps {
   label: string;
-  aside?: string;
+  /** Stands at the other end of the label's line. */
+  aside?: ReactNode;
   /** Why a save was refused. A form's first one is scrolled into view, and gets `onRefused`. */
   problem?: Problem;
   onRefused?: () => void;
@@ -56,11 +57,7 @@ export function Labelled(props: LabelledProps): ReactElement {
     <View ref={ref} collapsable={false} style={useStyles().labelled}>
       <Row spread wrap>
         <Text variant="smallStrong">{label}</Text>
-        {aside && (
-          <Text variant="small" tone="secondary">
-            {aside}
-          </Text>
-        )}
+        {aside}
       </Row>
       {children}
       <ProblemLine problem={problem ?? warning} />
@@ -68,10 +65,19 @@ export function Labelled(props: LabelledProps): ReactElement {
   );
 }
 
+/** The part of its limit from which a text is counted. */
+const NEAR_LIMIT = 0.8;
+
+function Counter({ rule, text }: { rule: TextRule; text: string }): ReactElement | null {
+  const length = lengthOf(rule.tidy(text));
+  if (length < rule.max * NEAR_LIMIT) return null;
+  return <Text variant="small" tone="secondary">{`${length} / ${rule.max}`}</Text>;
+}
+
 interface Props extends TextInputProps {
   label: string;
   value: string;
-  /** Adds a counter and a message for too much text. Nothing is cut off. */
+  /** Adds a counter near the limit, and a message for too much text. Nothing is cut off. */
   rule?: TextRule;
   problem?: Problem;
 }
@@ -85,7 +91,7 @@ export function Field({ label, rule, problem, ...input }: Props): ReactElement {
   return (
     <Labelled
       label={label}
-      aside={rule && `${lengthOf(rule.tidy(input.value))} / ${rule.max}`}
+      aside={rule && <Counter rule={rule} text={input.value} />}
       problem={problem}
       warning={warning}
       onRefused={() => ref.current?.focus()}

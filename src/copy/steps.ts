@@ -19,7 +19,8 @@ export function repeatLine({ activeDays, rhythm, paused }: Step, today: Day): st
   if (rhythm) {
     const next = nextDue(rhythm, today);
     const near = { [today]: 'today', [shiftDay(today, 1)]: 'tomorrow' }[next];
-    return `${everyFewDays(rhythm.days)}, next ${near ?? `on ${format.shortDay(next)}`}`;
+    const date = next.slice(0, 4) === today.slice(0, 4) ? format.shortDay : format.shortDate;
+    return `${everyFewDays(rhythm.days)}, next ${near ?? `on ${date(next)}`}`;
   }
   return weekdaysLine(activeDays);
 }

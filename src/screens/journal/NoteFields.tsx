@@ -22,10 +22,9 @@ export function NoteFields(props: Form<NoteDraft> & { autoFocus?: boolean }): Re
         onChangeText={(body) => change({ body })}
       />
       <Chips
-        role="radio"
         label={copy.note.mood}
         options={MOODS}
-        selected={[draft.mood]}
+        value={draft.mood}
         nameOf={(mood) => copy.note.moods[mood]}
         onPress={(mood) => change({ mood: mood === draft.mood ? null : mood })}
       />

@@ -21,10 +21,9 @@ export function PhotoFields({ draft, change, problems }: Form<PhotoDetails>): Re
         onChangeText={(caption) => change({ caption })}
       />
       <Chips
-        role="radio"
         label={copy.photo.area}
         options={AREAS}
-        selected={[draft.area]}
+        value={draft.area}
         nameOf={(area) => copy.photo.areas[area]}
         onPress={(area) => change({ area })}
       />

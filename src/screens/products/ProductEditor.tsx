@@ -93,10 +93,9 @@ export function ProductEditor({ route, navigation }: ScreenProps<'ProductEditor'
         onChangeText={(brand) => change({ brand })}
       />
       <Chips
-        role="radio"
         label={copy.products.type}
         options={PRODUCT_TYPES}
-        selected={[draft.type]}
+        value={draft.type}
         nameOf={(option) => copy.products.types[option]}
         onPress={(option) => change({ type: option })}
       />

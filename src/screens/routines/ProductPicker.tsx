@@ -46,7 +46,7 @@ function Choice({ product, selected, onChange }: Selection & { product: Product 
   );
 }
 
-/** The order is fixed on opening, with the attached ones first. Newer products stand below it. */
+/** The order is fixed on opening, with the attached ones first. Newer products stand above it. */
 function Choices({ products, ...choice }: Selection & { products: ListedProduct[] }): ReactElement {
   const [library] = useState(() => [
     ...choice.selected.flatMap((id) => products.filter((product) => product.id === id)),
@@ -74,6 +74,10 @@ function Choices({ products, ...choice }: Selection & { products: ListedProduct[
         <Field label={copy.products.search} value={query} onChangeText={setQuery} />
       )}
       <Card style={styles.card}>
+        {added.map((product) => (
+          <Choice key={product.id} product={product} {...choice} />
+        ))}
+        {library.length > 0 && added.length > 0 && <Divider />}
         <ScrollView
           testID="product-choices"
           nestedScrollEnabled
@@ -91,10 +95,6 @@ function Choices({ products, ...choice }: Selection & { products: ListedProduct[
             </Text>
           )}
         </ScrollView>
-        {library.length > 0 && added.length > 0 && <Divider />}
-        {added.map((product) => (
-          <Choice key={product.id} product={product} {...choice} />
-        ))}
       </Card>
     </>
   );
@@ -106,10 +106,12 @@ export function ProductPicker({
 }: Selection & { onNew: () => void }): ReactElement {
   const { data: products, error, retry } = useProducts();
   return (
-    <Labelled label={copy.step.products}>
+    <Labelled
+      label={copy.step.products}
+      aside={<Button kind="quiet" icon="add" label={copy.products.newTitle} onPress={onNew} />}
+    >
       <LoadFailed error={error} retry={retry} />
       {!!products?.length && <Choices products={products} {...choice} />}
-      <Button icon="add" label={copy.products.newTitle} onPress={onNew} />
     </Labelled>
   );
 }

@@ -1,7 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { ChipGroup, toggled } from '@/components/Chips';
 import type { Form } from '@/components/editor/useForm';
 import { Labelled } from '@/components/Field';
 import { Card, common, Divider, Row, Stack } from '@/components/layout';
@@ -10,44 +8,16 @@ import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { Toggle } from '@/components/Toggle';
 import { copy } from '@/copy';
-import { format } from '@/copy/format';
 import { everyFewDays } from '@/copy/steps';
-import { WEEKDAYS, type Rhythm } from '@/domain/records';
+import type { Rhythm } from '@/domain/records';
 import { nextDue, RHYTHM_DAYS } from '@/domain/repeats';
 import type { StepDraft } from '@/domain/validation';
 import { useToday } from '@/state/core/clock';
 import { space } from '@/theme/measures';
 import { Stepper } from './Stepper';
+import { Weekdays } from './Weekdays';
 
 const MODES = ['weekdays', 'rhythm'] as const;
-
-interface WeekdaysProps {
-  days: readonly number[];
-  onChange: (days: readonly number[]) => void;
-}
-
-function Weekdays({ days, onChange }: WeekdaysProps): ReactElement {
-  const all = days.length === WEEKDAYS.length;
-  return (
-    <>
-      <ChipGroup
-        role="checkbox"
-        label={copy.step.days}
-        options={WEEKDAYS}
-        selected={days}
-        nameOf={format.weekday}
-        textOf={format.shortWeekday}
-        onPress={(day) => onChange(toggled(days, day))}
-      />
-      <Button
-        kind="quiet"
-        label={all ? copy.step.clearDays : copy.step.everyDay}
-        style={common.start}
-        onPress={() => onChange(all ? [] : WEEKDAYS)}
-      />
-    </>
-  );
-}
 
 interface RhythmProps {
   rhythm: Rhythm;
@@ -93,7 +63,13 @@ interface Props extends Form<StepDraft> {
 export function RepeatField({ draft, change, problems, saved }: Props): ReactElement {
   const today = useToday();
   const { activeDays, rhythm, paused } = draft;
-  const firstRhythm = rhythm ?? saved ?? { days: RHYTHM_DAYS.fewest, from: today };
+  const [hidden, setHidden] = useState<Rhythm | null>(null);
+  const lastRhythm = rhythm ?? hidden ?? saved;
+  const chooseMode = (mode: (typeof MODES)[number]): void => {
+    setHidden(lastRhythm);
+    const fewDays = lastRhythm ?? { days: RHYTHM_DAYS.fewest, from: today };
+    change({ rhythm: mode === 'rhythm' ? fewDays : null });
+  };
   return (
     <Labelled label={copy.step.repeats} problem={problems.repeat}>
       <Segmented
@@ -101,7 +77,7 @@ export function RepeatField({ draft, change, problems, saved }: Props): ReactEle
         options={MODES}
         names={copy.step.modes}
         value={rhythm ? 'rhythm' : 'weekdays'}
-        onChange={(mode) => change({ rhythm: mode === 'rhythm' ? firstRhythm : null })}
+        onChange={chooseMode}
       />
       {!rhythm && (
         <Weekdays

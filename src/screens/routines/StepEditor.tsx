@@ -93,7 +93,7 @@ export function StepEditor({ route, navigation }: ScreenProps<'StepEditor'>): Re
         onChangeText={(name) => change({ name })}
       />
       {returning && <Notice calm text={copy.step.returning(returning.name)} />}
-      <RepeatField {...form} saved={step?.rhythm ?? null} />
+      <RepeatField {...form} saved={(step ?? returning)?.rhythm ?? null} />
       {others.length > 0 && (
         <PlaceField others={others} place={draft.place} onChange={(place) => change({ place })} />
       )}
