@@ -34,15 +34,22 @@ export function nameKey(text: string | null): string {
     .normalize('NFC');
 }
 
-/** Like `nameKey`, and also blind to accents and apostrophes. */
-export function searchKey(text: string | null): string {
+/** Like `nameKey`, and also blind to accents. */
+export function sortKey(text: string | null): string {
   return nameKey(text)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]|'/g, '');
+    .replace(/[\u0300-\u036f]/g, '');
 }
 
-/** The items whose `searchKey` holds every word of the query. */
-export function search<T extends { searchKey: string }>(items: readonly T[], query: string): T[] {
-  const words = searchKey(query).split(' ');
-  return items.filter((item) => words.every((word) => item.searchKey.includes(word)));
+/** Spaces, and the punctuation and signs of ASCII, Latin-1, general use and CJK. */
+const UNSEARCHED = /[ -/:-@[-`{-~\xa1-\xbf\u2010-\u205e\u3001-\u3003\u30fb]/g;
+
+/**
+ * The items that hold every word of the query, whatever the spaces and punctuation. An item's `keys`
+ * are the `sortKey` of each of its fields, a line each.
+ */
+export function search<T extends { keys: string }>(items: readonly T[], query: string): T[] {
+  const bare = (text: string): string => text.replace(UNSEARCHED, '');
+  const words = sortKey(query).split(' ').map(bare).filter(Boolean);
+  return items.filter((item) => words.every((word) => bare(item.keys).includes(word)));
 }

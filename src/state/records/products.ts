@@ -6,22 +6,22 @@ import { timestamp } from '@/device/clock';
 import { newId } from '@/device/ids';
 import { enteredAgain } from '@/domain/products';
 import type { Day, Product, Step } from '@/domain/records';
-import { nameKey, searchKey } from '@/domain/text';
+import { nameKey, sortKey } from '@/domain/text';
 import { validProduct, type ProductDraft } from '@/domain/validation';
 import { attempt, type Outcome } from '@/state/core/attempt';
 import { keyedRead, useRead, type Answer } from '@/state/core/queries';
 import { editRoutines } from './routines';
 
-export type ListedProduct = Product & { searchKey: string };
+export type ListedProduct = Product & { keys: string };
 
 /** Sorted by name, then brand, without regard to case or accents. */
 async function readLibrary(sql: Sql): Promise<ListedProduct[]> {
   return (await readProducts(sql))
     .map((product) => {
       const words = [product.name, product.brand, copy.products.types[product.type]];
-      return { ...product, searchKey: words.map(searchKey).join('\n') };
+      return { ...product, keys: words.map(sortKey).join('\n') };
     })
-    .sort((a, b) => (a.searchKey < b.searchKey ? -1 : 1));
+    .sort((a, b) => (a.keys < b.keys ? -1 : 1));
 }
 
 export function useProducts(): Answer<ListedProduct[]> {
