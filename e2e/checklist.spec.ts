@@ -113,6 +113,7 @@ test('the evening scroll keeps the date in view, and stops at a clean edge', asy
   await app.press("Finish last night's routine");
   await expect(app.step('Moisturize, PM')).toBeInViewport({ ratio: 1 });
   await expect(app.role('heading', 'Yesterday')).toBeInViewport({ ratio: 1 });
+  await expect(app.routine('AM')).not.toBeInViewport();
 });
 
 test('Tick all moves nothing, and its toast lies over no control', async ({ app, page }) => {

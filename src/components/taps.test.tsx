@@ -79,11 +79,20 @@ describe.each([
     ['the screen stays on', () => settle(7 * 60 * MINUTE)],
     ['no timer runs', () => setClock(jan(6), '07:30')],
     ['the app is in the background', () => awayFor(7 * 60 * MINUTE)],
-    ['five minutes in the background', () => awayFor(5 * MINUTE)],
+    ['half an hour in the background', () => awayFor(30 * MINUTE)],
   ])('is not what a later tap ticks, if %s', async (_how, wait) => {
     await wait();
     await tick('Cleanse, AM');
     expect([ticks(), shows('Yesterday')]).toEqual([[jan(6)], false]);
+  });
+
+  test('stays through seven minutes in the background until 04:00, and not after', async () => {
+    for (let minutes = 30; minutes < 4 * 60; minutes += 7) {
+      expect(shows('Yesterday')).toBe(true);
+      fireEvent(screen.getByTestId('frame'), 'startShouldSetResponderCapture');
+      await awayFor(7 * MINUTE);
+    }
+    expect(shows('Yesterday')).toBe(false);
   });
 
   test('is left after 30 minutes without a touch, and not while it is used', async () => {

@@ -44,6 +44,12 @@ export type JournalFilter = (typeof JOURNAL_FILTERS)[number];
 
 export type Source = 'today' | 'progress';
 
+/** Where a note or a photo is begun, and the day that is on screen there, if any. */
+export interface NewEntry {
+  source: Source;
+  day?: Day;
+}
+
 export interface Product {
   id: string;
   name: string;

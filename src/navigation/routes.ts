@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Note, Photo, Product, ProductType, Slot, Source, Step } from '@/domain/records';
+import type { NewEntry, Note, Photo, Product, ProductType, Slot, Step } from '@/domain/records';
 import type { Picked } from '@/state/records/photos';
 
 export type TabRoutes = {
@@ -30,9 +30,9 @@ export type Routes = {
     savedStepId?: string;
     draftStepIn?: Slot;
   };
-  NoteEditor: { source: Source };
+  NoteEditor: NewEntry;
   SavedNoteEditor: { note: Note };
-  PhotoEditor: { source: Source; picked?: Picked };
+  PhotoEditor: NewEntry & { picked?: Picked };
   PhotoViewer: { photo: Photo };
   SavedPhotoEditor: { photo: Photo };
   Compare: { photo: Photo };

@@ -9,7 +9,7 @@ import {
   rescheduleReminders,
   showRemindersWhileInFront,
 } from '@/state/records/reminders';
-import { revealReminder } from '@/state/view/today';
+import { showReminded } from '@/state/view/today';
 import { hasUnsavedWork } from '@/state/view/unsavedWork';
 import type { ScreenProps } from './routes';
 
@@ -17,7 +17,7 @@ type Navigation = ScreenProps<'Tabs'>['navigation'];
 
 function answerReminderTaps(navigation: Navigation): () => void {
   return onReminderTap((slot) => {
-    revealReminder(slot);
+    showReminded(slot);
     if (hasUnsavedWork()) navigation.navigate('TodayOverWork');
     else navigation.navigate('Tabs', { screen: 'Today' }, { pop: true });
   });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { copy } from '@/copy';
-import type { Source } from '@/domain/records';
+import type { NewEntry } from '@/domain/records';
 import { Button } from '../Button';
 import { common, Row } from '../layout';
 
-export function AddButtons({ source }: { source: Source }): ReactElement {
+export function AddButtons({ source, day }: NewEntry): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Row wrap gap="md">
@@ -13,13 +13,13 @@ export function AddButtons({ source }: { source: Source }): ReactElement {
         icon="create-outline"
         label={copy.journal.addNote}
         style={common.grow}
-        onPress={() => navigate('NoteEditor', { source })}
+        onPress={() => navigate('NoteEditor', { source, day })}
       />
       <Button
         icon="camera-outline"
         label={copy.journal.addPhoto}
         style={common.grow}
-        onPress={() => navigate('PhotoEditor', { source })}
+        onPress={() => navigate('PhotoEditor', { source, day })}
       />
     </Row>
   );

@@ -5,7 +5,7 @@ import { useForm } from '@/components/editor/useForm';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { newId } from '@/device/ids';
-import type { Source } from '@/domain/records';
+import type { NewEntry } from '@/domain/records';
 import type { NoteDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useJournalAccess } from '@/state/app/lock';
@@ -14,17 +14,20 @@ import { keepDraft, useStoredDraft, type StoredDraft } from '@/state/records/not
 import { addNote } from '@/state/records/notes';
 import { NoteFields } from './NoteFields';
 
-interface Props {
-  source: Source;
+interface Props extends NewEntry {
   /** Only its first value counts: later ones are this editor's own writes. */
   stored: StoredDraft | null;
   onStartAfresh: () => void;
 }
 
-function NewNote({ source, stored, onStartAfresh }: Props): ReactElement {
+function NewNote({ source, day, stored, onStartAfresh }: Props): ReactElement {
   const [resumed] = useState(stored);
   const [id] = useState(() => resumed?.id ?? newId());
-  const form = useForm<NoteDraft>({ date: useToday(), body: '', mood: null }, resumed ?? undefined);
+  const today = useToday();
+  const form = useForm<NoteDraft>(
+    { date: day ?? today, body: '', mood: null },
+    resumed ?? undefined,
+  );
   const { draft } = form;
   const [untouched] = useState(draft);
   useEffect(() => {
@@ -57,7 +60,7 @@ export function NoteEditor({ route }: ScreenProps<'NoteEditor'>): ReactElement |
   return (
     <NewNote
       key={String(afresh)}
-      source={route.params.source}
+      {...route.params}
       stored={afresh ? null : (data ?? null)}
       onStartAfresh={() => setAfresh(true)}
     />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/components/announce';
 import { IconButton } from '@/components/Button';
@@ -24,7 +24,7 @@ import { StepCounts } from './StepCounts';
 export function Calendar(): ReactElement {
   const today = useToday();
   const month = useProgress((state) => state.month) ?? monthOf(today);
-  const [choosing, setChoosing] = useState(false);
+  const choosing = useProgress((state) => state.choosingMonth);
   const { data: history, error, retry } = useHistory(month);
   const entries = useEntryDays(month);
   const previous = shiftMonth(month, -1);
@@ -44,7 +44,7 @@ export function Calendar(): ReactElement {
             aria-label={copy.calendar.choose(title)}
             aria-expanded={choosing}
             style={styles.title}
-            onPress={() => setChoosing(!choosing)}
+            onPress={() => useProgress.setState({ choosingMonth: !choosing })}
           >
             <Text variant="monthTitle" {...announcement}>
               {title}
@@ -68,13 +68,7 @@ export function Calendar(): ReactElement {
           )}
         </Row>
         {choosing ? (
-          <MonthPicker
-            shown={month}
-            onChoose={(chosen) => {
-              showMonth(chosen);
-              setChoosing(false);
-            }}
-          />
+          <MonthPicker shown={month} onChoose={showMonth} />
         ) : (
           <>
             <MonthGrid month={month} today={today} markers={markers} entryDays={entries.data} />

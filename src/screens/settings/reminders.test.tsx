@@ -21,9 +21,11 @@ import { reminders } from '@test/standIns/scheduler';
 import { sqlite } from '@test/standIns/sqlite';
 import { Linking } from 'react-native';
 import { allowExactAlarms } from '@/state/records/reminders';
-import { useReveal } from '@/state/view/today';
+import { usePickedDay } from '@/state/view/pickedDay';
+import { slotOfTheHour } from '@/state/view/today';
 
 const BANNER = /allow them in system settings/;
+const inView = () => usePickedDay.getState().todayTab.inView.slot ?? slotOfTheHour();
 const toggle = (slot) => choose('switch', `${slot} reminder`);
 
 describe('in onboarding', () => {
@@ -86,11 +88,7 @@ describe('in Settings', () => {
     const before = sqlite.dump();
     await run(() => reminders.tap('AM'));
     expect(get('tab', 'Today')).toBeSelected();
-    expect([useReveal.getState().slot, sqlite.dump(), reminders.scheduled]).toEqual([
-      'AM',
-      before,
-      { AM: '09:02' },
-    ]);
+    expect([inView(), sqlite.dump(), reminders.scheduled]).toEqual(['AM', before, { AM: '09:02' }]);
   });
 
   test('failed scheduling reverts the toggle with a toast', async () => {
@@ -153,7 +151,7 @@ describe('a tap', () => {
   test('that starts the app opens its slot', async () => {
     reminders.heldTap = 'PM';
     await launch();
-    expect(useReveal.getState().slot).toBe('PM');
+    expect(inView()).toBe('PM');
   });
 
   test.each([
@@ -164,9 +162,9 @@ describe('a tap', () => {
     jest.setSystemTime(Date.now() + ms);
     await run(() => reminders.tap('PM'));
     await appState('active');
-    expect(useReveal.getState().slot).toBe('PM');
+    expect(inView()).toBe('PM');
     await awayFor(ms);
-    expect(useReveal.getState().slot).toBe('AM');
+    expect(inView()).toBe('AM');
   });
 
   test('leaves another date, and other screens', async () => {

@@ -10,23 +10,23 @@ import { stillOpen } from '@/domain/checklist';
 import { shiftDay, weekdayOf } from '@/domain/dates';
 import type { Day } from '@/domain/records';
 import { useChecklist } from '@/state/records/history';
-import { revealLastNight } from '@/state/view/today';
+import { showEvening } from '@/state/view/today';
 import { themed } from '@/theme/colors';
 import { radius, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
 
-export function LastNightLink({ today }: { today: Day }): ReactElement | null {
+export function LastNightLink({ day }: { day: Day }): ReactElement | null {
   const styles = useStyles();
   const cramped = useCramped();
-  const lastNight = useChecklist(shiftDay(today, -1), 'PM', 'todayTab');
+  const lastNight = useChecklist(day, 'PM', 'todayTab');
   if (!lastNight || stillOpen(lastNight.items).length === 0) return null;
-  const hint = copy.today.pastMidnight(format.weekday(weekdayOf(today)));
+  const hint = copy.today.pastMidnight(format.weekday(weekdayOf(shiftDay(day, 1))));
   return (
     <Tappable
       aria-label={copy.today.lastNight}
       accessibilityHint={hint}
       style={styles.card}
-      onPress={revealLastNight}
+      onPress={() => showEvening(day)}
     >
       {!cramped && <Icon name="moon-outline" tone="onWash" />}
       <View style={common.fill}>

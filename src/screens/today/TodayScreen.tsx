@@ -14,7 +14,7 @@ import type { Slot } from '@/domain/records';
 import { useToday } from '@/state/core/clock';
 import { useMonthError } from '@/state/records/history';
 import { useShownDay } from '@/state/view/pickedDay';
-import { useIsSmallHours } from '@/state/view/today';
+import { useLastNight } from '@/state/view/today';
 import { themed } from '@/theme/colors';
 import { radius, space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
@@ -33,7 +33,7 @@ export function TodayScreen({ overWork }: { overWork?: boolean }): ReactElement 
   const cramped = useCramped();
   const today = useToday();
   const day = useShownDay('todayTab');
-  const smallHours = useIsSmallHours();
+  const lastNight = useLastNight();
   const { error, retry } = useMonthError(monthOf(day));
   const { scroll, measure } = useRevealSlot();
   const linkFor = (slot: Slot): ReactNode => !overWork && <RoutinesLink slot={slot} />;
@@ -43,7 +43,7 @@ export function TodayScreen({ overWork }: { overWork?: boolean }): ReactElement 
   const aboutTheDay = earlier ? (
     <EarlierDayLine editable={isEditable(day, today)} />
   ) : (
-    smallHours && <LastNightLink today={today} />
+    lastNight && <LastNightLink day={lastNight} />
   );
 
   return (
@@ -71,7 +71,7 @@ export function TodayScreen({ overWork }: { overWork?: boolean }): ReactElement 
           whenEmpty={linkFor('PM')}
           onLayout={(event) => measure('PM', event)}
         />
-        {!overWork && <AddButtons source="today" />}
+        {!overWork && <AddButtons source="today" day={day} />}
       </Scroll>
     </Frame>
   );

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState, type ComponentProps } from 'react';
 import type { LayoutChangeEvent, LayoutRectangle, ScrollView } from 'react-native';
 import { useCoveredBottom, type Scroll } from '@/components/Scroll';
-import { useReveal } from '@/state/view/today';
+import { usePickedDay, wasTouchedSince } from '@/state/view/pickedDay';
+import { slotOfTheHour } from '@/state/view/today';
 import { space } from '@/theme/measures';
 
 type Part = 'viewport' | 'above' | 'PM';
@@ -16,7 +17,7 @@ interface Reveal {
  * is scrolled to its heading, with room added below so that the scroll cannot end in a row.
  */
 export function useRevealSlot(): Reveal {
-  const request = useReveal();
+  const request = usePickedDay((picked) => picked.todayTab.inView);
   const covered = useCoveredBottom();
   const scrollRef = useRef<ScrollView>(null);
   const layouts = useRef<Partial<Record<Part, LayoutRectangle>>>({});
@@ -25,13 +26,19 @@ export function useRevealSlot(): Reveal {
 
   const reveal = (): void => {
     const { viewport, above, PM } = layouts.current;
-    if (answered.current === request || !viewport?.height || !above || !PM?.height) return;
+    // Layouts arrive one by one, so the answer follows them until the user takes over.
+    if (answered.current === request && wasTouchedSince(request)) return;
+    if (!viewport?.height || !above || !PM?.height) return;
     answered.current = request;
     // The browser reports no layout for a view that has only moved.
     const top = above.y + above.height + space.block;
     const fits = top + PM.height + covered <= viewport.height;
     const y = top - space.sm;
-    setStop(request.slot === 'AM' || fits ? { y: 0 } : { y, minHeight: y + viewport.height });
+    setStop(
+      (request.slot ?? slotOfTheHour()) === 'AM' || fits
+        ? { y: 0 }
+        : { y, minHeight: y + viewport.height },
+    );
   };
 
   // A frame later each time, so that a change of date, and then the room, has been laid out.

@@ -3,18 +3,20 @@ import { everyMinute, instant } from '@/device/clock';
 import { isFreshVisit, shouldLock, type Instant } from '@/domain/absence';
 import { syncClock, useClock } from '@/state/core/clock';
 import { remindersOnResume, rescheduleReminders } from '@/state/records/reminders';
-import { leaveEditableDays, leaveUnattendedDays } from '@/state/view/pickedDay';
+import { leaveEditableDays, leaveUnattendedDays, shownDay } from '@/state/view/pickedDay';
 import { showMonth } from '@/state/view/progress';
-import { revealNow } from '@/state/view/today';
+import { lastNight, showNow, useVisit } from '@/state/view/today';
 import { returnToApp, useLock } from './lock';
 
 function comeBack(left: Instant): void {
   const back = instant();
   returnToApp(shouldLock(left, back));
   leaveUnattendedDays();
+  useVisit.setState({ on: useClock.getState().today });
   if (!isFreshVisit(left, back)) return;
-  revealNow(left.wall);
-  leaveEditableDays();
+  // People wait between the steps of last night's routine.
+  if (shownDay('todayTab') !== lastNight()) showNow(left.wall);
+  leaveEditableDays(lastNight());
   showMonth(null);
 }
 
@@ -46,7 +48,7 @@ export function watchDevice(): () => void {
       leaveUnattendedDays();
     }),
     useClock.subscribe((now, before) => {
-      if (now.today !== before.today) revealNow(left?.wall ?? Date.now());
+      if (now.today !== before.today) showNow(left?.wall);
       if (now.zone !== before.zone) void rescheduleReminders();
     }),
   ];

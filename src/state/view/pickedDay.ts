@@ -2,49 +2,79 @@ import { instant } from '@/device/clock';
 import { isUnattended, type Instant } from '@/domain/absence';
 import type { ChecklistView } from '@/domain/checklist';
 import { isEditable } from '@/domain/dates';
-import type { Day } from '@/domain/records';
+import type { Day, Slot } from '@/domain/records';
 import { syncClock, useClock, useToday } from '@/state/core/clock';
 import { createStore } from '@/state/core/store';
 import { withdraw } from '@/state/core/toast';
 
-/** The day that the user opened on Today and in Day detail, or null to follow the clock. */
-export const usePickedDay = createStore<Record<ChecklistView, Day | null>>(() => ({
-  todayTab: null,
-  dayDetail: null,
+/** The routine to bring into view. Each new object is a new request. */
+export interface InView {
+  /** Null for the routine of the hour. */
+  slot: Slot | null;
+  remindedAt?: number;
+}
+
+interface Picked {
+  /** Null follows the clock. */
+  day: Day | null;
+  inView: InView;
+}
+
+const VIEWS = ['todayTab', 'dayDetail'] as const;
+const now = (): Picked => ({ day: null, inView: { slot: null } });
+
+/** What the user has open on each of the two screens with a checklist. */
+export const usePickedDay = createStore<Record<ChecklistView, Picked>>(() => ({
+  todayTab: now(),
+  dayDetail: now(),
 }));
 
-let touchedAt: Instant = instant();
+let touched: { at: Instant; inView?: InView } = { at: instant() };
+
+/** The one place where it changes. What `picked` leaves out goes back to the present. */
+export function show(view: ChecklistView, picked: Partial<Picked> = {}): void {
+  // An offer to undo is about the day that is being left.
+  withdraw(view);
+  if (picked.day) touched = { ...touched, at: instant() };
+  usePickedDay.setState({ [view]: { ...now(), ...picked } });
+}
+
+export function shownDay(view: ChecklistView): Day {
+  return usePickedDay.getState()[view].day ?? useClock.getState().today;
+}
 
 export function useShownDay(view: ChecklistView): Day {
   const today = useToday();
-  return usePickedDay((picked) => picked[view]) ?? today;
+  return usePickedDay((picked) => picked[view].day) ?? today;
 }
 
-/** Null or the current date follows the clock again. Only Day detail shows a later day. */
+/** Another day leaves the list where it is scrolled to. Only Day detail shows a later day. */
 export function pickDay(view: ChecklistView, day: Day | null): void {
   const { today } = syncClock();
   const follows = day === null || day === today || (view === 'todayTab' && day > today);
-  touchedAt = instant();
-  // An offer to undo is about the day that is being left.
-  withdraw(view);
-  usePickedDay.setState({ [view]: follows ? null : day });
+  show(view, follows ? {} : { ...usePickedDay.getState()[view], day });
 }
 
-/** Goes back to today wherever a day that can be ticked is open. */
-export function leaveEditableDays(): void {
+/** Goes back to the present wherever a day that can be ticked is open, other than `spared`. */
+export function leaveEditableDays(spared?: Day): void {
   const { today } = useClock.getState();
-  for (const view of ['todayTab', 'dayDetail'] as const) {
-    const day = usePickedDay.getState()[view];
-    if (day && isEditable(day, today)) usePickedDay.setState({ [view]: null });
+  for (const view of VIEWS) {
+    const { day } = usePickedDay.getState()[view];
+    if (day && day !== spared && isEditable(day, today)) show(view);
   }
 }
 
 /** A touch that comes too late does not count: the tap that it begins must find the day left. */
 export function noteTouch(): void {
-  const now = instant();
-  if (!isUnattended(touchedAt, now)) touchedAt = now;
+  const at = instant();
+  const { inView } = usePickedDay.getState().todayTab;
+  touched = { at: isUnattended(touched.at, at) ? touched.at : at, inView };
+}
+
+export function wasTouchedSince(request: InView): boolean {
+  return touched.inView === request;
 }
 
 export function leaveUnattendedDays(): void {
-  if (isUnattended(touchedAt, instant())) leaveEditableDays();
+  if (isUnattended(touched.at, instant())) leaveEditableDays();
 }

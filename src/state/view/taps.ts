@@ -5,7 +5,7 @@ import type { Day, Slot, Tick } from '@/domain/records';
 import { syncClock, useClock } from '@/state/core/clock';
 import { notify } from '@/state/core/toast';
 import { changeTicks, setTicks } from '@/state/records/ticks';
-import { leaveUnattendedDays, usePickedDay } from './pickedDay';
+import { leaveUnattendedDays, shownDay } from './pickedDay';
 
 /** A routine on a day, where the user sees it. */
 export interface Place {
@@ -19,7 +19,7 @@ function dateOfTap(view: ChecklistView): [date: Day, today: Day] {
   // The zone is looked at every minute, and on each return to the app.
   const { today } = syncClock(useClock.getState().zone);
   leaveUnattendedDays();
-  return [usePickedDay.getState()[view] ?? today, today];
+  return [shownDay(view), today];
 }
 
 /** On a screen that still shows another day, the tap ticks the step and never unticks it. */
@@ -52,8 +52,8 @@ export function tickAll({ view, slot }: Place): Promise<void> {
     haptics.finished();
     const undo = (): Promise<void> =>
       changeTicks(date, syncClock().today, slot, (later) => setTicks(later, date, open, false));
-    // Said once it is saved. A failure has its own message.
-    if (await saving) {
+    // Said once it is saved, if its day is still on screen. A failure has its own message.
+    if ((await saving) && shownDay(view) === date) {
       const action = { label: copy.checklist.undo, onPress: () => void undo() };
       notify({ text: copy.checklist.tickedAll(open.length, slot), action, cause: view });
     }

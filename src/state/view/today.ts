@@ -1,40 +1,42 @@
+// What Today shows at which hour.
+import type { LocalTime } from '@/device/clock';
 import { shiftDay } from '@/domain/dates';
-import type { Slot } from '@/domain/records';
+import type { Day, Slot } from '@/domain/records';
 import { useClock } from '@/state/core/clock';
 import { createStore } from '@/state/core/store';
 import { useSettings } from '@/state/records/settings';
-import { pickDay } from './pickedDay';
+import { show, usePickedDay } from './pickedDay';
 
 const EVENING_FROM = 17;
 const NIGHT_UNTIL = 4;
 
-const slotForNow = (): Slot => (useClock.getState().hour >= EVENING_FROM ? 'PM' : 'AM');
+/** The date of the last start or return. When it changes, the Today tab opens. */
+export const useVisit = createStore<{ on: Day }>(() => ({ on: useClock.getState().today }));
 
-/** The routine that Today should scroll to. Each new object is a new request. */
-export const useReveal = createStore<{ slot: Slot; tappedAt?: number }>(() => ({
-  slot: slotForNow(),
-}));
-
-/** Shows the current date at the routine of a tapped reminder. */
-export function revealReminder(slot: Slot): void {
-  pickDay('todayTab', null);
-  useReveal.setState({ slot, tappedAt: Date.now() }, true);
+export function slotOfTheHour(): Slot {
+  return useClock.getState().hour >= EVENING_FROM ? 'PM' : 'AM';
 }
 
-/** Shows the current date at the routine for this hour, unless a reminder was tapped `since`. */
-export function revealNow(since: number): void {
-  pickDay('todayTab', null);
-  const { tappedAt = 0 } = useReveal.getState();
-  if (tappedAt <= since) useReveal.setState({ slot: slotForNow() }, true);
+/** Yesterday, in the small hours when its evening routine may still be under way. */
+export function lastNight({ hour, today }: LocalTime = useClock.getState()): Day | undefined {
+  return hour < NIGHT_UNTIL ? shiftDay(today, -1) : undefined;
 }
 
-export function revealLastNight(): void {
-  pickDay('todayTab', shiftDay(useClock.getState().today, -1));
-  useReveal.setState({ slot: 'PM' }, true);
-}
-
-/** After midnight, when last night's routine may still be under way. */
-export function useIsSmallHours(): boolean {
+export function useLastNight(): Day | undefined {
   const onboardedOn = useSettings((state) => state.onboardedOn);
-  return useClock(({ hour, today }) => hour < NIGHT_UNTIL && today !== onboardedOn);
+  return useClock((clock) => (clock.today === onboardedOn ? undefined : lastNight(clock)));
+}
+
+export function showEvening(day: Day): void {
+  show('todayTab', { day, inView: { slot: 'PM' } });
+}
+
+export function showReminded(slot: Slot): void {
+  show('todayTab', { inView: { slot, remindedAt: Date.now() } });
+}
+
+/** A reminder that was tapped `since` has done this already, with a routine of its own. */
+export function showNow(since = Infinity): void {
+  const { remindedAt = 0 } = usePickedDay.getState().todayTab.inView;
+  if (remindedAt <= since) show('todayTab');
 }
