@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { copy } from '@/copy';
@@ -9,7 +9,7 @@ import { space } from '@/theme/measures';
 import { IconButton } from './Button';
 import { useKeyboardRoom } from './keyboard';
 import { common } from './layout';
-import { Scroll, useCoveredBottom } from './Scroll';
+import { Scroll, ToastRoomContext, useCoveredBottom } from './Scroll';
 import { ToastHost } from './ToastHost';
 import { webOnly } from './webOnly';
 
@@ -47,6 +47,7 @@ export function Frame({
   const focused = useIsFocused();
   const covered = useCoveredBottom();
   const keyboard = useKeyboardRoom();
+  const [toastRoom, setToastRoom] = useState(0);
   const sides = { paddingHorizontal: gutter };
 
   return (
@@ -62,8 +63,15 @@ export function Frame({
         {...webOnly({ inert: !!sheet })}
       >
         {top && <View style={[styles.top, sides]}>{top}</View>}
-        {children}
-        {focused && <ToastHost below={footer ? 0 : covered} />}
+        <View style={common.fill}>
+          <ToastRoomContext value={toastRoom}>{children}</ToastRoomContext>
+          {focused && (
+            <ToastHost
+              below={footer ? 0 : covered}
+              onRoom={(room) => setToastRoom((most) => Math.max(most, room))}
+            />
+          )}
+        </View>
         {footer && (
           <View style={[styles.footer, sides, { paddingBottom: insets.bottom + space.wide }]}>
             {footer}

@@ -11,6 +11,9 @@ export function useCoveredBottom(): number {
   return useSafeAreaInsets().bottom + space.block + (inTabs ? size.tabBar + space.md : 0);
 }
 
+/** Lets the end of a list scroll clear of a toast. It stays when the toast goes, or the list would jump. */
+export const ToastRoomContext = createContext(0);
+
 type ScrollProps = Pick<
   ScrollViewProps,
   'keyboardShouldPersistTaps' | 'automaticallyAdjustKeyboardInsets'
@@ -25,7 +28,7 @@ export function useScrollProps(gutter: number = space.gutter): ScrollProps {
     contentContainerStyle: {
       paddingHorizontal: gutter,
       paddingTop: space.block,
-      paddingBottom: useCoveredBottom(),
+      paddingBottom: useCoveredBottom() + useContext(ToastRoomContext),
     },
   };
 }

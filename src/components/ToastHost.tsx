@@ -47,10 +47,12 @@ function Bubble({ message: { text, detail, action }, onLayout }: BubbleProps): R
 interface Props {
   /** The room to leave under it, for the bars. */
   below: number;
+  /** Reports how much it hides above that. */
+  onRoom: (room: number) => void;
 }
 
-/** It takes its room from the foot of the content, so it covers nothing and moves no row. */
-function Strip({ message, below }: Props & { message: ToastMessage }): ReactElement {
+/** The content ends at its top edge but keeps its size, so that no row moves as it comes or goes. */
+function Strip({ message, below, onRoom }: Props & { message: ToastMessage }): ReactElement {
   const styles = useStyles();
   const lessMotion = useLessMotion();
   const [height, setHeight] = useState<number>(size.target);
@@ -61,15 +63,17 @@ function Strip({ message, below }: Props & { message: ToastMessage }): ReactElem
     Toast.show({ autoHide: false });
   }, [message]);
 
+  useEffect(() => onRoom(height + space.sm), [height, onRoom]);
+
   const bubble = (
     <Bubble message={message} onLayout={(event) => setHeight(event.nativeEvent.layout.height)} />
   );
   return (
-    <View style={[styles.strip, { height, marginBottom: below }]}>
+    <View style={[styles.strip, { height: space.sm + height + below }]}>
       <Toast
         config={{ success: () => bubble }}
         swipeable={false}
-        topOffset={0}
+        topOffset={space.sm}
         animationConfig={{ type: 'timing', duration: lessMotion ? 0 : motion.quick }}
       />
     </View>
@@ -77,15 +81,22 @@ function Strip({ message, below }: Props & { message: ToastMessage }): ReactElem
 }
 
 /** Mounted by the screen in front. The message and its lifetime are the store's. */
-export function ToastHost({ below }: Props): ReactElement | null {
+export function ToastHost(props: Props): ReactElement | null {
   const message = useToast((state) => (state.forNextScreen ? null : state.message));
   const [left] = useState(message);
   useEffect(() => arriveAtScreen(left), [left]);
-  return message && message !== left ? <Strip message={message} below={below} /> : null;
+  return message && message !== left ? <Strip message={message} {...props} /> : null;
 }
 
 const useStyles = themed((colors) => ({
-  strip: { marginTop: space.sm, overflow: 'hidden' },
+  strip: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
   bubble: {
     alignSelf: 'stretch',
     flexDirection: 'row',
