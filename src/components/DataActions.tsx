@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
 import { chooseBackup } from '@/state/app/restore';
@@ -9,16 +9,14 @@ import { Icon } from './Icon';
 import { Card, common, Divider } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useRunOnce } from './useRunOnce';
 
 /** Asks for a file, once however often it is tapped, and then shows its check. */
 export function useStartRestore(): () => void {
   const { navigate } = useNavigation();
-  const asking = useRef(false);
+  const { run } = useRunOnce();
   return async () => {
-    if (asking.current) return;
-    asking.current = true;
-    const chosen = await chooseBackup().finally(() => (asking.current = false));
-    if (chosen) navigate('Restore');
+    if (await run(chooseBackup)) navigate('Restore');
   };
 }
 

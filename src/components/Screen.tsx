@@ -11,6 +11,7 @@ import { useKeyboardRoom } from './keyboard';
 import { common } from './layout';
 import { Scroll, ToastRoomContext, useCoveredBottom } from './Scroll';
 import { ToastHost } from './ToastHost';
+import { BusyContext } from './useMeantPress';
 import { webOnly } from './webOnly';
 
 interface Props {
@@ -21,6 +22,8 @@ interface Props {
   footer?: ReactNode;
   sheet?: ReactNode;
   gutter?: number;
+  /** While it is, no control answers a press. */
+  busy?: boolean;
 }
 
 export function BackButton(): ReactElement {
@@ -41,6 +44,7 @@ export function Frame({
   footer,
   sheet,
   gutter = space.gutter,
+  busy = false,
 }: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -56,29 +60,31 @@ export function Frame({
       style={[styles.page, { paddingTop: insets.top }]}
       onStartShouldSetResponderCapture={watchTouch}
     >
-      <View
-        testID="frame"
-        style={[common.fill, { paddingBottom: keyboard }]}
-        aria-hidden={!!sheet}
-        {...webOnly({ inert: !!sheet })}
-      >
-        {top && <View style={[styles.top, sides]}>{top}</View>}
-        <View style={common.fill}>
-          <ToastRoomContext value={toastRoom}>{children}</ToastRoomContext>
-          {focused && (
-            <ToastHost
-              below={footer ? 0 : covered}
-              onRoom={(room) => setToastRoom((most) => Math.max(most, room))}
-            />
+      <BusyContext value={busy}>
+        <View
+          testID="frame"
+          style={[common.fill, { paddingBottom: keyboard }]}
+          aria-hidden={!!sheet}
+          {...webOnly({ inert: !!sheet })}
+        >
+          {top && <View style={[styles.top, sides]}>{top}</View>}
+          <View style={common.fill}>
+            <ToastRoomContext value={toastRoom}>{children}</ToastRoomContext>
+            {focused && (
+              <ToastHost
+                below={footer ? 0 : covered}
+                onRoom={(room) => setToastRoom((most) => Math.max(most, room))}
+              />
+            )}
+          </View>
+          {footer && (
+            <View style={[styles.footer, sides, { paddingBottom: insets.bottom + space.wide }]}>
+              {footer}
+            </View>
           )}
         </View>
-        {footer && (
-          <View style={[styles.footer, sides, { paddingBottom: insets.bottom + space.wide }]}>
-            {footer}
-          </View>
-        )}
-      </View>
-      {sheet}
+        {sheet}
+      </BusyContext>
     </View>
   );
 }

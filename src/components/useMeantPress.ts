@@ -1,7 +1,9 @@
-import { useId } from 'react';
+import { createContext, useContext, useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
 import { isStray, type Press } from '@/domain/taps';
 import { noteTouch } from '@/state/view/pickedDay';
+
+export const BusyContext = createContext(false);
 
 let last: Press | undefined;
 
@@ -16,14 +18,15 @@ function isMeant(control: string, event?: GestureResponderEvent): boolean {
   return true;
 }
 
-/** Wraps a control's action so that the stray half of a double tap never reaches it. */
+/** Wraps a control's action so that neither the stray half of a double tap reaches it, nor a press on a busy screen. */
 export function useMeantPress(
   onPress: () => void,
   name = '',
 ): (event?: GestureResponderEvent) => void {
   const control = useId() + name;
+  const busy = useContext(BusyContext);
   return (event) => {
-    if (!isMeant(control, event)) return;
+    if (busy || !isMeant(control, event)) return;
     noteTouch();
     onPress();
   };

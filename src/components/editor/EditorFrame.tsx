@@ -27,11 +27,11 @@ interface Props<Draft, Saved> {
 export function EditorFrame<Draft, Saved>(props: Props<Draft, Saved>): ReactElement {
   const { title, form, save, onSaved, onDiscard, removal, guarded, whileLocked, children } = props;
   const navigation = useNavigation();
-  const { finish, askToDelete, discardSheet, deleteSheet } = useLeaving(
-    form.dirty,
+  const { finish, askToDelete, discardSheet, deleteSheet } = useLeaving(form.saving, {
+    dirty: form.dirty,
     removal,
     onDiscard,
-  );
+  });
 
   const write = async (): Promise<Outcome<Saved>> => {
     form.showProblems({});
@@ -45,6 +45,7 @@ export function EditorFrame<Draft, Saved>(props: Props<Draft, Saved>): ReactElem
   );
   const screen = (
     <Screen
+      busy={form.saving.stage !== 'idle'}
       sheet={discardSheet || deleteSheet}
       top={
         <Row spread>

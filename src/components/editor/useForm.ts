@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { Problems } from '@/domain/validation';
+import { useRunOnce, type RunOnce } from '../useRunOnce';
 
 export interface Form<Draft> {
   draft: Draft;
@@ -8,6 +9,8 @@ export interface Form<Draft> {
   edits: Partial<Draft>;
   dirty: boolean;
   problems: Problems;
+  saving: RunOnce;
+  /** It is ignored from Save on, unless the save fails. */
   change: (values: Partial<Draft>) => void;
   showProblems: (problems: Problems) => void;
 }
@@ -25,14 +28,18 @@ export function useForm<Draft extends object>(
   const [edits, setEdits] = useState(start);
   const draft = { ...initial, ...edits };
   const [problems, showProblems] = useState<Problems>({});
+  const saving = useRunOnce();
+  const { stageNow } = saving;
   const fields = Object.keys(initial) as (keyof Draft)[];
   return {
     draft,
     edits,
     dirty: fields.some((key) => !same(draft[key], initial[key])),
     problems,
+    saving,
     showProblems,
     change: (values) => {
+      if (stageNow() !== 'idle') return;
       setEdits((current) => ({ ...current, ...values }));
       showProblems({});
     },

@@ -1,12 +1,20 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { copy } from '@/copy';
 import type { Outcome } from '@/state/core/attempt';
 import { useUnsavedWork } from '@/state/view/unsavedWork';
 import { ConfirmSheet, type Question } from '../ConfirmSheet';
+import type { RunOnce } from '../useRunOnce';
+import { whenInFront } from '../whenInFront';
 
 export interface Removal extends Question {
   run: () => Promise<Outcome>;
+}
+
+interface Ways {
+  dirty?: boolean;
+  removal?: Removal;
+  onDiscard?: () => void;
 }
 
 interface Leaving {
@@ -18,27 +26,26 @@ interface Leaving {
 }
 
 /** The ways out of a screen that writes: finishing, deleting, or discarding unsaved changes. */
-export function useLeaving(dirty: boolean, removal?: Removal, onDiscard?: () => void): Leaving {
+export function useLeaving(writing: RunOnce, { dirty, removal, onDiscard }: Ways = {}): Leaving {
   const navigation = useNavigation();
-  const stage = useRef<'editing' | 'writing' | 'done'>('editing');
   const [exit, setExit] = useState<NavigationAction | null>(null);
   const [deleting, setDeleting] = useState(false);
+  const unsaved = dirty || writing.stage === 'running';
 
-  useUnsavedWork(dirty);
-  usePreventRemove(dirty || deleting, ({ data }) => {
-    if (stage.current === 'done') navigation.dispatch(data.action);
+  useUnsavedWork(unsaved);
+  usePreventRemove(unsaved || deleting, ({ data }) => {
+    if (writing.stageNow() === 'running') return;
+    if (writing.stageNow() === 'done') navigation.dispatch(data.action);
     else if (deleting) setDeleting(false);
-    else if (stage.current === 'editing') setExit(exit ? null : data.action);
+    else setExit(exit ? null : data.action);
   });
 
   const finish: Leaving['finish'] = async (write, leave) => {
-    if (stage.current !== 'editing') return;
-    stage.current = 'writing';
-    const outcome = await write();
-    stage.current = outcome.ok ? 'done' : 'editing';
-    if (!outcome.ok) setDeleting(false);
-    else if (!navigation.isFocused()) return;
-    else if (leave) leave(outcome.value);
+    const outcome = await writing.run(write, ({ ok }) => ok);
+    if (!outcome) return;
+    if (!outcome.ok) return setDeleting(false);
+    await whenInFront(navigation);
+    if (leave) leave(outcome.value);
     else navigation.goBack();
   };
 
@@ -51,10 +58,12 @@ export function useLeaving(dirty: boolean, removal?: Removal, onDiscard?: () => 
         body={copy.editor.discardBody}
         confirm={copy.editor.discard}
         dismiss={copy.editor.keepEditing}
-        onConfirm={() => {
-          onDiscard?.();
-          navigation.dispatch(exit);
-        }}
+        onConfirm={() =>
+          void finish(
+            async () => ({ ok: true, value: onDiscard?.() }),
+            () => navigation.dispatch(exit),
+          )
+        }
         onDismiss={() => setExit(null)}
       />
     ),

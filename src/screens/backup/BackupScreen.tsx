@@ -1,8 +1,10 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useRunOnce } from '@/components/useRunOnce';
+import { whenInFront } from '@/components/whenInFront';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveBackup } from '@/state/app/backup';
@@ -11,22 +13,21 @@ import { useUnsavedWork } from '@/state/view/unsavedWork';
 import { toStep, Working } from './Working';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
-  const running = useRef<AbortController>(null);
-  const [step, setStep] = useState<number>();
+  const { stage, run } = useRunOnce();
+  const [stopper, setStopper] = useState<AbortController>();
+  const [step, setStep] = useState(0);
   const [rescued, setRescued] = useState(false);
-  useUnsavedWork(step !== undefined);
-  useEffect(() => () => running.current?.abort(), []);
+  useUnsavedWork(stage === 'running');
+  useEffect(() => () => stopper?.abort(), [stopper]);
 
   const save = async (): Promise<void> => {
-    if (running.current) return;
-    running.current = new AbortController();
+    const controller = new AbortController();
+    setStopper(controller);
     setStep(0);
-    const saved = await saveBackup(running.current.signal, (part) => setStep(toStep(part)));
-    running.current = null;
-    setStep(undefined);
+    const saved = await saveBackup(controller.signal, (part) => setStep(toStep(part)));
     setRescued(saved === 'rescued');
     if (saved !== 'saved') return;
-    if (!navigation.isFocused()) return;
+    await whenInFront(navigation);
     tellNextScreen(copy.backup.saved);
     navigation.goBack();
   };
@@ -39,12 +40,12 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       <Text tone="secondary">{copy.backup.body}</Text>
       <Text variant="control">{copy.backup.warning}</Text>
       {rescued && <Notice text={copy.backup.rescued} />}
-      {step === undefined ? (
-        <Button kind="primary" label={copy.backup.confirm} onPress={() => void save()} />
+      {stage === 'idle' ? (
+        <Button kind="primary" label={copy.backup.confirm} onPress={() => void run(save)} />
       ) : (
         <>
           <Working label={copy.backup.saving} step={step} />
-          <Button label={copy.cancel} onPress={() => running.current?.abort()} />
+          <Button label={copy.cancel} onPress={() => stopper?.abort()} />
         </>
       )}
     </Screen>

@@ -9,6 +9,7 @@ import { LoadFailed } from '@/components/Notice';
 import { BackButton, Frame } from '@/components/Screen';
 import { Scroll } from '@/components/Scroll';
 import { Text } from '@/components/Text';
+import { useRunOnce } from '@/components/useRunOnce';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
 import { usePhoto } from '@/state/records/journal';
@@ -19,16 +20,19 @@ import { ZoomablePhoto } from './ZoomablePhoto';
 export function PhotoViewer({ route, navigation }: ScreenProps<'PhotoViewer'>): ReactElement {
   const { data, error, retry } = usePhoto(route.params.photo.id);
   const photo = data ?? route.params.photo;
-  const { askToDelete, deleteSheet } = useLeaving(false, {
-    title: copy.photo.deleteTitle,
-    body: copy.photo.deleteBody,
-    confirm: copy.photo.deleteConfirm,
-    run: () => deletePhoto(photo),
+  const deleting = useRunOnce();
+  const { askToDelete, deleteSheet } = useLeaving(deleting, {
+    removal: {
+      title: copy.photo.deleteTitle,
+      body: copy.photo.deleteBody,
+      confirm: copy.photo.deleteConfirm,
+      run: () => deletePhoto(photo),
+    },
   });
 
   return (
     <Guarded top={<BackButton />}>
-      <Frame top={<BackButton />} sheet={deleteSheet}>
+      <Frame top={<BackButton />} sheet={deleteSheet} busy={deleting.stage !== 'idle'}>
         <View style={styles.picture}>
           <ZoomablePhoto photo={photo} />
         </View>

@@ -6,6 +6,7 @@ import { LoadFailed } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { StarterChooser } from '@/components/StarterChooser';
 import { Text } from '@/components/Text';
+import { useRunOnce } from '@/components/useRunOnce';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
 import { useRoutines } from '@/state/records/routines';
@@ -16,11 +17,13 @@ export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'
   const { slot } = route.params;
   const [starter, setStarter] = useState(useRoutines((state) => state.starters[slot]));
   const { data: plan, error, retry } = useStarterPlan(slot, starter);
-  const { finish } = useLeaving(false);
+  const saving = useRunOnce();
+  const { finish } = useLeaving(saving);
 
   // The button follows the list of changes, so that it is never pressed with the list out of view.
   return (
     <Screen
+      busy={saving.stage !== 'idle'}
       top={
         <Button kind="quiet" label={copy.cancel} style={common.start} onPress={navigation.goBack} />
       }

@@ -3,20 +3,15 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useRunOnce } from '@/components/useRunOnce';
 import { copy } from '@/copy';
 import { nameKey } from '@/domain/text';
 import { eraseEverything } from '@/state/app/erase';
 
 export function EraseScreen(): ReactElement {
   const [typed, setTyped] = useState('');
-  const [busy, setBusy] = useState(false);
+  const { run } = useRunOnce();
   const word = nameKey(copy.erase.word);
-
-  const erase = async (): Promise<void> => {
-    setBusy(true);
-    await eraseEverything();
-    setBusy(false);
-  };
 
   return (
     <Screen top={<BackButton />}>
@@ -35,8 +30,8 @@ export function EraseScreen(): ReactElement {
       <Button
         kind="destructive"
         label={copy.erase.confirm}
-        disabled={busy || nameKey(typed) !== word}
-        onPress={erase}
+        disabled={nameKey(typed) !== word}
+        onPress={() => void run(eraseEverything)}
       />
     </Screen>
   );
