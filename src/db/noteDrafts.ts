@@ -3,11 +3,12 @@ import type { Sql } from './sql';
 
 export type StoredDraft = NoteDraft & { id: string };
 
-/** The one that was written last. */
-export async function readNoteDraft(sql: Sql): Promise<StoredDraft | null> {
+/** A saved note's draft has that note's id. With none given, it is the last new note's. */
+export async function readNoteDraft(sql: Sql, noteId?: string): Promise<StoredDraft | null> {
   const [draft] = await sql.getAllAsync<StoredDraft>(
-    'SELECT * FROM note_drafts ORDER BY rowid DESC LIMIT 1',
-    [],
+    `SELECT d.* FROM note_drafts d LEFT JOIN notes n USING (id) WHERE n.id IS ?
+     ORDER BY d.rowid DESC LIMIT 1`,
+    [noteId ?? null],
   );
   return draft ?? null;
 }

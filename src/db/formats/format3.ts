@@ -16,6 +16,14 @@ const STARTER_STEPS = `
   ALTER TABLE version_steps DROP kind;`;
 
 /**
+ * A draft under a saved note's id is now an edit of that note. In format 2 it was a new note, so it
+ * gets an id of its own, unless it only repeats the note.
+ */
+const DRAFTS = `
+  DELETE FROM note_drafts WHERE (id, body) IN (SELECT id, body FROM notes);
+  UPDATE note_drafts SET id = 'after-' || id WHERE id IN (SELECT id FROM notes);`;
+
+/**
  * Marks the first version with products, if those before it are format 1's. In a journal that is in
  * format 2 already, the sign of that is that they have ticks, and no day marked as ticked as today.
  */
@@ -26,6 +34,6 @@ const PRODUCTS_FROM = `
     WHERE version < first.id AND date >= onboardedOn AND date IN (SELECT date FROM completions)))`;
 
 export async function toFormat3(sql: Sql, _today: Day, openedAs: number): Promise<void> {
-  await sql.execAsync(TABLES + STARTER_STEPS);
+  await sql.execAsync(TABLES + STARTER_STEPS + DRAFTS);
   await sql.runAsync(PRODUCTS_FROM, [openedAs]);
 }

@@ -1,67 +1,52 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EditorFrame } from '@/components/editor/EditorFrame';
-import { useForm } from '@/components/editor/useForm';
-import { Text } from '@/components/Text';
+import { Notice } from '@/components/Notice';
 import { copy } from '@/copy';
 import { newId } from '@/device/ids';
 import type { NewEntry } from '@/domain/records';
-import type { NoteDraft } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useJournalAccess } from '@/state/app/lock';
 import { useToday } from '@/state/core/clock';
 import { keepDraft, useStoredDraft, type StoredDraft } from '@/state/records/noteDrafts';
 import { addNote } from '@/state/records/notes';
 import { NoteFields } from './NoteFields';
+import { useNoteForm } from './useNoteForm';
 
 interface Props extends NewEntry {
-  /** Only its first value counts: later ones are this editor's own writes. */
-  stored: StoredDraft | null;
+  resumed: StoredDraft | null;
+  /** The resumed draft stays stored, for another time. */
   onStartAfresh: () => void;
 }
 
-function NewNote({ source, day, stored, onStartAfresh }: Props): ReactElement {
-  const [resumed] = useState(stored);
+function NewNote({ source, day, resumed, onStartAfresh }: Props): ReactElement {
   const [id] = useState(() => resumed?.id ?? newId());
   const today = useToday();
-  const form = useForm<NoteDraft>(
-    { date: day ?? today, body: '', mood: null },
-    resumed ?? undefined,
-  );
-  const { draft } = form;
-  const [untouched] = useState(draft);
-  useEffect(() => {
-    if (draft !== untouched) keepDraft(id, draft);
-  }, [id, draft, untouched]);
-
-  // A draft from before the app was closed is under the lock, and only its owner can discard it.
-  const hidden = useJournalAccess() === 'locked' && !!resumed;
+  const form = useNoteForm(id, { date: day ?? today, body: '', mood: null }, resumed);
+  const startAfresh = { label: copy.note.startAfresh, onPress: onStartAfresh };
   return (
     <EditorFrame
       title={copy.note.newTitle}
-      form={{ ...form, dirty: form.dirty && !hidden }}
+      form={form}
       guarded={!!resumed}
-      whileLocked={<Button label={copy.note.startAfresh} onPress={onStartAfresh} />}
+      whileLocked={<Button {...startAfresh} />}
       save={(values) => addNote(values, source, id)}
       onDiscard={() => keepDraft(id, null)}
     >
-      {resumed && <Text tone="secondary">{copy.note.resumed}</Text>}
+      {resumed && <Notice calm text={copy.note.resumed} action={startAfresh} />}
       <NoteFields {...form} autoFocus />
     </EditorFrame>
   );
 }
 
 export function NoteEditor({ route }: ScreenProps<'NoteEditor'>): ReactElement | null {
-  const { data, error } = useStoredDraft();
+  const stored = useStoredDraft();
   const [afresh, setAfresh] = useState(false);
-  const [loaded, setLoaded] = useState(false);
-  if (!loaded && (data !== undefined || error)) setLoaded(true);
-  if (!loaded) return null;
+  if (stored === undefined) return null;
   return (
     <NewNote
       key={String(afresh)}
       {...route.params}
-      stored={afresh ? null : (data ?? null)}
+      resumed={afresh ? null : stored}
       onStartAfresh={() => setAfresh(true)}
     />
   );

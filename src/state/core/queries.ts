@@ -14,7 +14,7 @@ import type { Sql } from '@/db/sql';
 import { logError } from '@/device/log';
 
 /** The first part of every query's key. A write names the topics that it outdates. */
-export type Topic = 'history' | 'steps' | 'products' | 'journal' | 'drafts' | 'once';
+export type Topic = 'history' | 'steps' | 'products' | 'journal' | 'timeline' | 'once';
 
 type Key = readonly [Topic, ...string[]];
 export type Read<T> = UseQueryOptions<T, Error, T, Key>;

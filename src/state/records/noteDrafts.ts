@@ -1,31 +1,22 @@
+import { write } from '@/db/connection';
 import { readNoteDraft, removeNoteDraft, writeNoteDraft, type StoredDraft } from '@/db/noteDrafts';
 import { logError } from '@/device/log';
 import { tidyText } from '@/domain/text';
 import type { NoteDraft } from '@/domain/validation';
-import { keyedRead, save, useRead, type Answer } from '@/state/core/queries';
+import { useFreshRead } from '@/state/core/queries';
 
 export type { StoredDraft };
 
-/** A new note that was being written when the app was closed. */
-export function useStoredDraft(): Answer<StoredDraft | null> {
-  return useRead(keyedRead(['drafts'], readNoteDraft));
+/** What was being written in this note, or in a new one, when the app closed. Undefined until read. */
+export function useStoredDraft(noteId?: string): StoredDraft | null | undefined {
+  const { data, error } = useFreshRead((sql) => readNoteDraft(sql, noteId));
+  return error ? null : data;
 }
 
-/** The latest text of each draft whose write has not begun, so that fast typing makes few writes. */
-const queued = new Map<string, NoteDraft | null>();
-
-/** Keeps a new note as it is typed. Null forgets it. A failure shows when the note is saved. */
+/** Null forgets it. A failure leaves the stored one, and shows when the note is saved. */
 export function keepDraft(id: string, draft: NoteDraft | null): void {
-  const waiting = queued.has(id);
-  queued.set(id, draft);
-  if (waiting) return;
-  save(['drafts'], (sql) => {
-    const latest = queued.get(id);
-    queued.delete(id);
-    const body = tidyText(latest?.body ?? '');
-    return latest && body ? writeNoteDraft(sql, id, { ...latest, body }) : removeNoteDraft(sql, id);
-  }).catch((error) => {
-    queued.delete(id);
-    logError(error);
-  });
+  const body = tidyText(draft?.body ?? '');
+  write((sql) =>
+    draft && body ? writeNoteDraft(sql, id, { ...draft, body }) : removeNoteDraft(sql, id),
+  ).catch(logError);
 }

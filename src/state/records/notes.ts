@@ -10,16 +10,19 @@ import { syncClock } from '@/state/core/clock';
 import { save } from '@/state/core/queries';
 import { tellNextScreen } from '@/state/core/toast';
 
-/** It takes the place of the stored draft with the same id. */
-export function addNote(draft: NoteDraft, source: Source, id = newId()): Promise<Outcome> {
+function storeNote(note: Note, draftId: string): Promise<void> {
+  return save(['journal'], async (sql) => {
+    await writeNote(sql, note);
+    await removeNoteDraft(sql, draftId);
+  });
+}
+
+/** It takes the place of its stored draft, and never of another note. */
+export function addNote(draft: NoteDraft, source: Source, draftId = ''): Promise<Outcome> {
   return attempt(async () => {
     const now = timestamp();
     const values = validNote(draft, syncClock().today);
-    const note = { ...values, id, source, createdAt: now, updatedAt: now };
-    await save(['journal', 'drafts'], async (sql) => {
-      await writeNote(sql, note);
-      await removeNoteDraft(sql, id);
-    });
+    await storeNote({ ...values, id: newId(), source, createdAt: now, updatedAt: now }, draftId);
     tellNextScreen(copy.note.saved);
   });
 }
@@ -27,14 +30,17 @@ export function addNote(draft: NoteDraft, source: Source, id = newId()): Promise
 export function changeNote(saved: Note, draft: NoteDraft): Promise<Outcome> {
   return attempt(async () => {
     const values = validNote(draft, syncClock().today, saved);
-    await save(['journal'], (sql) =>
-      writeNote(sql, { ...saved, ...values, updatedAt: timestamp() }),
-    );
+    await storeNote({ ...saved, ...values, updatedAt: timestamp() }, saved.id);
     // Under another date it leaves the place where the user found it.
     if (values.date !== saved.date) tellNextScreen(copy.note.saved);
   });
 }
 
 export function deleteNote(id: string): Promise<Outcome> {
-  return attempt(() => save(['journal'], (sql) => removeNote(sql, id)));
+  return attempt(() =>
+    save(['journal'], async (sql) => {
+      await removeNote(sql, id);
+      await removeNoteDraft(sql, id);
+    }),
+  );
 }
