@@ -21,7 +21,7 @@ import { sqlite } from '@test/standIns/sqlite';
 import { act, renderHook } from '@testing-library/react-native';
 import * as text from '@/components/Text';
 import { useTimeline } from '@/state/records/journal';
-import { addNote } from '@/state/records/notes';
+import { addNote, changeNote, deleteNote } from '@/state/records/notes';
 import { addPhoto } from '@/state/records/photos';
 
 const texts = () => entries().map((label) => label.split(', ').at(-1));
@@ -119,6 +119,30 @@ test('the timeline reads a page at a time, and skips or repeats nothing', async 
   }
   const dates = result.current.data.map((entry) => entry.date);
   expect(dates).toEqual([...dates].sort().reverse());
+});
+
+test('a save reads no page of the timeline again, and leaves it as a fresh read would', async () => {
+  await begin();
+  const draft = (day) => ({ date: `2026-12-${day}`, body: `${day}`, mood: null });
+  for (let n = 0; n < 60; n++) await addNote(draft(10 + (n % 20)), 'today');
+  const { result } = renderHook(() => useTimeline('all'));
+  await settle();
+  await run(result.current.more);
+  const shown = result.current.data;
+  sqlite.fail(/SELECT \* FROM notes/);
+  await run(async () => {
+    await changeNote(shown[19], { ...shown[19], body: 'Last of its page' });
+    await changeNote(shown[0], draft(18));
+    await changeNote(shown[1], draft(11));
+    await deleteNote(shown[39].id);
+    await addNote(draft(31), 'today');
+  });
+  sqlite.before = undefined;
+  expect([result.current.data.length, result.current.error]).toEqual([39, null]);
+  for (let page = 0; page < 2; page++) await run(result.current.more);
+  expect(result.current.data).toEqual(
+    sqlite.rows('SELECT * FROM notes ORDER BY date DESC, createdAt DESC, id DESC'),
+  );
 });
 
 test('a page that fails leaves the earlier ones, and is read on another try', async () => {

@@ -7,11 +7,11 @@ import type { Note, Source } from '@/domain/records';
 import { validNote, type NoteDraft } from '@/domain/validation';
 import { attempt, type Outcome } from '@/state/core/attempt';
 import { syncClock } from '@/state/core/clock';
-import { save } from '@/state/core/queries';
 import { tellNextScreen } from '@/state/core/toast';
+import { saveEntry } from './journal';
 
 function storeNote(note: Note, draftId: string): Promise<void> {
-  return save(['journal'], async (sql) => {
+  return saveEntry(note, async (sql) => {
     await writeNote(sql, note);
     await removeNoteDraft(sql, draftId);
   });
@@ -38,7 +38,7 @@ export function changeNote(saved: Note, draft: NoteDraft): Promise<Outcome> {
 
 export function deleteNote(id: string): Promise<Outcome> {
   return attempt(() =>
-    save(['journal'], async (sql) => {
+    saveEntry({ id }, async (sql) => {
       await removeNote(sql, id);
       await removeNoteDraft(sql, id);
     }),

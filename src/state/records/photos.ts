@@ -21,8 +21,8 @@ import type { Day, Photo, Source } from '@/domain/records';
 import { InvalidInput, validPhotoDetails, type PhotoDetails } from '@/domain/validation';
 import { attempt, type Outcome } from '@/state/core/attempt';
 import { syncClock } from '@/state/core/clock';
-import { save } from '@/state/core/queries';
 import { tellNextScreen, notify, withdraw } from '@/state/core/toast';
+import { saveEntry } from './journal';
 
 export interface PhotoDraft extends PhotoDetails {
   image: PreparedPhoto | null;
@@ -89,7 +89,7 @@ export function addPhoto({ image, ...details }: PhotoDraft, source: Source): Pro
     try {
       await writeFile('photos', photo.fileName, image.full);
       await writeFile('photos', thumbnailName(photo.fileName), image.thumbnail);
-      await save(['journal'], (sql) => writePhoto(sql, photo));
+      await saveEntry(photo, (sql) => writePhoto(sql, photo));
     } catch (error) {
       await removeFiles(photo.fileName).catch(leaveToSweep);
       throw error;
@@ -105,14 +105,14 @@ export function addPhoto({ image, ...details }: PhotoDraft, source: Source): Pro
 export function changePhoto(saved: Photo, details: PhotoDetails): Promise<Outcome> {
   return attempt(async () => {
     const photo = { ...saved, ...validPhotoDetails(details, syncClock().today, saved) };
-    await save(['journal'], (sql) => writePhoto(sql, photo));
+    await saveEntry(photo, (sql) => writePhoto(sql, photo));
   });
 }
 
 export function deletePhoto(photo: Photo): Promise<Outcome> {
   return attempt(() =>
     inTurn(async () => {
-      await save(['journal'], (sql) => removePhoto(sql, photo.id));
+      await saveEntry({ id: photo.id }, (sql) => removePhoto(sql, photo.id));
       await removeFiles(photo.fileName)
         .then(clearPhotoCache)
         .catch(() => notify({ text: copy.photo.filesRemain }));
