@@ -241,6 +241,7 @@ export const copy = {
     closeCamera: 'Close camera',
     retake: 'Retake',
     preparing: 'Preparing your photo',
+    undated: "This picture doesn't say when it was taken. Check its date.",
     caption: 'Caption',
     edit: 'Edit photo',
     area: 'Area',

@@ -9,6 +9,7 @@ const PLAIN: Record<PlainProblem, string> = {
   productExists: 'You already have a product with this name and brand.',
   noNote: 'Write something before saving.',
   noPhoto: 'Take or choose a photo first.',
+  cameraOpen: 'Take the photo, or close the camera first.',
   unrealDate: 'Choose a date from 1900 to today.',
   futureDate: 'Choose today or an earlier date.',
   wrongWord: 'Type just the word ERASE.',

@@ -1,5 +1,6 @@
 import { Camera, type CameraView } from 'expo-camera';
 import type { SourceImage } from '@/domain/photos';
+import { localTime } from './clock';
 
 export async function mayUseCamera(): Promise<boolean> {
   return (await Camera.requestCameraPermissionsAsync()).granted;
@@ -11,7 +12,8 @@ export async function takePicture(
   tries = 20,
 ): Promise<SourceImage | undefined> {
   try {
-    return await view?.takePictureAsync();
+    const picture = await view?.takePictureAsync();
+    return picture && { ...picture, takenAt: localTime().today };
   } catch (error) {
     if (tries === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') throw error;
     await new Promise((resolve) => setTimeout(resolve, 100));

@@ -25,10 +25,10 @@ export interface PreparedPhoto extends Size {
   thumbnail: string;
 }
 
-/** The calendar day that the camera recorded. A missing, zeroed or future one gives today. */
-export function dayTaken({ takenAt }: SourceImage, today: Day): Day {
+/** The calendar day that the camera recorded. Null if it is missing, zeroed or in the future. */
+export function dayTaken({ takenAt }: SourceImage, today: Day): Day | null {
   const day = String(takenAt).slice(0, 10).replace(/[:/]/g, '-');
-  return dateProblem(day, today) ? today : day;
+  return dateProblem(day, today) ? null : day;
 }
 
 /** The size with its long side at most `side`. Never larger than it was. */

@@ -40,6 +40,7 @@ export type PlainProblem =
   | 'productExists'
   | 'noNote'
   | 'noPhoto'
+  | 'cameraOpen'
   | 'unrealDate'
   | 'futureDate'
   | 'pastDate'

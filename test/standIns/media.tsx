@@ -24,6 +24,13 @@ const initial = () => ({
 export const media = {
   ...initial(),
   reset: () => Object.assign(media, initial()),
+  /** Holds a stage, until the function that it returns is called. */
+  hold(stage) {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    media.before = (now) => (now === stage ? held : undefined);
+    return release;
+  },
   under: (folder) => [...media.files.keys()].filter((path) => path.startsWith(`${folder}/`)),
 };
 
@@ -74,7 +81,7 @@ function manipulate(source) {
         width,
         height,
         async saveAsync(options) {
-          media.before?.('encode');
+          await media.before?.('encode');
           media.saveOptions.push(options);
           return { ...cached('ImageManipulator', contents), base64: btoa(contents) };
         },

@@ -6,15 +6,18 @@ import { EditorFrame } from '@/components/editor/EditorFrame';
 import { useForm } from '@/components/editor/useForm';
 import { ProblemLine } from '@/components/Field';
 import { common, Row } from '@/components/layout';
-import { PermissionNotice } from '@/components/Notice';
+import { Notice, PermissionNotice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { copy } from '@/copy';
 import { mayUseCamera } from '@/device/camera';
 import { pickFromLibrary } from '@/device/picker';
 import type { PreparedPhoto, SourceImage } from '@/domain/photos';
+import type { Day } from '@/domain/records';
+import type { PhotoDetails } from '@/domain/validation';
 import type { ScreenProps } from '@/navigation/routes';
+import type { Outcome } from '@/state/core/attempt';
 import { useToday } from '@/state/core/clock';
-import { addPhoto, preparePhoto, type PhotoDraft } from '@/state/records/photos';
+import { addPhoto, preparePhoto, type Picked } from '@/state/records/photos';
 import { themed, useColors } from '@/theme/colors';
 import { radius, size } from '@/theme/measures';
 import { PhotoFields } from './PhotoFields';
@@ -35,23 +38,38 @@ function Preview({ image }: { image: PreparedPhoto }): ReactElement {
 }
 
 export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement {
-  const { source, picked } = route.params;
+  const { source, day } = route.params;
   const colors = useColors();
   const today = useToday();
-  const form = useForm<PhotoDraft>({ image: null, date: today, caption: '', area: 'face' }, picked);
-  const { draft, change, problems } = form;
+  const form = useForm<PhotoDetails>({ date: day ?? today, caption: '', area: 'face' });
+  const { draft, edits, problems } = form;
+  const [picked, setPicked] = useState(route.params.picked ?? null);
   const [camera, setCamera] = useState<'closed' | 'open' | 'used'>('closed');
   const [denied, setDenied] = useState<'cameraDenied' | 'libraryDenied'>();
-  const [busy, setBusy] = useState(false);
+  const [preparing, setPreparing] = useState<Promise<Picked | undefined>>();
+  const busy = !!preparing;
+  const dateOf = (picture: Picked | null): Day => edits.date ?? picture?.takenOn ?? draft.date;
 
-  const take = async (from: () => Promise<SourceImage | undefined>): Promise<void> => {
+  const take = (from: () => Promise<SourceImage | undefined>): void => {
     setDenied(undefined);
-    setBusy(true);
-    const prepared = await preparePhoto(from, () => setDenied('libraryDenied'));
-    setBusy(false);
-    if (!prepared) return;
-    change(prepared);
-    setCamera(from === pickFromLibrary ? 'closed' : 'used');
+    form.showProblems({});
+    setPreparing(
+      preparePhoto(from, () => setDenied('libraryDenied')).then((prepared) => {
+        setPreparing(undefined);
+        if (prepared) setPicked(prepared);
+        if (prepared) setCamera(from === pickFromLibrary ? 'closed' : 'used');
+        return prepared;
+      }),
+    );
+  };
+
+  /** The picture that was asked for last is the one that is meant, even if it is not ready yet. */
+  const save = async (): Promise<Outcome> => {
+    if (camera === 'open' && !busy)
+      return { ok: false, problems: { image: { code: 'cameraOpen' } } };
+    const meant = preparing ? await preparing : picked;
+    if (meant === undefined) return { ok: false, problems: {} };
+    return addPhoto({ ...draft, date: dateOf(meant), image: meant && meant.image }, source);
   };
 
   const openCamera = async (): Promise<void> => {
@@ -61,17 +79,20 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
   };
 
   return (
-    <EditorFrame
-      title={copy.photo.newTitle}
-      form={form}
-      save={(values) => addPhoto(values, source)}
-    >
+    <EditorFrame title={copy.photo.newTitle} form={{ ...form, dirty: !!picked }} save={save}>
       {camera === 'open' ? (
-        <Viewfinder busy={busy} onCapture={take} onClose={() => setCamera('closed')} />
+        <Viewfinder
+          busy={busy}
+          onCapture={take}
+          onClose={() => {
+            setCamera('closed');
+            form.showProblems({});
+          }}
+        />
       ) : (
         <>
-          {draft.image ? (
-            <Preview image={draft.image} />
+          {picked ? (
+            <Preview image={picked.image} />
           ) : (
             <Text tone="secondary">{copy.photo.privacy}</Text>
           )}
@@ -88,7 +109,7 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
               label={copy.photo.library}
               disabled={busy}
               style={common.grow}
-              onPress={() => void take(pickFromLibrary)}
+              onPress={() => take(pickFromLibrary)}
             />
           </Row>
         </>
@@ -96,7 +117,12 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
       {busy && <ActivityIndicator aria-label={copy.photo.preparing} color={colors.accent} />}
       {denied && <PermissionNotice text={copy.photo[denied]} />}
       <ProblemLine problem={problems.image} />
-      {draft.image && camera !== 'open' && <PhotoFields {...form} />}
+      {picked && camera !== 'open' && (
+        <>
+          {!picked.takenOn && <Notice calm text={copy.photo.undated} />}
+          <PhotoFields {...form} draft={{ ...draft, date: dateOf(picked) }} />
+        </>
+      )}
     </EditorFrame>
   );
 }

@@ -9,6 +9,7 @@ import {
   openEntry,
   press,
   rebuildActivity,
+  run,
   savePhoto,
   setPicker,
   screen,
@@ -188,14 +189,57 @@ test('a refused library is explained, with a link to settings', async () => {
 });
 
 test.each([
-  ['2026:11:09 23:59:58', '2026-11-09'],
-  ['0000:00:00 00:00:00', '2027-01-04'],
-  ['2031:01:01 10:00:00', '2027-01-04'],
-  [undefined, '2027-01-04'],
-])('a picture taken at %s is dated %s', async (DateTimeOriginal, date) => {
-  media.library.tags = { DateTimeOriginal };
-  await savePhoto('Week 1');
-  expect(sqlite.dump().photos).toMatchObject([{ date }]);
+  [
+    { DateTimeOriginal: '2026:11:09 23:59:58', DateTimeDigitized: '2026:12:01 10:00:00' },
+    '2026-11-09',
+  ],
+  [{ DateTimeDigitized: '2026:12:01 10:00:00' }, '2026-12-01'],
+  [{ DateTimeOriginal: '0000:00:00 00:00:00' }, null],
+  [{ DateTimeOriginal: '2031:01:01 10:00:00' }, null],
+  [{}, null],
+])(
+  'a picture tagged %j is dated %s, or else by the day on screen, and says so',
+  async (tags, date) => {
+    media.library.tags = tags;
+    await tab('Today');
+    await press('Previous day', 'Add photo', 'Library');
+    expect(shows(/doesn't say when it was taken/)).toBe(!date);
+    await press('Save');
+    expect(sqlite.dump().photos).toMatchObject([{ date: date ?? '2027-01-03' }]);
+  },
+);
+
+test("the camera's picture is dated today, and a date that the user set stays through Retake", async () => {
+  await tab('Today');
+  await press('Previous day', 'Add photo', 'Camera', 'Take photo', 'Save');
+  await press('Add photo', 'Camera', 'Take photo');
+  await setPicker('Date', '2026-11-09T12:00Z');
+  await press('Retake', 'Take photo', 'Save');
+  expect(sqlite.dump().photos).toMatchObject([{ date: '2027-01-04' }, { date: '2026-11-09' }]);
+});
+
+describe('with a picture in the editor', () => {
+  beforeEach(() => press('Add photo', 'Library'));
+
+  test('Save waits for a second one that is being prepared', async () => {
+    media.library = { contents: '30x40', tags: { DateTimeOriginal: '2026:11:09 10:00:00' } };
+    const release = media.hold('encode');
+    await press('Library', 'Save');
+    await run(release);
+    expect(sqlite.dump().photos).toMatchObject([{ width: 30, date: '2026-11-09' }]);
+  });
+
+  test('Save stores nothing if that second one fails', async () => {
+    const release = media.hold('encode');
+    await press('Library', 'Save');
+    await run(() => release(Promise.reject(new Error('Out of memory'))));
+    expect([stored(), shows("Couldn't save photo")]).toEqual([[], true]);
+  });
+
+  test('Save does not store it from behind the viewfinder', async () => {
+    await press('Camera', 'Save');
+    expect([stored(), shows('Take the photo, or close the camera first.')]).toEqual([[], true]);
+  });
 });
 
 test('the area is saved, and "Edit photo" changes it and the date', async () => {

@@ -34,10 +34,10 @@ const inTurn = pLimit(1);
 /** For clean-up that the next start's sweep repeats. */
 const leaveToSweep = logError;
 
-/** A picture that is ready to save, and the day on which it was taken. */
+/** A picture that is ready to save, and the day on which it was taken, if that is known. */
 export interface Picked {
   image: PreparedPhoto;
-  date: Day;
+  takenOn: Day | null;
 }
 
 /**
@@ -56,7 +56,7 @@ export async function preparePhoto(
     if (!picked) return undefined;
     if ((picked.fileSize ?? 0) > MAX_IMAGE_BYTES) throw new PhotoFailure('tooLarge');
     const image = await inTurn(() => encodePhoto(picked));
-    return { image, date: dayTaken(picked, syncClock().today) };
+    return { image, takenOn: dayTaken(picked, syncClock().today) };
   } catch (error) {
     if (!(error instanceof PhotoFailure)) logError(error);
     const reason = error instanceof PhotoFailure ? error.reason : source ? 'storage' : 'camera';
