@@ -26,7 +26,8 @@ test('check 4: a new product shows under its step on Today', async ({ app }) => 
   await expect(app.step('Cleanse, AM')).toContainText('Gentle Gel Cleanser');
 });
 
-async function drag(page, pointer, name, onto) {
+/** Without `onto`, it holds the row just above the tab bar until the list has scrolled. */
+async function drag(page, pointer, name, onto?) {
   const browser = await page.context().newCDPSession(page);
   const centre = async (step) => {
     const box = await page.getByTestId(`drag-${step}`).boundingBox();
@@ -46,7 +47,9 @@ async function drag(page, pointer, name, onto) {
 
   // The list measures its cells after it appears.
   await atRest(page);
-  const [from, to] = [await centre(name), await centre(onto)];
+  const from = await centre(name);
+  const bar = await page.getByRole('navigation').boundingBox();
+  const to = onto ? await centre(onto) : { x: from.x, y: bar.y - 20 };
   const way = Math.sign(to.y - from.y);
   await send(0, from);
   await atRest(page);
@@ -54,6 +57,7 @@ async function drag(page, pointer, name, onto) {
     await send(1, { x: from.x, y: from.y + way * moved });
     await page.waitForTimeout(16);
   }
+  if (!onto) await expect(page.getByRole('button', { name: 'Change starter' })).toBeInViewport();
   await send(2, to);
 }
 
@@ -77,17 +81,40 @@ for (const pointer of ['mouse', 'touch']) {
     for (const name of own) await app.addStep(name);
     await rows(page).first().hover();
     await page.mouse.wheel(0, 2000);
-    const before = ['Cleanse', 'Moisturize', 'Sunscreen', ...own.slice(0, 5)];
+    const before = ['Cleanse', ...own];
     // After the first drag, the two rows are measured again, and this time while scrolled.
     for (const [last, other] of [
-      ['G7', 'F6'],
-      ['F6', 'G7'],
+      ['Sunscreen', 'Moisturize'],
+      ['Moisturize', 'Sunscreen'],
     ]) {
       await drag(page, pointer, last, other);
       await expect(rows(page)).toContainText([...before, last, other]);
     }
   });
 }
+
+test('no row jumps once a drop has changed the order', async ({ page }) => {
+  await page.evaluate(() => {
+    globalThis.orders = new Set();
+    new MutationObserver(() => {
+      const handles = [...document.querySelectorAll<HTMLElement>('[data-testid^=drag-]')];
+      if (handles[0]?.dataset.testid === 'drag-Cleanse') return;
+      const tops = handles.map((handle) => Math.round(handle.getBoundingClientRect().y));
+      globalThis.orders.add(tops.map((top) => top - tops[0]).join());
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+  });
+  await drag(page, 'touch', 'Cleanse', 'Sunscreen');
+  await expect(rows(page)).toContainText(['Moisturize', 'Sunscreen', 'Cleanse']);
+  await atRest(page);
+  expect(await page.evaluate(() => [...globalThis.orders])).toEqual(['0,60,120']);
+});
+
+test('a row that is held above the tab bar scrolls the list', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  for (const name of ['A1', 'B2', 'C3', 'D4', 'E5']) await app.addStep(name);
+  await drag(page, 'touch', 'Cleanse');
+  await expect(rows(page).last()).toContainText('Cleanse');
+});
 
 test('a refused Save brings its reason into view', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 400 });

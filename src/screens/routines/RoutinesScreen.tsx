@@ -4,7 +4,7 @@ import DraggableFlatList, { type DragEndParams } from 'react-native-draggable-fl
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { common } from '@/components/layout';
 import { Frame } from '@/components/Screen';
-import { useScrollProps } from '@/components/Scroll';
+import { useCoveredBottom, useScrollProps } from '@/components/Scroll';
 import type { Slot, Step } from '@/domain/records';
 import type { TabRoutes } from '@/navigation/routes';
 import { useStepsOf } from '@/state/records/routines';
@@ -19,16 +19,19 @@ const DRAG_AFTER = 20;
 function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }): ReactElement {
   const saved = useStepsOf(slot);
   // The order as dropped, until it is saved.
-  const [dropped, setDropped] = useState<Step[] | null>(null);
-  const steps = dropped ?? saved;
+  const [dropped, setDropped] = useState<Step[]>();
+  // A drop makes the rows anew: the old ones would keep their offsets for a frame in the new order.
+  const [drops, setDrops] = useState(0);
+  const steps = dropped?.[0]?.slot === slot ? dropped : saved;
   const empty = steps.length === 0;
 
   const onDragEnd = async ({ data, from, to }: DragEndParams<Step>): Promise<void> => {
     const moved = data[to];
+    setDrops(drops + 1);
     if (!moved || from === to) return;
     setDropped(data);
     await moveStep(slot, moved.id, to - from);
-    setDropped(null);
+    setDropped((latest) => (latest === data ? undefined : latest));
   };
 
   return (
@@ -37,7 +40,8 @@ function StepList({ slot, onSlot }: { slot: Slot; onSlot: (slot: Slot) => void }
       containerStyle={common.fill}
       data={steps}
       initialNumToRender={steps.length}
-      keyExtractor={(step) => step.id}
+      keyExtractor={(step) => `${drops} ${step.id}`}
+      coveredBottom={useCoveredBottom()}
       animationConfig={motion.spring}
       activationDistance={DRAG_AFTER}
       onDragEnd={onDragEnd}
