@@ -27,7 +27,7 @@ interface Props extends Question {
 export function ConfirmSheet(props: Props): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const translateY = useSpring(0, 80);
+  const translateY = useSpring(0, 80, { carriesControls: true });
   const pressScrim = useMeantPress(props.onDismiss);
   const question = useRef<View>(null);
   useEffect(() => (question.current ? lendFocus(question.current) : undefined), []);

@@ -19,13 +19,20 @@ export function useSystemLessMotion(): boolean {
   return reduced;
 }
 
-/** A value that springs to `target`, or jumps there under Reduce Motion. */
-export function useSpring(target: number, from = target): Animated.Value {
+/**
+ * A value that springs to `target`, or jumps there under Reduce Motion. Android drops a press on a
+ * control that the native driver is moving, so one that `carriesControls` is driven from here.
+ */
+export function useSpring(
+  target: number,
+  from = target,
+  { carriesControls = false } = {},
+): Animated.Value {
   const reduced = useLessMotion();
   const [value] = useState(() => new Animated.Value(reduced ? target : from));
   useEffect(() => {
     if (reduced) return value.setValue(target);
-    const useNativeDriver = Platform.OS !== 'web';
+    const useNativeDriver = Platform.OS !== 'web' && !carriesControls;
     const animation = Animated.spring(value, {
       toValue: target,
       useNativeDriver,
@@ -33,6 +40,6 @@ export function useSpring(target: number, from = target): Animated.Value {
     });
     animation.start();
     return () => animation.stop();
-  }, [reduced, target, value]);
+  }, [carriesControls, reduced, target, value]);
   return value;
 }
