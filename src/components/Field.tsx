@@ -17,6 +17,7 @@ import { useAnnouncement } from './announce';
 import { Row } from './layout';
 import { ScrollToContext } from './Scroll';
 import { Text } from './Text';
+import { webOnly } from './webOnly';
 
 export function ProblemLine({ problem }: { problem?: Problem }): ReactElement | null {
   const text = problem && explain(problem);
@@ -100,6 +101,8 @@ export function Field({ label, rule, problem, ...input }: Props): ReactElement {
         ref={ref}
         aria-label={label}
         autoComplete="off"
+        // It grows with its text, and on iOS this has the page follow the caret.
+        scrollEnabled={input.multiline ? false : undefined}
         cursorColor={colors.accent}
         style={[
           styles.input,
@@ -129,9 +132,9 @@ const useStyles = themed((colors) => ({
   },
   tall: {
     lineHeight: type.input.style.lineHeight,
-    minHeight: size.noteField.min,
-    maxHeight: size.noteField.max,
+    minHeight: size.noteField,
     textAlignVertical: 'top',
+    ...webOnly({ fieldSizing: 'content' }),
   },
   invalid: { borderColor: colors.danger },
 }));

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { copy } from '@/copy';
 import { unlock, useJournalAccess, useLock } from '@/state/app/lock';
 import { Button } from './Button';
@@ -43,10 +43,8 @@ export function Guarded({ children, ...frame }: Props): ReactElement {
   if (access === 'locked') return <Locked {...frame} />;
   const hidden = access === 'hidden';
   return (
-    <View collapsable={false} aria-hidden={hidden} style={[common.fill, hidden && styles.hidden]}>
+    <View collapsable={false} aria-hidden={hidden} style={[common.fill, hidden && common.unseen]}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -43,6 +43,7 @@ export const common = StyleSheet.create({
   grow: { flexGrow: 1 },
   start: { alignSelf: 'flex-start' },
   atEnd: { marginStart: 'auto' },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   centerText: { textAlign: 'center' },
 });
 

@@ -29,7 +29,7 @@ export const size = {
   switchTrack: 50,
   switchThumb: 24,
   switchInset: 3,
-  noteField: { min: 140, max: 240 },
+  noteField: 140,
   pickerList: 340,
   entryDot: 5,
   photoPreview: 300,

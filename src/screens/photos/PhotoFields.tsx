@@ -12,6 +12,13 @@ export function PhotoFields({ draft, change, problems }: Form<PhotoDetails>): Re
   return (
     <>
       <DateField value={draft.date} problem={problems.date} onChange={(date) => change({ date })} />
+      <Chips
+        label={copy.photo.area}
+        options={AREAS}
+        value={draft.area}
+        nameOf={(area) => copy.photo.areas[area]}
+        onPress={(area) => change({ area })}
+      />
       <Field
         multiline
         label={copy.photo.caption}
@@ -19,13 +26,6 @@ export function PhotoFields({ draft, change, problems }: Form<PhotoDetails>): Re
         value={draft.caption}
         problem={problems.caption}
         onChangeText={(caption) => change({ caption })}
-      />
-      <Chips
-        label={copy.photo.area}
-        options={AREAS}
-        value={draft.area}
-        nameOf={(area) => copy.photo.areas[area]}
-        onPress={(area) => change({ area })}
       />
     </>
   );
