@@ -4,9 +4,10 @@ import { strFromU8, strToU8 } from 'fflate';
 import { isRealDay } from '@/domain/dates';
 import { isPhotoFileName } from '@/domain/photos';
 import type { Day } from '@/domain/records';
+import type { Checksum } from './checksum';
 import type { Pace } from './pace';
 import { Refusal } from './refusal';
-import { listEntries, readEntry, type ByteSource, type Checksum, type ZipEntry } from './zipReader';
+import { listEntries, readEntry, type ByteSource, type ZipEntry } from './zipReader';
 import { writeZip, type Sink } from './zipWriter';
 
 const MANIFEST = 'skincare-journal.json';

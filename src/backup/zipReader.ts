@@ -1,17 +1,13 @@
 // Reads a ZIP by its central directory. fflate's streaming reader looks for signatures among
 // stored bytes instead, and can silently cut a file short.
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import { Inflate, strFromU8 } from 'fflate';
+import { checksumOf, type Checksum } from './checksum';
 import type { Pace } from './pace';
 import { LIMITS, Refusal } from './refusal';
 
 export interface ByteSource {
   size: number;
   read: (offset: number, length: number) => Promise<Uint8Array>;
-}
-
-export interface Checksum {
-  size: number;
-  crc: number;
 }
 
 export interface ZipEntry extends Checksum {
@@ -128,14 +124,6 @@ async function inflate(packed: Uint8Array, size: number, pace: Pace): Promise<Ui
   return bytes;
 }
 
-/** fflate has its CRC only inside this class. */
-async function crcOf(bytes: Uint8Array, pace: Pace): Promise<number> {
-  const file = new ZipPassThrough('');
-  file.ondata = () => {};
-  await pace(bytes, (slice, last) => file.push(slice, last));
-  return file.crc >>> 0;
-}
-
 /** An entry's bytes, checked against its CRC. */
 export async function readEntry(
   source: ByteSource,
@@ -149,6 +137,6 @@ export async function readEntry(
   const start = entry.offset + LENGTH.file + header.u16(26) + header.u16(28);
   const { bytes: packed } = await fieldsAt(source, start, entry.packedSize);
   const bytes = entry.method === METHOD.stored ? packed : await inflate(packed, entry.size, pace);
-  if ((await crcOf(bytes, pace)) !== entry.crc) throw new Refusal('altered');
+  if ((await checksumOf(bytes, pace)).crc !== entry.crc) throw new Refusal('altered');
   return bytes;
 }

@@ -1,7 +1,7 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
+import { checksumOf, type Checksum } from './checksum';
 import type { Pace } from './pace';
 import { LIMITS, Refusal } from './refusal';
-import type { Checksum } from './zipReader';
 
 export type Sink = (bytes: Uint8Array) => Promise<void>;
 
@@ -32,11 +32,12 @@ export function writeZip(sink: Sink, pace: Pace): ZipWriter {
     async add(name, bytes) {
       if (++entries > LIMITS.entries || bytes.length > LIMITS.entryBytes)
         throw new Refusal('tooLarge');
-      const file = new ZipPassThrough(name);
+      const checksum = await checksumOf(bytes, pace);
+      const file: ZipInputFile = { filename: name, compression: 0, ...checksum };
       zip.add(file);
-      await pace(bytes, (slice, last) => file.push(slice, last));
+      file.ondata?.(null, bytes as Uint8Array<ArrayBuffer>, true);
       await flush();
-      return { size: bytes.length, crc: file.crc >>> 0 };
+      return checksum;
     },
     async end() {
       zip.end();
