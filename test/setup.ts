@@ -17,6 +17,10 @@ jest.mock('expo-image-manipulator', () => jest.requireActual('./standIns/media')
 jest.mock('expo-image-picker', () => jest.requireActual('./standIns/media').picker);
 jest.mock('expo-camera', () => jest.requireActual('./standIns/media').camera);
 jest.mock(
+  '../node_modules/expo-keep-awake/src/ExpoKeepAwake',
+  () => jest.requireActual('./standIns/media').keepAwake,
+);
+jest.mock(
   'expo-local-authentication',
   () => jest.requireActual('./standIns/authentication').localAuthentication,
 );

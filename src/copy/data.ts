@@ -41,7 +41,9 @@ export const data = {
     hint: (lastSaved: string | null): string =>
       `One file, for a new phone or safekeeping. ${lastSaved ? `Last saved ${lastSaved}.` : 'None saved yet.'}`,
     rescueHint: "Saves what is there: your photos, and the journal's file as it is.",
-    body: 'One ZIP file with your routines, history, products, notes and photos, saved to a place that you pick.',
+    body: 'One ZIP file with your routines, history, products, notes and photos.',
+    where:
+      'Pick a folder, such as Documents. For a new phone, send the file there from your Files app, then restore it.',
     warning: 'Anyone who has the file can read it. The app lock does not protect it.',
     confirm: 'Save the file',
     saving: 'Saving your copy',

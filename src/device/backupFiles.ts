@@ -1,8 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 import { Platform } from 'react-native';
-import { Cancelled } from '@/backup/pace';
 import type { Destination, Origin } from './backupPlaces';
+import { fillFile } from './files';
 import { logError } from './log';
 
 const staging = (): Directory => new Directory(Paths.cache, 'JournalCopy');
@@ -21,17 +22,14 @@ async function withStagedFile<T>(name: string, task: (file: File) => Promise<T>)
   }
 }
 
-/** A provider may hide a file's name, so the new one is told by its address and its size. */
-async function deliver(staged: File, folder: Directory, signal: AbortSignal): Promise<void> {
-  const before = new Set(folder.list().map((entry) => entry.uri));
-  const arrivals = (): (File | Directory)[] => folder.list().filter(({ uri }) => !before.has(uri));
+/** `copy` writes every byte or throws. A cloud folder's sizes and names say nothing more. */
+async function deliver(staged: File, folder: Directory): Promise<void> {
   try {
     await staged.copy(folder);
-    if (signal.aborted) throw new Cancelled();
-    if (!arrivals().some(({ size }) => size === staged.size))
-      throw new Error('It arrived incomplete');
   } catch (error) {
-    for (const file of arrivals()) if (file.name.endsWith(staged.name)) file.delete();
+    if (!/already exists/.test(String(error))) {
+      for (const part of folder.list()) if (part.name.endsWith(staged.name)) part.delete();
+    }
     throw error;
   }
 }
@@ -44,12 +42,10 @@ export async function chooseDestination(): Promise<Destination | undefined> {
   if (!folder) return undefined;
   // With the time in its name, a second backup on one day replaces nothing.
   const time = new Date().toTimeString().slice(0, 8).replace(/:/g, '');
-  return (stem, fill, signal) =>
+  return (stem, fill) =>
     withStagedFile(`${stem}-${time}.zip`, async (file) => {
-      file.create();
-      const handle = file.open(FileMode.WriteOnly);
-      await fill(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
-      await deliver(file, folder, signal);
+      await fillFile(file, fill);
+      await deliver(file, folder);
     });
 }
 
@@ -59,8 +55,10 @@ export async function chooseOrigin(): Promise<Origin | undefined> {
   if (!picked) return undefined;
   return (task) =>
     withStagedFile('picked.zip', async (file) => {
-      // iOS hands over a temporary file of its own. Android's address is not one to keep open.
-      await (Platform.OS === 'ios' ? picked.move(file) : picked.copy(file));
+      // iOS hands over a temporary file of its own. Android's address is not one to keep open, and
+      // `File.copy` gets no bytes from a provider that streams.
+      if (Platform.OS === 'ios') await picked.move(file);
+      else await copyAsync({ from: picked.uri, to: file.uri });
       const handle = file.open(FileMode.ReadOnly);
       const read = async (offset: number, length: number): Promise<Uint8Array> => {
         handle.offset = offset;

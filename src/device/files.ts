@@ -1,11 +1,19 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
+import type { Sink } from '@/backup/zipWriter';
 import type { Folder } from './folders';
 
 /** Built on each use, and never stored: iOS moves the documents folder on update. */
 const directory = (folder: Folder): Directory => new Directory(Paths.document, folder);
 
 export const fileIn = (folder: Folder, name: string): File => new File(directory(folder), name);
+
+/** On Android, `File.write` of bytes ignores a short write. A handle throws. */
+export async function fillFile(file: File, fill: (sink: Sink) => Promise<void>): Promise<void> {
+  file.create({ overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
+  await fill(async (bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
+}
 
 /** Text is taken as base64. */
 export async function writeFile(
@@ -14,7 +22,8 @@ export async function writeFile(
   content: string | Uint8Array,
 ): Promise<void> {
   directory(folder).create({ idempotent: true });
-  fileIn(folder, name).write(content, typeof content === 'string' ? { encoding: 'base64' } : {});
+  if (typeof content === 'string') fileIn(folder, name).write(content, { encoding: 'base64' });
+  else await fillFile(fileIn(folder, name), (sink) => sink(content));
 }
 
 export function readFile(folder: Folder, name: string): Promise<Uint8Array> {

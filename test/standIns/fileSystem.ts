@@ -34,19 +34,28 @@ class File extends Entry {
     return media.files.get(this.uri);
   }
   get size() {
+    if (media.cloudFolder && this.uri.startsWith('outside/')) return 0;
     return media.files.get(this.uri)?.length ?? 0;
   }
-  create() {
+  get writeStage() {
+    if (this.name.endsWith('.zip')) return 'write backup';
+    return this.name.startsWith('thumb') ? 'write thumbnail' : 'write photo';
+  }
+  create({ overwrite } = {}) {
+    if (this.exists && !overwrite) throw new Error('It already exists');
     media.files.set(this.uri, '');
   }
   write(content, { encoding } = {}) {
-    // A full disk leaves a partial file behind.
+    // A full disk leaves a partial file behind. For bytes, Android then says nothing.
     media.files.set(this.uri, '');
-    media.before?.(this.name.startsWith('thumb') ? 'write thumbnail' : 'write photo');
-    media.files.set(this.uri, encoding === 'base64' ? atob(content) : toText(content));
+    media.before?.(this.writeStage);
+    const text = encoding === 'base64' ? atob(content) : toText(content);
+    media.files.set(this.uri, text.slice(0, media.roomFor(this.uri)));
+    const silent = Platform.OS === 'android' && !encoding;
+    if (this.text !== text && !silent) throw new Error('ENOSPC');
   }
   async bytes() {
-    await media.before?.('read');
+    await media.before?.('read', this.name);
     return this.uri === 'file:///SQLite/journal.db' ? sqlite.file() : toBytes(this.text);
   }
   open() {
@@ -54,7 +63,8 @@ class File extends Entry {
       offset: 0,
       readBytes: (length) => toBytes(this.text.slice(handle.offset, (handle.offset += length))),
       writeBytes: (bytes) => {
-        media.before?.('write backup');
+        media.before?.(this.writeStage);
+        if (bytes.length > media.roomFor(this.uri)) throw new Error('ENOSPC');
         media.files.set(this.uri, this.text + toText(bytes));
       },
       close() {},
@@ -65,10 +75,11 @@ class File extends Entry {
     const target =
       destination instanceof Directory ? new File(destination, this.name) : destination;
     if (target.exists && !overwrite) throw new Error('Destination already exists');
-    const { text } = this;
-    target.create();
-    const length = await media.before?.('copy');
-    media.files.set(target.uri, text.slice(0, length));
+    // On Android, a provider that streams has no size, and that is how much is copied.
+    const text = this.uri === 'outside/picked' ? '' : this.text;
+    media.files.set(target.uri, '');
+    await media.before?.('copy');
+    media.files.set(target.uri, text);
   }
   async move(destination, { overwrite } = {}) {
     await media.before?.('move');
@@ -102,5 +113,9 @@ export const fileSystem = {
 };
 
 export const legacyFiles = {
+  async copyAsync({ from, to }) {
+    await media.before?.('copy');
+    media.files.set(to, new File(from).text);
+  },
   readDirectoryAsync: async (uri) => new Directory(uri).list().map(({ name }) => name),
 };

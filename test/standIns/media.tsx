@@ -6,7 +6,7 @@ import { View } from 'react-native';
 const initial = () => ({
   files: new Map<string, string>(),
   /** Called before each stage with its name. Throw to fail it. */
-  before: undefined as undefined | ((stage: string) => unknown),
+  before: undefined as undefined | ((stage: string, file?: string) => unknown),
   /** The file that the picker returns, or undefined for a cancel. */
   library: { contents: '4000x3000', fileSize: 3e6 },
   /** Android closed the window behind the picker: it never answers, and keeps the pick. */
@@ -15,6 +15,12 @@ const initial = () => ({
   /** What the system's file picker returns, and whether a folder is picked. */
   pickedFile: undefined as undefined | Uint8Array,
   picksFolder: true,
+  /** The picked folder reports no size for a file that has just arrived. */
+  cloudFolder: false,
+  /** How many bytes the disk takes for a file. */
+  roomFor: (_path) => Infinity,
+  /** What is keeping the screen awake. */
+  awake: new Set(),
   cameraAllowed: true,
   diskCached: false,
   unreleased: 0,
@@ -111,6 +117,11 @@ export const picker = {
     media.pendingPick = false;
     return pending ? picked({ exif: true }) : null;
   },
+};
+
+export const keepAwake = {
+  activate: async (tag) => void media.awake.add(tag),
+  deactivate: async (tag) => void media.awake.delete(tag),
 };
 
 export const camera = {

@@ -8,9 +8,9 @@ import { whenInFront } from '@/components/whenInFront';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
 import { saveBackup } from '@/state/app/backup';
-import { tellNextScreen } from '@/state/core/toast';
+import { notify, tellNextScreen } from '@/state/core/toast';
 import { useUnsavedWork } from '@/state/view/unsavedWork';
-import { toStep, Working } from './Working';
+import { STEPS, toStep, Working } from './Working';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
   const { stage, run } = useRunOnce();
@@ -27,6 +27,8 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     const saved = await saveBackup(controller.signal, (part) => setStep(toStep(part)));
     setRescued(saved === 'rescued');
     if (saved !== 'saved') return;
+    // The user has left while the file was being delivered.
+    if (controller.signal.aborted) return notify({ text: copy.backup.saved });
     await whenInFront(navigation);
     tellNextScreen(copy.backup.saved);
     navigation.goBack();
@@ -38,6 +40,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         {copy.backup.title}
       </Text>
       <Text tone="secondary">{copy.backup.body}</Text>
+      <Text tone="secondary">{copy.backup.where}</Text>
       <Text variant="control">{copy.backup.warning}</Text>
       {rescued && <Notice text={copy.backup.rescued} />}
       {stage === 'idle' ? (
@@ -45,7 +48,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       ) : (
         <>
           <Working label={copy.backup.saving} step={step} />
-          <Button label={copy.cancel} onPress={() => stopper?.abort()} />
+          {step < STEPS && <Button label={copy.cancel} onPress={() => stopper?.abort()} />}
         </>
       )}
     </Screen>

@@ -4,6 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { common } from '@/components/layout';
 import { EmptyState } from '@/components/Notice';
+import { useAwake } from '@/components/useAwake';
 import { copy } from '@/copy';
 import { useColors } from '@/theme/colors';
 import { space } from '@/theme/measures';
@@ -33,6 +34,7 @@ export function Trouble({ cause, onRetry }: Props): ReactElement {
 }
 
 export function Replacing(): ReactElement {
+  useAwake();
   return (
     <Page title={copy.replacing}>
       <ActivityIndicator aria-label={copy.replacing} color={useColors().accent} />

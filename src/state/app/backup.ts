@@ -57,17 +57,19 @@ async function save(
     onProgress(taken++ / photoNames.length);
     return readFile('photos', name);
   };
-  await destination(
-    copy.backup.fileStem(savedOn, kind),
-    (sink) => writeBackup(sink, { savedOn, database, photoNames, readPhoto }, paceUntil(signal)),
-    signal,
-  );
+  await destination(copy.backup.fileStem(savedOn, kind), async (sink) => {
+    await writeBackup(sink, { savedOn, database, photoNames, readPhoto }, paceUntil(signal));
+    onProgress(1);
+  });
   // The file is there, whether or not its date can be recorded.
   if (kind === 'saved') await recordBackup(savedOn).catch(logError);
   return kind;
 }
 
-/** Resolves once the file is in its place, or with nothing if it was cancelled or has failed. */
+/**
+ * Resolves once the file is in its place, or with nothing if it was cancelled or has failed. Once
+ * its progress is 1, the file is being delivered, and that cannot be cancelled.
+ */
 export async function saveBackup(
   signal: AbortSignal,
   onProgress: (part: number) => void,

@@ -12,7 +12,7 @@ import { replaceJournal } from './start';
 export async function eraseEverything(): Promise<void> {
   if (!(await confirmOwner())) return;
   await replaceJournal(async () => {
-    await writeFile('erasing', 'mark', new Uint8Array()).catch(logError);
+    await writeFile('erasing', 'mark', '').catch(logError);
     await removeDatabase();
     // Before the new database, which needs room.
     await removeFolder('photos').catch(logError);
