@@ -29,7 +29,12 @@ export interface Contents {
   readPhoto: (name: string) => Promise<Uint8Array>;
 }
 
-export async function writeBackup(sink: Sink, contents: Contents, pace: Pace): Promise<void> {
+interface Snapshot extends Omit<Contents, 'readPhoto'> {
+  /** A file for which it gives nothing is left out. */
+  readPhoto: (name: string) => Promise<Uint8Array | void>;
+}
+
+export async function writeBackup(sink: Sink, contents: Snapshot, pace: Pace): Promise<void> {
   const zip = writeZip(sink, pace);
   const manifest: Manifest = {
     layout: LAYOUT,
@@ -38,7 +43,8 @@ export async function writeBackup(sink: Sink, contents: Contents, pace: Pace): P
     photos: {},
   };
   for (const name of contents.photoNames) {
-    manifest.photos[name] = await zip.add(PHOTOS + name, await contents.readPhoto(name));
+    const bytes = await contents.readPhoto(name);
+    if (bytes) manifest.photos[name] = await zip.add(PHOTOS + name, bytes);
   }
   await zip.add(MANIFEST, strToU8(JSON.stringify(manifest)));
   await zip.end();

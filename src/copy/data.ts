@@ -1,5 +1,21 @@
 // Saving, restoring and erasing everything, and the screens for a journal that will not open.
+import type { PhotoGaps } from '@/domain/photos';
 import { count } from './count';
+
+/** A sentence for each kind of gap. `place` is as in " in the copy". */
+const gapWords = ({ missing, unreadable }: PhotoGaps, place = ''): string[] => [
+  ...(missing
+    ? [`${count(missing, 'photo')}${place} ${missing === 1 ? 'is' : 'are'} missing.`]
+    : []),
+  ...(unreadable ? [`${count(unreadable, 'photo')}${place} can't be read.`] : []),
+];
+
+const SAVED_JOURNAL = {
+  sound: 'Everything else is saved in your copy.',
+  rescued:
+    "Your photos and the journal's file are saved as they are. That file is damaged, so parts of it may not restore.",
+  lost: "Your photos are saved. The journal's file can't be read, so the copy is without it.",
+};
 
 export const data = {
   replacing: 'One moment',
@@ -48,12 +64,15 @@ export const data = {
     confirm: 'Save the file',
     saving: 'Saving your copy',
     saved: 'Copy saved',
-    rescued:
-      "Your photos and the journal's file are saved as they are. The journal could not be read, so this copy may not restore.",
+    /** Undefined if it lacks nothing. */
+    shortfall: (journal: keyof typeof SAVED_JOURNAL, gaps: PhotoGaps): string | undefined =>
+      journal === 'sound' && gapWords(gaps).length === 0
+        ? undefined
+        : [...gapWords(gaps), SAVED_JOURNAL[journal]].join(' '),
     failed: "Couldn't save the copy",
     tooLarge: 'A copy can hold 4 GB and 50,000 files, and your journal is larger.',
-    fileStem: (day: string, kind: string): string =>
-      `skincare-journal-${kind === 'rescued' ? 'damaged-' : ''}${day}`,
+    fileStem: (day: string, sound: boolean): string =>
+      `skincare-journal-${sound ? '' : 'damaged-'}${day}`,
   },
 
   restore: {

@@ -7,6 +7,7 @@ import {
 import pLimit from 'p-limit';
 import { assertSound, isDamage } from './damage';
 import { PRAGMAS, sessionOn } from './session';
+import { readSettings } from './settings';
 import type { Sql } from './sql';
 
 export const DATABASE_NAME = 'journal.db';
@@ -64,6 +65,8 @@ export function write<T>(task: (sql: Sql) => Promise<T>): Promise<T> {
 export function serializeDatabase(): Promise<Uint8Array> {
   return inTurn(async () => {
     await assertSound(sessionOn(opened()));
+    // An empty file passes that check.
+    await readSettings(sessionOn(opened()));
     return opened().serializeAsync();
   });
 }

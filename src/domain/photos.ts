@@ -52,3 +52,13 @@ export function filesOf(fileName: string): string[] {
 export function isPhotoFileName(name: string): boolean {
   return /^[\w-]+\.jpg$/.test(name);
 }
+
+/** The photos to which these files belong, thumbnails included. */
+export function photosAmong(files: readonly string[]): string[] {
+  return [...new Set(files.filter(isPhotoFileName).map((name) => name.replace(/^thumb-/, '')))];
+}
+
+export type PhotoGap = 'missing' | 'unreadable';
+
+/** How many photos a backup or a restore has to do without. */
+export type PhotoGaps = Record<PhotoGap, number>;

@@ -16,7 +16,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const { stage, run } = useRunOnce();
   const [stopper, setStopper] = useState<AbortController>();
   const [step, setStep] = useState(0);
-  const [rescued, setRescued] = useState(false);
+  const [shortfall, setShortfall] = useState<string>();
   useUnsavedWork(stage === 'running');
   useEffect(() => () => stopper?.abort(), [stopper]);
 
@@ -24,11 +24,13 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     const controller = new AbortController();
     setStopper(controller);
     setStep(0);
+    setShortfall(undefined);
     const saved = await saveBackup(controller.signal, (part) => setStep(toStep(part)));
-    setRescued(saved === 'rescued');
-    if (saved !== 'saved') return;
+    if (!saved) return;
+    const detail = copy.backup.shortfall(saved.journal, saved.gaps);
     // The user has left while the file was being delivered.
-    if (controller.signal.aborted) return notify({ text: copy.backup.saved });
+    if (controller.signal.aborted) return notify({ text: copy.backup.saved, detail });
+    if (detail) return setShortfall(detail);
     await whenInFront(navigation);
     tellNextScreen(copy.backup.saved);
     navigation.goBack();
@@ -42,7 +44,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
       <Text tone="secondary">{copy.backup.body}</Text>
       <Text tone="secondary">{copy.backup.where}</Text>
       <Text variant="control">{copy.backup.warning}</Text>
-      {rescued && <Notice text={copy.backup.rescued} />}
+      {shortfall && <Notice text={shortfall} />}
       {stage === 'idle' ? (
         <Button kind="primary" label={copy.backup.confirm} onPress={() => void run(save)} />
       ) : (

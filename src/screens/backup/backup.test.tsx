@@ -50,7 +50,7 @@ describe('saving', () => {
     );
   });
 
-  test.each(['read', 'write backup', 'copy'])(
+  test.each(['write backup', 'copy'])(
     'that fails at "%s" says so, and leaves nothing',
     async (stage) => {
       media.before = (now) => {
@@ -65,6 +65,16 @@ describe('saving', () => {
       ]);
     },
   );
+
+  test('leaves out a photo that cannot be read, and says so', async () => {
+    const { fileName } = sqlite.dump().photos[0];
+    media.before = (stage, file) => {
+      if (stage === 'read' && file === fileName) throw new Error('EIO');
+    };
+    const names = Object.keys(unzipSync(await saveBackup()));
+    expect(names).toEqual(['journal.db', `photos/thumb-${fileName}`, 'skincare-journal.json']);
+    expect(shows("1 photo can't be read. Everything else is saved in your copy.")).toBe(true);
+  });
 
   test('to a cloud folder, which reports sizes late, succeeds', async () => {
     media.cloudFolder = true;

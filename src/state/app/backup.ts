@@ -7,36 +7,36 @@ import { readPhotoFileNames } from '@/db/photos';
 import { writeBackupSavedOn } from '@/db/settings';
 import { chooseDestination, readRawDatabase } from '@/device/backupFiles';
 import { listFiles, readFile } from '@/device/files';
+import type { Folder } from '@/device/folders';
 import { logError } from '@/device/log';
-import { filesOf, isPhotoFileName } from '@/domain/photos';
+import { filesOf, photosAmong, type PhotoGaps } from '@/domain/photos';
 import type { Day } from '@/domain/records';
 import { attempt } from '@/state/core/attempt';
 import { syncClock } from '@/state/core/clock';
 import { notify } from '@/state/core/toast';
 import { useSettings } from '@/state/records/settings';
-import { moveInPhotos } from './leftovers';
 import { confirmOwner } from './lock';
 
-/** `rescued`: the database could not be read, so the backup holds its raw file. */
-export type Saved = 'saved' | 'rescued';
-
-interface Snapshot {
-  kind: Saved;
-  database: Uint8Array;
-  photoNames: string[];
+export interface Saved {
+  /** `rescued`: SQLite cannot read it, so the backup holds its raw file. `lost`: not even that. */
+  journal: 'sound' | 'rescued' | 'lost';
+  gaps: PhotoGaps;
 }
 
-async function takeSnapshot(): Promise<Snapshot> {
-  await moveInPhotos();
-  const files = (await listFiles('photos')).filter(isPhotoFileName);
-  try {
-    const recorded = new Set((await read(readPhotoFileNames)).flatMap(filesOf));
-    const database = await serializeDatabase();
-    return { kind: 'saved', database, photoNames: files.filter((name) => recorded.has(name)) };
-  } catch (error) {
-    logError(error);
-    return { kind: 'rescued', database: await readRawDatabase(DATABASE_NAME), photoNames: files };
+async function takeDatabase(): Promise<[Saved['journal'], Uint8Array]> {
+  const sound = await serializeDatabase().catch(logError);
+  if (sound) return ['sound', sound];
+  const raw = await readRawDatabase(DATABASE_NAME).catch(logError);
+  return raw ? ['rescued', raw] : ['lost', new Uint8Array()];
+}
+
+/** The photos of a restore may still be waiting to move in. */
+async function locateFiles(): Promise<Map<string, Folder>> {
+  const folders = new Map<string, Folder>();
+  for (const folder of ['incoming', 'photos'] as const) {
+    for (const name of await listFiles(folder)) folders.set(name, folder);
   }
+  return folders;
 }
 
 async function recordBackup(backupSavedOn: Day): Promise<void> {
@@ -51,19 +51,31 @@ async function save(
   const destination = await chooseDestination();
   if (!destination) return undefined;
   const { today: savedOn } = syncClock();
-  const { kind, database, photoNames } = await takeSnapshot();
+  const [journal, database] = await takeDatabase();
+  const folders = await locateFiles();
+  const photos = new Set(
+    journal === 'sound'
+      ? await read(readPhotoFileNames)
+      : photosAmong([...(await read(readPhotoFileNames).catch(() => [])), ...folders.keys()]),
+  );
+  const photoNames = [...photos].flatMap(filesOf);
+  const gaps = { missing: 0, unreadable: 0 };
   let taken = 0;
-  const readPhoto = (name: string): Promise<Uint8Array> => {
+  const readPhoto = async (name: string): Promise<Uint8Array | void> => {
     onProgress(taken++ / photoNames.length);
-    return readFile('photos', name);
+    const folder = folders.get(name);
+    const bytes = folder && (await readFile(folder, name).catch(logError));
+    // A restore makes a thumbnail again.
+    if (!bytes && photos.has(name)) gaps[folder ? 'unreadable' : 'missing'] += 1;
+    return bytes;
   };
-  await destination(copy.backup.fileStem(savedOn, kind), async (sink) => {
+  await destination(copy.backup.fileStem(savedOn, journal === 'sound'), async (sink) => {
     await writeBackup(sink, { savedOn, database, photoNames, readPhoto }, paceUntil(signal));
     onProgress(1);
   });
   // The file is there, whether or not its date can be recorded.
-  if (kind === 'saved') await recordBackup(savedOn).catch(logError);
-  return kind;
+  if (journal === 'sound') await recordBackup(savedOn).catch(logError);
+  return { journal, gaps };
 }
 
 /**
