@@ -1,6 +1,6 @@
 import { unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
-import { choose, onboard, press, savePhoto, tab, tick, writeNote } from './screens';
+import { choose, launch, onboard, press, savePhoto, tab, tick, writeNote } from './screens';
 import { media } from './standIns/media';
 import { sqlite } from './standIns/sqlite';
 
@@ -28,9 +28,24 @@ export async function pickBackup(bytes) {
   await press('Restore from a copy');
 }
 
+export const CONFIRM = /^(Replace everything|Restore)$/;
+
 export async function restore(bytes) {
   await pickBackup(bytes);
-  await press('Replace everything');
+  await press(CONFIRM);
+}
+
+/** The app's first start, on a phone with nothing on it. */
+export async function newPhone() {
+  await sqlite.reset();
+  media.files = new Map();
+  await launch();
+}
+
+/** The database's file with the first page of a table or an index zeroed. */
+export function withoutPageOf(name) {
+  const [{ rootpage }] = sqlite.rows(`SELECT rootpage FROM sqlite_master WHERE name = '${name}'`);
+  return sqlite.file().fill(0, (rootpage - 1) * 4096, rootpage * 4096);
 }
 
 export async function live() {

@@ -16,6 +16,10 @@ async function onboarding(app: App, stop: Stop) {
   await app.openOn(16);
   await expect(app.button('Get started')).toBeVisible();
   await stop('welcome');
+  await app.pickBackup('test/fixtures/copy-1.zip');
+  await expect(app.button('Restore')).toBeVisible();
+  await stop('restore-new-phone');
+  await app.press('Cancel');
   await app.press('Get started');
   await app.starter('Hydrating');
   await stop('starter');
@@ -262,6 +266,10 @@ export async function tourTrouble(app: App, stop: Stop) {
   };
   const changed = (statement) => database.run(statement).export();
 
+  await reopen(database.export().subarray(0, -4 * 4096));
+  await app.press('Repair the journal');
+  await expect(app.button('Repair')).toBeVisible();
+  await stop('repair');
   await reopen(changed('UPDATE settings SET lockEnabled = 1'));
   await app.tab('Progress');
   await expect(app.button('Unlock')).toBeVisible();

@@ -1,5 +1,5 @@
 export type RefusalCause =
-  'notOurs' | 'cutShort' | 'altered' | 'damaged' | 'newer' | 'unsupported' | 'tooLarge';
+  'notOurs' | 'nested' | 'cutShort' | 'altered' | 'damaged' | 'newer' | 'unsupported' | 'tooLarge';
 
 /** A file is no backup that can be restored, or the journal is too large to become one. */
 export class Refusal extends Error {

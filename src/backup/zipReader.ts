@@ -41,9 +41,7 @@ async function fieldsAt(source: ByteSource, offset: number, length: number): Pro
   return { bytes, u16, u32, u64: (at) => u32(at) + u32(at + 4) * 2 ** 32 };
 }
 
-async function findDirectory(
-  source: ByteSource,
-): Promise<[count: number, length: number, offset: number]> {
+async function findDirectory(source: ByteSource): Promise<[length: number, offset: number]> {
   const length = Math.min(source.size, LENGTH.locator + LENGTH.end + LENGTH.longestComment);
   const tail = await fieldsAt(source, source.size - length, length);
   let at = length - LENGTH.end;
@@ -55,14 +53,13 @@ async function findDirectory(
     throw new Refusal(source.size === 0 || head.u32(0) === SIGNATURE.file ? 'cutShort' : 'notOurs');
   }
   if (tail.u32(at - LENGTH.locator) !== SIGNATURE.locator) {
-    return [tail.u16(at + 10), tail.u32(at + 12), tail.u32(at + 16)];
+    return [tail.u32(at + 12), tail.u32(at + 16)];
   }
   const end = await fieldsAt(source, tail.u64(at - LENGTH.locator + 8), LENGTH.end64);
-  return [end.u64(32), end.u64(40), end.u64(48)];
+  return [end.u64(40), end.u64(48)];
 }
 
 function parseEntry({ bytes, u16, u32, u64 }: Fields, at: number): [entry: ZipEntry, next: number] {
-  if (u32(at) !== SIGNATURE.entry) throw new Refusal('altered');
   const nameEnd = at + LENGTH.entry + u16(at + 28);
   const extraEnd = nameEnd + u16(at + 30);
   let zip64 = nameEnd;
@@ -84,25 +81,18 @@ function parseEntry({ bytes, u16, u32, u64 }: Fields, at: number): [entry: ZipEn
   return [entry, extraEnd + u16(at + 32)];
 }
 
-/** Refuses a file that is past the limits before it unpacks anything. */
+/** A damaged line of the directory costs only its own entry. */
 export async function listEntries(source: ByteSource): Promise<ZipEntry[]> {
-  if (source.size > LIMITS.bytes) throw new Refusal('tooLarge');
-  const [count, length, offset] = await findDirectory(source);
-  if (count > LIMITS.entries || length > LIMITS.entries * MOST_BYTES_PER_ENTRY) {
-    throw new Refusal('tooLarge');
-  }
+  const [length, offset] = await findDirectory(source);
+  if (length > LIMITS.entries * MOST_BYTES_PER_ENTRY) throw new Refusal('tooLarge');
   const directory = await fieldsAt(source, offset, length);
-  let at = 0;
-  const entries = Array.from({ length: count }, () => {
+  const entries = [];
+  for (let at = 0; at < length; at++) {
+    if (directory.u32(at) !== SIGNATURE.entry) continue;
     const [entry, next] = parseEntry(directory, at);
-    at = next;
-    return entry;
-  });
-  const unpacked = entries.reduce((sum, entry) => sum + entry.size, 0);
-  const oversized = entries.some(
-    ({ size, packedSize }) => Math.max(size, packedSize) > LIMITS.entryBytes,
-  );
-  if (unpacked > LIMITS.bytes || oversized) throw new Refusal('tooLarge');
+    entries.push(entry);
+    if (directory.u32(next) === SIGNATURE.entry) at = next - 1;
+  }
   return entries;
 }
 
@@ -124,12 +114,13 @@ async function inflate(packed: Uint8Array, size: number, pace: Pace): Promise<Ui
   return bytes;
 }
 
-/** An entry's bytes, checked against its CRC. */
+/** An entry's bytes, and the checksum that they have now. */
 export async function readEntry(
   source: ByteSource,
   entry: ZipEntry,
   pace: Pace,
-): Promise<Uint8Array> {
+): Promise<Checksum & { bytes: Uint8Array }> {
+  if (Math.max(entry.size, entry.packedSize) > LIMITS.entryBytes) throw new Refusal('tooLarge');
   if (entry.encrypted || !Object.values(METHOD).includes(entry.method)) {
     throw new Refusal('unsupported');
   }
@@ -137,6 +128,5 @@ export async function readEntry(
   const start = entry.offset + LENGTH.file + header.u16(26) + header.u16(28);
   const { bytes: packed } = await fieldsAt(source, start, entry.packedSize);
   const bytes = entry.method === METHOD.stored ? packed : await inflate(packed, entry.size, pace);
-  if ((await checksumOf(bytes, pace)).crc !== entry.crc) throw new Refusal('altered');
-  return bytes;
+  return { bytes, ...(await checksumOf(bytes, pace)) };
 }

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { copy } from '@/copy';
-import { chooseBackup } from '@/state/app/restore';
+import type { Routes } from '@/navigation/routes';
+import { beginRepair, chooseBackup } from '@/state/app/restore';
 import type { Tone } from '@/theme/colors';
 import { size, space } from '@/theme/measures';
 import { Icon } from './Icon';
@@ -11,12 +12,12 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { useRunOnce } from './useRunOnce';
 
-/** Asks for a file, once however often it is tapped, and then shows its check. */
-export function useStartRestore(): () => void {
+/** Begins a restore, once however often it is tapped, and then shows its check. */
+export function useStartRestore(from: Routes['Restore']['from'] = 'backup'): () => void {
   const { navigate } = useNavigation();
   const { run } = useRunOnce();
   return async () => {
-    if (await run(chooseBackup)) navigate('Restore');
+    if (await run(from === 'backup' ? chooseBackup : beginRepair)) navigate('Restore', { from });
   };
 }
 

@@ -1,4 +1,5 @@
 // Saving, restoring and erasing everything, and the screens for a journal that will not open.
+import type { Holdings, JournalPart } from '@/domain/holdings';
 import type { PhotoGaps } from '@/domain/photos';
 import { count } from './count';
 
@@ -9,6 +10,31 @@ const gapWords = ({ missing, unreadable }: PhotoGaps, place = ''): string[] => [
     : []),
   ...(unreadable ? [`${count(unreadable, 'photo')}${place} can't be read.`] : []),
 ];
+
+const inWords = (items: string[]): string =>
+  [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+
+const PARTS: Record<JournalPart, string> = {
+  routines: 'routines',
+  history: 'history',
+  products: 'products',
+  notes: 'notes',
+  drafts: 'unsaved drafts',
+  photos: "photos' dates and captions",
+  settings: 'settings',
+};
+
+/** What a restore has to do without. Undefined if that is nothing. */
+const losses =
+  (place: string, rest: string) =>
+  (lost: JournalPart[], gaps: PhotoGaps): string | undefined => {
+    const parts = inWords(lost.map((part) => PARTS[part]));
+    const said = [
+      ...(parts ? [`Some of the ${parts}${place} can't be read.`] : []),
+      ...gapWords(gaps, place),
+    ];
+    return said.length > 0 ? [...said, rest].join(' ') : undefined;
+  };
 
 const SAVED_JOURNAL = {
   sound: 'Everything else is saved in your copy.',
@@ -32,11 +58,11 @@ export const data = {
     },
     damaged: {
       title: "Your journal won't open",
-      body: 'Its file is damaged. Nothing has been erased. Save what is there first, then restore a copy or begin again.',
+      body: 'Its file is damaged. Nothing has been erased. Save what is there first. Then repair it, restore a copy or begin again.',
     },
     partlyDamaged: {
       title: 'Part of your journal is damaged',
-      body: 'The rest still works. Save what is there first, then restore a copy or begin again.',
+      body: 'The rest still works. Save what is there first. Then repair it, restore a copy or begin again.',
     },
     newer: {
       title: 'This journal needs a newer app',
@@ -78,12 +104,18 @@ export const data = {
   restore: {
     title: 'Restore from a copy',
     checking: 'Checking the copy',
-    savedOn: (date: string): string => `Saved on ${date}`,
-    holds: ({ days, notes, photos }: Record<'days' | 'notes' | 'photos', number>): string =>
-      `${count(days, 'day')} of history, ${count(notes, 'note')} and ${count(photos, 'photo')}`,
+    holder: (savedOn: string | null): string =>
+      savedOn ? `The copy, saved on ${savedOn}` : 'The copy',
+    phone: (upTo: string | null): string => (upTo ? `This phone, up to ${upTo}` : 'This phone'),
+    holds: ({ days, notes, photos }: Holdings): string =>
+      inWords([count(days, 'ticked day'), count(notes, 'note'), count(photos, 'photo')]),
+    uncounted: "Its journal can't be read",
+    losses: losses(' in the copy', 'The rest can be restored.'),
+    lockLost: "This device can't lock the journal, so App lock is off.",
     warning:
-      "It replaces the routines, history, products, notes and photos on this device. This can't be undone.",
+      "The copy replaces what is on this phone, with its theme and reminders. This can't be undone.",
     confirm: 'Replace everything',
+    confirmOnNewPhone: 'Restore',
     another: 'Choose another file',
     done: 'Your journal is restored',
     unfinished: "Some photos couldn't be moved in yet. The app will finish at its next start.",
@@ -91,8 +123,9 @@ export const data = {
     unchanged: 'Nothing was changed.',
     causes: {
       notOurs: "This file isn't a copy from this app.",
+      nested: 'This ZIP holds another ZIP. Unzip it first, then choose the copy inside.',
       cutShort: 'This file is cut short. It may not have been copied or downloaded in full.',
-      altered: 'This copy was altered or damaged after it was saved.',
+      altered: 'The journal inside this copy was altered or damaged after it was saved.',
       damaged: 'The journal inside this copy is damaged.',
       newer: 'This copy is from a newer version of the app. Update the app to restore it.',
       unsupported: 'This ZIP has a password or an unusual compression. Zip it again plainly.',
@@ -101,6 +134,18 @@ export const data = {
       noSpace: 'This device has no room to unpack the copy. Free some space, then try again.',
       unreadable: "This file couldn't be read. Save it on this device, then try again.",
     },
+  },
+
+  repair: {
+    title: 'Repair the journal',
+    checking: 'Checking your journal',
+    holder: 'What can be read',
+    losses: losses('', 'The rest can be kept.'),
+    whole: 'Every record can be read, so a repair loses nothing.',
+    warning:
+      "A repair replaces the damaged file, and can't be undone. Save a copy first to keep that file.",
+    confirm: 'Repair',
+    failed: "The journal's file can't be repaired.",
   },
 
   erase: {

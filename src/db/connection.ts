@@ -6,7 +6,7 @@ import {
 } from 'expo-sqlite';
 import pLimit from 'p-limit';
 import { assertSound, isDamage } from './damage';
-import { PRAGMAS, sessionOn } from './session';
+import { LENIENT, PRAGMAS, sessionOn } from './session';
 import { readSettings } from './settings';
 import type { Sql } from './sql';
 
@@ -22,10 +22,10 @@ async function close(): Promise<void> {
   await open?.closeAsync();
 }
 
-async function reopen(): Promise<SQLiteDatabase> {
+async function reopen(pragmas: string = PRAGMAS): Promise<SQLiteDatabase> {
   await close();
   database = await openDatabaseAsync(DATABASE_NAME);
-  await database.execAsync(PRAGMAS);
+  await database.execAsync(pragmas);
   return database;
 }
 
@@ -77,9 +77,9 @@ export function removeDatabase(): Promise<void> {
 }
 
 /** One transaction. Only a file that is too damaged to take one is removed first. */
-export function replaceDatabase(sourceDatabase: SQLiteDatabase): Promise<void> {
+function replaceDatabase(sourceDatabase: SQLiteDatabase): Promise<void> {
   const overwrite = async (): Promise<void> =>
-    backupDatabaseAsync({ sourceDatabase, destDatabase: await reopen() });
+    backupDatabaseAsync({ sourceDatabase, destDatabase: await reopen(LENIENT + PRAGMAS) });
   return inTurn(() =>
     overwrite().catch(async (error) => {
       if (!isDamage(error)) throw error;
@@ -87,4 +87,12 @@ export function replaceDatabase(sourceDatabase: SQLiteDatabase): Promise<void> {
       await overwrite();
     }),
   );
+}
+
+/** Lends a task an empty database in memory, which `install` makes the journal. */
+export async function withSpareDatabase(
+  task: (sql: Sql, install: () => Promise<void>) => Promise<void>,
+): Promise<void> {
+  const spare = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  await task(sessionOn(spare), () => replaceDatabase(spare)).finally(() => spare.closeAsync());
 }

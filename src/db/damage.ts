@@ -3,7 +3,10 @@ import type { Sql } from './sql';
 export class Damaged extends Error {}
 
 export function isDamage(error: unknown): boolean {
-  return error instanceof Damaged || /malformed|not a database/.test(String(error));
+  return (
+    error instanceof Damaged ||
+    /malformed|not a database|unsupported file format/.test(String(error))
+  );
 }
 
 /** Reads every page and index. */

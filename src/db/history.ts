@@ -5,16 +5,18 @@ import { FIRST_TICK_DAY, readTicks } from './completions';
 import type { Sql, Stored } from './sql';
 import { CURRENT_STEPS, parseStep, type StoredStep } from './steps';
 
-const NEWEST_VERSION = '(SELECT max(id) FROM versions)';
+export const NEWEST_VERSION = '(SELECT max(id) FROM versions)';
+
+/** Puts the routines as they stand into the newest version. */
+export const FILL_NEWEST_VERSION = `
+  INSERT OR IGNORE INTO version_steps
+    (version, stepId, name, position, activeDays, rhythm, paused, products)
+    SELECT ${NEWEST_VERSION}, id, name, position, activeDays, rhythm, paused, products
+    FROM (${CURRENT_STEPS} WHERE NOT s.archived);`;
 
 /** Saves the routines as they stand as a new version, and ties `today` to it. */
 export async function recordVersion(sql: Sql, today: Day): Promise<void> {
-  await sql.execAsync(`
-    INSERT INTO versions DEFAULT VALUES;
-    INSERT INTO version_steps
-      (version, stepId, name, position, activeDays, rhythm, paused, products)
-      SELECT ${NEWEST_VERSION}, id, name, position, activeDays, rhythm, paused, products
-      FROM (${CURRENT_STEPS} WHERE NOT s.archived);`);
+  await sql.execAsync(`INSERT INTO versions DEFAULT VALUES; ${FILL_NEWEST_VERSION}`);
   await sql.runAsync(
     `INSERT INTO days (date, version) VALUES (?, ${NEWEST_VERSION})
      ON CONFLICT (date) DO UPDATE SET version = excluded.version`,

@@ -2,6 +2,7 @@ import type { Day } from '@/domain/records';
 import { toFormat1 } from './formats/format1';
 import { toFormat2 } from './formats/format2';
 import { toFormat3 } from './formats/format3';
+import { readFormat } from './settings';
 import type { Sql } from './sql';
 
 /** `openedAs` is the format that the database had before any of these ran. */
@@ -13,14 +14,9 @@ export const MIGRATIONS: readonly Migration[] = [toFormat1, toFormat2, toFormat3
 export class NewerFormat extends Error {}
 
 /** 0 for a database with nothing in it. */
-export async function versionOf(sql: Sql): Promise<number> {
+async function versionOf(sql: Sql): Promise<number> {
   const tables = await sql.getAllAsync("SELECT 1 FROM sqlite_master WHERE name = 'settings'", []);
-  if (tables.length === 0) return 0;
-  const [row] = await sql.getAllAsync<{ schemaVersion: number }>(
-    'SELECT schemaVersion FROM settings',
-    [],
-  );
-  return row?.schemaVersion ?? 0;
+  return tables.length === 0 ? 0 : readFormat(sql);
 }
 
 /** `beforeCreating` runs, and may throw, if the database is empty. */

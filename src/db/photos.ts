@@ -1,3 +1,4 @@
+import type { Size } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
 import type { Sql } from './sql';
 
@@ -18,6 +19,14 @@ export async function writePhoto(sql: Sql, photo: Photo): Promise<void> {
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [id, date, fileName, width, height, caption, area, source, createdAt],
   );
+}
+
+export async function writePhotoSize(sql: Sql, fileName: string, size: Size): Promise<void> {
+  await sql.runAsync('UPDATE photos SET width = ?, height = ? WHERE fileName = ?', [
+    size.width,
+    size.height,
+    fileName,
+  ]);
 }
 
 export async function removePhoto(sql: Sql, id: string): Promise<void> {

@@ -12,6 +12,9 @@ export const PRAGMAS = `
   PRAGMA temp_store = MEMORY;
   PRAGMA foreign_keys = ON;`;
 
+/** Lets SQLite open a file that is cut short, or whose list of tables is damaged. */
+export const LENIENT = 'PRAGMA writable_schema = ON;';
+
 /** The clean-up after a failed statement fails too, and says less. */
 const keepFirstError = (): void => {};
 

@@ -1,8 +1,21 @@
 import type { Day, Settings, ThemeChoice } from '@/domain/records';
 import type { Sql, Stored } from './sql';
 
-export async function readSettings(sql: Sql): Promise<Settings> {
-  const [row] = await sql.getAllAsync<Stored<Settings>>(
+interface SavedSettings extends Settings {
+  /** The database is a restored one, and its photos are still to move in. */
+  restorePending: boolean;
+}
+
+export async function readFormat(sql: Sql): Promise<number> {
+  const [row] = await sql.getAllAsync<{ schemaVersion: number }>(
+    'SELECT schemaVersion FROM settings',
+    [],
+  );
+  return row?.schemaVersion ?? 0;
+}
+
+export async function readSettings(sql: Sql): Promise<SavedSettings> {
+  const [row] = await sql.getAllAsync<Stored<SavedSettings>>(
     `SELECT onboardedOn, lockEnabled, theme, copySavedOn AS backupSavedOn, restorePending
      FROM settings`,
     [],
@@ -37,6 +50,6 @@ export async function writeBackupSavedOn(sql: Sql, day: Day): Promise<void> {
   await sql.runAsync('UPDATE settings SET copySavedOn = ?', [day]);
 }
 
-export async function writeRestoreFinished(sql: Sql): Promise<void> {
-  await sql.execAsync('UPDATE settings SET restorePending = 0');
+export async function writeRestorePending(sql: Sql, pending: boolean): Promise<void> {
+  await sql.runAsync('UPDATE settings SET restorePending = ?', [Number(pending)]);
 }

@@ -1,7 +1,8 @@
+import type { Folder } from './folders';
 import { directory, nullIfMissing } from './opfs';
 
-export async function openPhotoFile(name: string): Promise<string | null> {
-  const file = await (await directory('photos')).getFileHandle(name).catch(nullIfMissing);
+export async function openPhotoFile(folder: Folder, name: string): Promise<string | null> {
+  const file = await (await directory(folder)).getFileHandle(name).catch(nullIfMissing);
   return file && URL.createObjectURL(await file.getFile());
 }
 

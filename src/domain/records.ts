@@ -148,6 +148,4 @@ export interface Settings {
   lockEnabled: boolean;
   theme: ThemeChoice;
   backupSavedOn: Day | null;
-  /** The database is a restored one, and its photos are still to move in. */
-  restorePending: boolean;
 }

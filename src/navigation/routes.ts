@@ -38,7 +38,7 @@ export type Routes = {
   Compare: { photo: Photo };
   Recovery: undefined;
   Backup: undefined;
-  Restore: undefined;
+  Restore: { from: 'backup' | 'journal' };
   Erase: undefined;
 };
 

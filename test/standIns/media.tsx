@@ -67,7 +67,7 @@ export const image = {
   Image: Object.assign((props) => <View testID="image" {...props} />, {
     async loadAsync(uri, { maxWidth }) {
       const { width, height } = decode(uri);
-      const scale = maxWidth / Math.max(width, height);
+      const scale = Math.min(1, maxWidth / Math.max(width, height));
       media.diskCached = true;
       return native({ width: Math.round(width * scale), height: Math.round(height * scale) });
     },

@@ -17,7 +17,7 @@ export const sqlite = {
    * Called before each statement, and with "DELETE FILE", "SERIALIZE" or "BACKUP" before those.
    * Throw to fail it, or return a promise to hold it.
    */
-  before: undefined as undefined | ((source: string) => unknown),
+  before: undefined as undefined | ((source: string, inMemory?: boolean) => unknown),
 
   async reset(bytes?) {
     engine ??= await initSqlJs();
@@ -74,11 +74,15 @@ class NativeDatabase {
   async initAsync() {}
   async closeAsync() {
     if (this.memory) this.handle.close();
-    else connections -= 1;
+    else {
+      connections -= 1;
+      // A real connection takes its settings with it.
+      disk.exec('PRAGMA writable_schema = RESET');
+    }
     this.closed = true;
   }
   async execAsync(source) {
-    if (source !== 'ROLLBACK') await sqlite.before?.(source);
+    if (source !== 'ROLLBACK') await sqlite.before?.(source, !!this.memory);
     this.handle.exec(source);
   }
   async prepareAsync(statement, source) {
@@ -98,7 +102,7 @@ class NativeStatement {
     return hasRow;
   }
   async runAsync(database, values) {
-    await sqlite.before?.(this.source);
+    await sqlite.before?.(this.source, !!database.memory);
     this.handle.bind(Object.values(values));
     const firstRowValues = this.step() ? this.handle.get() : [];
     return { firstRowValues, changes: database.handle.getRowsModified(), lastInsertRowId: 0 };
@@ -130,7 +134,7 @@ export const nativeModule = {
   async backupDatabaseAsync(destination, _name, source) {
     await sqlite.before?.('BACKUP');
     // It begins with a transaction, which a file with no sound header refuses.
-    destination.handle.exec('SELECT count(*) FROM sqlite_master');
+    destination.handle.exec('PRAGMA schema_version');
     replaceDisk(source.handle.export());
   },
 };

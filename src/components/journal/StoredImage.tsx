@@ -14,7 +14,7 @@ function useFileUri(name: string): [string | null | undefined, () => void] {
   const [opened, setOpened] = useState<{ name: string; uri: string | null }>();
   useEffect(() => {
     let current = true;
-    const opening = openPhotoFile(name).catch(() => null);
+    const opening = openPhotoFile('photos', name).catch(() => null);
     void opening.then((uri) => current && setOpened({ name, uri }));
     return () => {
       current = false;

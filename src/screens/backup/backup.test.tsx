@@ -4,6 +4,7 @@ import {
   forged,
   journal,
   live,
+  newPhone,
   pickBackup,
   restore,
   rezipped,
@@ -11,7 +12,20 @@ import {
   savedBackups,
   strays,
 } from '@test/backups';
-import { choose, entries, erase, find, get, launch, press, run, shows, tab } from '@test/screens';
+import {
+  choose,
+  entries,
+  erase,
+  find,
+  get,
+  launch,
+  press,
+  run,
+  screen,
+  shows,
+  tab,
+  tick,
+} from '@test/screens';
 import { auth } from '@test/standIns/authentication';
 import { media } from '@test/standIns/media';
 import { reminders } from '@test/standIns/scheduler';
@@ -22,12 +36,17 @@ import initSqlJs from 'sql.js';
 
 const fixture = (name) => fs.readFileSync(`test/fixtures/${name}`);
 
-test('a copy from the first release that made them restores', async () => {
+test('on a new phone, a copy from the first release that made them has a plain Restore', async () => {
   setClock(jan(7));
   await launch();
   await pickBackup(fixture('copy-1.zip'));
-  expect(shows(/^Saved on (6 January|January 6,) 2027$/)).toBe(true);
-  await press('Replace everything');
+  expect(shows(/^The copy, saved on (6 January|January 6,) 2027$/)).toBe(true);
+  expect([shows(/^This phone/), shows(/undone/), find('button', 'Replace everything')]).toEqual([
+    false,
+    false,
+    null,
+  ]);
+  await press('Restore');
   expect([shows('Your journal is restored'), reminders.scheduled]).toEqual([true, { PM: '22:10' }]);
   expect(get('checkbox', 'Moisturize, AM, Crème Riche')).toBeVisible();
   await tab('Progress');
@@ -125,9 +144,21 @@ describe('restoring', () => {
     ({ zip, saved, current } = await backUpAndCarryOn());
   });
 
-  test('asks first, and Cancel changes nothing', async () => {
+  test('shows what each journal holds, and Cancel changes nothing', async () => {
+    setClock(jan(6));
+    await launch();
+    await tick('Cleanse, AM');
+    current = journal();
+    await tab('Settings');
     await pickBackup(zip);
-    expect(shows('1 day of history, 1 note and 1 photo')).toBe(true);
+    expect(
+      screen.getAllByText(/^(The copy,|This phone)|ticked day/).map((text) => text.props.children),
+    ).toEqual([
+      expect.stringMatching(/^The copy, saved on (4 January|January 4,) 2027$/),
+      '1 ticked day, 1 note and 1 photo',
+      expect.stringMatching(/^This phone, up to (6 January|January 6,) 2027$/),
+      '2 ticked days, 1 note and 2 photos',
+    ]);
     await press('Cancel');
     expect([journal(), strays()]).toEqual([current, []]);
   });
@@ -146,6 +177,58 @@ describe('restoring', () => {
   });
 
   test.each([
+    [1, 1],
+    [0, 0],
+  ])(
+    'a locked journal on a new phone of security level %i has the lock at %i',
+    async (level, lockEnabled) => {
+      await choose('switch', 'App lock');
+      const locked = await saveBackup();
+      await newPhone();
+      Object.assign(auth, { level, succeeds: false });
+      await pickBackup(locked);
+      expect(shows(/App lock is off/)).toBe(!lockEnabled);
+      await press('Restore');
+      expect([sqlite.dump().settings[0].lockEnabled, shows(/App lock is off/)]).toEqual([
+        lockEnabled,
+        !lockEnabled,
+      ]);
+      await tab('Progress');
+      expect(shows('Your journal is locked')).toBe(!!lockEnabled);
+    },
+  );
+
+  test.each([
+    ['can', /FROM reminders/],
+    ['cannot', /FROM settings/],
+  ])(
+    'keeps its photos through a second look at the copy, when the journal that would not reopen %s be read',
+    async (_name, failing) => {
+      await erase();
+      await pickBackup(zip);
+      sqlite.before = (source, inMemory) => {
+        if (!inMemory && failing.test(source)) throw new Error('disk I/O error');
+      };
+      await press('Restore');
+      await pickBackup(zip);
+      await press('Cancel');
+      sqlite.before = undefined;
+      await press('Try again');
+      expect([journal(), strays()]).toEqual([saved, []]);
+    },
+  );
+
+  test('installs no other copy than the one that was confirmed', async () => {
+    let answer;
+    reminders.permitted = new Promise((resolve) => (answer = resolve));
+    await restore(zip);
+    await press('Cancel');
+    await pickBackup(fixture('copy-1.zip'));
+    await run(() => answer(true));
+    expect(journal()).toEqual(current);
+  });
+
+  test.each([
     ['permitted', false],
     ['broken', true],
   ])('switches reminders off with %s %s', async (key, value) => {
@@ -160,10 +243,9 @@ describe('restoring', () => {
     media.before = (stage) => {
       if (stage === 'move') throw new Error('Busy');
     };
-    await press('Replace everything');
+    await press('Restore');
     await launch();
     expect(media.under('documents/incoming')).toHaveLength(2);
-    media.before = undefined;
     expect(Object.keys(unzipSync(await saveBackup()))).toEqual(Object.keys(unzipSync(zip)));
   });
 
@@ -186,17 +268,20 @@ describe('restoring', () => {
     setClock(jan(7));
     await restore(forged(zip, { database: fixture('version-1.db') }));
     expect(shows('1 of 4 done')).toBe(true);
-    expect(sqlite.dump().settings).toMatchObject([{ schemaVersion: 3, lockEnabled: 0 }]);
+    expect(sqlite.dump().settings).toMatchObject([{ schemaVersion: 3, lockEnabled: 1 }]);
   });
 
-  test('takes a copy that was zipped again: deflated, in a folder, with stray files', async () => {
+  test('takes a copy that was zipped again: deflated, in a folder, beside a video of 260 MB', async () => {
     const stray = new Uint8Array(9);
-    await restore(
+    const again = Buffer.from(
       zipSync({
+        'video.mov': stray,
         __MACOSX: { 'Mön journal': { '._skincare-journal.json': stray } },
-        'Mön journal': { '.DS_Store': stray, '../evil.jpg': stray, ...unzipSync(zip) },
+        'Mön journal': { '.DS_Store': stray, 'photos/../evil.jpg': stray, ...unzipSync(zip) },
       }),
     );
+    again.writeUInt32LE(260e6, again.indexOf('PK\x01\x02') + 24);
+    await restore(again);
     expect([journal(), strays()]).toEqual([saved, []]);
   });
 
@@ -213,7 +298,6 @@ describe('restoring', () => {
       patch(bytes);
       return bytes;
     };
-    const photo = `photos/${saved.rows.photos[0].fileName}`;
 
     for (const [bytes, cause] of [
       [Buffer.from('Dear diary'), /isn't a copy/],
@@ -222,24 +306,14 @@ describe('restoring', () => {
       [zip.subarray(0, zip.length / 2), /cut short/],
       [zip.subarray(0, -1), /cut short/],
       [flipped('Kept note'), /altered/],
-      [flipped('2048x1536'), /altered/],
-      [rezipped(zip, (files) => delete files[photo]), /altered/],
-      [rezipped(zip, (files) => (files[photo] = new Uint8Array(9))), /altered/],
-      [forged(zip, { photos: { '../evil.jpg': Buffer.from('x') } }), /altered/],
+      [rezipped(zip, (files) => files['journal.db'].fill(0, 8192, 8200)), /altered/],
+      [zipSync({ 'My copy.zip': new Uint8Array(zip) }), /Unzip it first/],
+      [zipSync({ 'journal.db': new Uint8Array(9000) }), /inside this copy is damaged/],
       [forged(zip, { layout: 2 }), /newer version/],
       [forged(zip, changed('UPDATE settings SET schemaVersion = 99')), /newer version/],
-      [
-        forged(zip, changed("UPDATE photos SET fileName = '../SQLite/journal.db'")),
-        /inside this copy is damaged/,
-      ],
-      [forged(zip, changed('DROP TABLE days')), /inside this copy is damaged/],
-      [
-        forged(zip, { database: database.slice().fill(0, 8192, 12288) }),
-        /inside this copy is damaged/,
-      ],
       [patched((bytes) => (bytes[directory + 8] |= 1)), /password/],
       [patched((bytes) => bytes.writeUInt32LE(3e8, directory + 24)), /too large/],
-      [patched((bytes) => bytes.writeUInt16LE(60_000, zip.length - 12)), /too large/],
+      [patched((bytes) => bytes.writeUInt32LE(3e7, zip.length - 10)), /too large/],
     ]) {
       await pickBackup(bytes);
       expect([String(cause), shows(cause), find('button', 'Replace everything')]).toEqual([

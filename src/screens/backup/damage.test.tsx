@@ -1,4 +1,12 @@
-import { journal, restore, saveBackup, savedBackups } from '@test/backups';
+import {
+  journal,
+  newPhone,
+  pickBackup,
+  restore,
+  saveBackup,
+  savedBackups,
+  withoutPageOf,
+} from '@test/backups';
 import {
   erase,
   eraseFromHere,
@@ -9,6 +17,7 @@ import {
   savePhoto,
   shows,
   tab,
+  tick,
   writeNote,
 } from '@test/screens';
 import { auth } from '@test/standIns/authentication';
@@ -20,6 +29,7 @@ let zip, whole, file;
 
 beforeEach(async () => {
   await onboard();
+  await tick('Cleanse, AM');
   await writeNote('Secret note');
   await savePhoto('Secret caption');
   zip = await saveBackup();
@@ -27,11 +37,6 @@ beforeEach(async () => {
   file = sqlite.file();
   media.files.delete(media.under('outside')[0]);
 });
-
-function withoutPageOf(table) {
-  const [{ rootpage }] = sqlite.rows(`SELECT rootpage FROM sqlite_master WHERE name = '${table}'`);
-  return Buffer.from(file).fill(0, (rootpage - 1) * 4096, rootpage * 4096);
-}
 
 describe.each([
   ['cut short', () => file.subarray(0, 10_000)],
@@ -58,9 +63,6 @@ describe.each([
   });
 
   test('can be replaced by a copy', async () => {
-    auth.level = 0;
-    await launch();
-    if (name.endsWith('notes')) await tab('Settings');
     await restore(zip);
     expect(journal()).toEqual(whole);
   });
@@ -73,15 +75,85 @@ describe.each([
   });
 });
 
+describe('a database without a page of an index', () => {
+  beforeEach(async () => {
+    await sqlite.reset(withoutPageOf('completions_date'));
+    await launch();
+  });
+
+  test('is repaired in place, with every row', async () => {
+    await press('Repair the journal');
+    expect([shows('1 ticked day, 1 note and 1 photo'), shows(/loses nothing/)]).toEqual([
+      true,
+      true,
+    ]);
+    await press('Repair');
+    expect([journal(), shows('1 of 3 done')]).toEqual([whole, true]);
+  });
+
+  test('gives a copy that restores every row', async () => {
+    await press('Save a copy', 'Save the file');
+    const [rescued] = savedBackups();
+    await newPhone();
+    await pickBackup(rescued);
+    expect(shows(/can't be read/)).toBe(false);
+    await press('Restore');
+    expect(journal()).toEqual(whole);
+  });
+});
+
+test.each(['routines', 'steps'])(
+  'a repair without the %s says so, and keeps the ticks on their steps',
+  async (table) => {
+    await sqlite.reset(withoutPageOf(table));
+    await launch();
+    await press('Repair the journal');
+    expect(shows("Some of the routines can't be read. The rest can be kept.")).toBe(true);
+    await press('Repair');
+    expect(get('checkbox', 'Cleanse, AM')).toBeChecked();
+  },
+);
+
+test('a repair of a file that is cut short never removes it first', async () => {
+  await sqlite.reset(file.subarray(0, -4096));
+  await launch();
+  sqlite.fail(/DELETE FILE/);
+  await press('Repair the journal', 'Repair');
+  expect(sqlite.dump().notes).toEqual(whole.rows.notes);
+});
+
+test('an unsupported file format is damage', async () => {
+  await sqlite.reset(Buffer.from(file).fill(9, 47, 48));
+  await launch();
+  expect(shows(/^Its file is damaged/)).toBe(true);
+});
+
+test("where not even the journal's file can be read, the photos are saved, and restore", async () => {
+  await sqlite.reset(Buffer.alloc(0));
+  await launch();
+  media.before = (_stage, name) => {
+    if (name === 'journal.db') throw new Error('EIO');
+  };
+  await press('Save a copy', 'Save the file');
+  expect(shows(/^Your photos are saved. The journal's file can't be read/)).toBe(true);
+  const [rescued] = savedBackups();
+  await newPhone();
+  await pickBackup(rescued);
+  expect(shows('0 ticked days, 0 notes and 1 photo')).toBe(true);
+  await press('Restore');
+  await onboard();
+  expect([journal().photos, sqlite.dump().photos.length]).toEqual([whole.photos, 1]);
+});
+
 test("where the lock's setting cannot be read, each way out asks for the passcode", async () => {
   await sqlite.reset(withoutPageOf('settings'));
   await launch();
   auth.succeeds = false;
   media.pickedFile = zip;
-  await press('Save a copy', 'Save the file', 'Back', 'Restore from a copy');
+  await press('Save a copy', 'Save the file', 'Back', 'Restore from a copy', 'Repair the journal');
   await eraseFromHere();
   expect([auth.prompts, savedBackups(), media.under('documents/photos').length]).toEqual([
-    3,
+    4,
     [],
     2,
   ]);

@@ -19,8 +19,8 @@ test('ten years, saved, erased and restored, are equal row for row and byte for 
   const { photos } = journal();
   await erase();
   await pickBackup(zip);
-  expect(shows('3652 days of history, 3000 notes and 1000 photos')).toBe(true);
-  await press('Replace everything');
+  expect(shows('3652 ticked days, 3000 notes and 1000 photos')).toBe(true);
+  await press('Restore');
   expect(JSON.stringify(journal().rows) === before).toBe(true);
   expect([journal().photos, strays()]).toEqual([photos, []]);
 });
@@ -40,7 +40,7 @@ test.each(['failure', 'kill'])(
       stages = 0;
       sqlite.before = media.before = (stage) => {
         // A stage is a file operation, or a statement that begins something.
-        if (!/^([a-z]|BEGIN|BACKUP|UPDATE settings SET lock|\s*PRAGMA)/.test(stage)) return;
+        if (!/^([a-z]|BEGIN|BACKUP|UPDATE settings SET restore|\s*PRAGMA)/.test(stage)) return;
         if (++stages !== failing) return;
         if (fault === 'kill') left = { database: sqlite.file(), files: new Map(media.files) };
         throw new Error('I/O error');

@@ -1,6 +1,6 @@
-import { writeBackup } from '@/backup/layout';
 import { Cancelled, paceUntil } from '@/backup/pace';
 import { Refusal } from '@/backup/refusal';
+import { writeBackup } from '@/backup/write';
 import { copy } from '@/copy';
 import { DATABASE_NAME, read, serializeDatabase, write } from '@/db/connection';
 import { readPhotoFileNames } from '@/db/photos';

@@ -1,20 +1,35 @@
 // The parts of an erase and of a restore that lie outside the database. Each is safe to repeat.
 import { copy } from '@/copy';
-import { write } from '@/db/connection';
-import { writeRestoreFinished } from '@/db/settings';
+import { read, write } from '@/db/connection';
+import { readSettings, writeRestorePending } from '@/db/settings';
 import { clearStagedBackup } from '@/device/backupFiles';
 import { listFiles, moveFile, removeFolder } from '@/device/files';
 import { logError } from '@/device/log';
 import { tellNextScreen } from '@/state/core/toast';
 import { sweepPhotos } from '@/state/records/photos';
 import { cancelAllReminders } from '@/state/records/reminders';
-import { useSettings } from '@/state/records/settings';
+
+/**
+ * Empties `incoming`. The database alone knows whether those photos are its own. If it cannot say,
+ * they are kept, but replace none. Photos that end up with no record are swept.
+ */
+export async function settleIncoming(): Promise<void> {
+  const pending = (await read(readSettings).catch(() => null))?.restorePending;
+  if (pending !== false) {
+    const kept = new Set(pending ? [] : await listFiles('photos'));
+    for (const name of await listFiles('incoming')) {
+      if (!kept.has(name)) await moveFile('incoming', 'photos', name);
+    }
+  }
+  if (pending) await write((sql) => writeRestorePending(sql, false));
+  await removeFolder('incoming');
+}
 
 /** What an erase, or a backup that was being saved or checked, left behind. */
 export async function clearLeftovers(): Promise<void> {
   await clearStagedBackup();
   await removeFolder('erasing');
-  if (!useSettings.getState().restorePending) await removeFolder('incoming');
+  await settleIncoming();
 }
 
 /** For a journal that has not begun. If the user begins it first, the usual sweep does the rest. */
@@ -27,16 +42,8 @@ export async function finishErase(): Promise<void> {
   }
 }
 
-/** Moves in the photos of a restored database. The old ones have no record now, and are swept. */
-export async function moveInPhotos(): Promise<void> {
-  if (!useSettings.getState().restorePending) return;
-  for (const name of await listFiles('incoming')) await moveFile('incoming', 'photos', name);
-  await write(writeRestoreFinished);
-  useSettings.setState({ restorePending: false });
-}
-
 export async function finishRestore(): Promise<void> {
-  await moveInPhotos().then(
+  await settleIncoming().then(
     () => tellNextScreen(copy.restore.done),
     (error) => {
       logError(error);

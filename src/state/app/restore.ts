@@ -1,119 +1,118 @@
+// A restore, from a backup or from what is left of a damaged journal.
 import pLimit from 'p-limit';
-import { readBackup } from '@/backup/layout';
 import { Cancelled, paceUntil } from '@/backup/pace';
+import { readBackup } from '@/backup/read';
 import { Refusal, type RefusalCause } from '@/backup/refusal';
 import { copy } from '@/copy';
-import { isDamage } from '@/db/damage';
-import { openIncoming, type Holdings, type IncomingDatabase } from '@/db/incoming';
+import { DATABASE_NAME, withSpareDatabase } from '@/db/connection';
 import { NewerFormat } from '@/db/migrations';
-import { chooseOrigin } from '@/device/backupFiles';
-import type { Origin } from '@/device/backupPlaces';
+import { chooseOrigin, readRawDatabase } from '@/device/backupFiles';
 import { isOutOfSpace } from '@/device/errors';
-import { removeFolder, writeFile } from '@/device/files';
+import { removeFolder } from '@/device/files';
 import { logError } from '@/device/log';
-import type { Day } from '@/domain/records';
-import { syncClock } from '@/state/core/clock';
 import { createStore } from '@/state/core/store';
+import { elaborate } from '@/state/core/toast';
 import { mayRemind } from '@/state/records/reminders';
-import { useSettings } from '@/state/records/settings';
-import { clearLeftovers, moveInPhotos } from './leftovers';
+import { settleIncoming } from './leftovers';
 import { confirmOwner } from './lock';
+import { prepareOffer, type Offer, type RestoreSource } from './restoreOffer';
+import { photosIn, photosOnPhone } from './restorePhotos';
 import { replaceJournal } from './start';
 
-export type RestoreFailure = RefusalCause | 'noSpace' | 'unreadable';
+type RestoreFailure = RefusalCause | 'noSpace' | 'unreadable';
 
-type Restore =
+type Stage =
   | { stage: 'checking'; part: number }
   | { stage: 'refused'; cause: RestoreFailure }
-  | { stage: 'ready'; savedOn: Day; holdings: Holdings };
+  | { stage: 'ready'; offer: Offer; confirm: () => void };
 
-export const useRestore = createStore<{ now: Restore }>(() => ({
-  now: { stage: 'checking', part: 0 },
-}));
+const BEGINNING: Stage = { stage: 'checking', part: 0 };
 
-/** Checking, discarding and installing take turns, because they share the incoming folder. */
+export const useRestore = createStore<{ now: Stage }>(() => ({ now: BEGINNING }));
+
+/** Keeps a source open for as long as `check` takes. */
+type Lender = (
+  check: (source: RestoreSource) => Promise<Offer>,
+  signal: AbortSignal,
+) => Promise<Offer>;
+
+/** Restores take turns, because they share the incoming folder. */
 const inTurn = pLimit(1);
-let checking = new AbortController();
-let incoming: IncomingDatabase | undefined;
+let latest = new AbortController();
 
 function causeOf(error: unknown): RestoreFailure {
   if (error instanceof Refusal) return error.reason;
   if (error instanceof NewerFormat) return 'newer';
-  if (isDamage(error)) return 'damaged';
   logError(error);
   return isOutOfSpace(error) ? 'noSpace' : 'unreadable';
 }
 
-async function closeIncoming(): Promise<void> {
-  const open = incoming;
-  incoming = undefined;
-  await open?.close();
+function confirmation(offer: Offer, signal: AbortSignal): Promise<unknown> {
+  return new Promise((resolve, reject) => {
+    const confirm = async (): Promise<void> => resolve(offer.reminds && (await mayRemind()));
+    signal.addEventListener('abort', () => reject(new Cancelled()));
+    show({ stage: 'ready', offer, confirm }, signal);
+  });
 }
 
-async function discard(): Promise<void> {
-  await closeIncoming();
-  await clearLeftovers();
+function show(now: Stage, signal: AbortSignal): void {
+  if (signal.aborted) throw new Cancelled();
+  useRestore.setState({ now });
 }
 
-/** Unpacks the photos beside the journal's own, and changes nothing of the journal. */
-async function check(origin: Origin, signal: AbortSignal): Promise<void> {
-  const show = (now: Restore): void => {
-    if (!signal.aborted) useRestore.setState({ now });
-  };
-  try {
-    await closeIncoming();
-    await moveInPhotos();
-    await removeFolder('incoming');
-    await origin(async (source) => {
-      const { savedOn, database, photoNames, readPhoto } = await readBackup(
-        source,
-        paceUntil(signal),
-      );
-      const { holdings } = (incoming = await openIncoming(database, syncClock().today));
-      for (const [index, name] of photoNames.entries()) {
-        show({ stage: 'checking', part: index / photoNames.length });
-        await writeFile('incoming', name, await readPhoto(name));
-      }
-      show({ stage: 'ready', savedOn, holdings });
-    });
-  } catch (error) {
-    await discard().catch(logError);
-    if (!(error instanceof Cancelled)) show({ stage: 'refused', cause: causeOf(error) });
-  }
+/**
+ * The whole of one restore. Nothing of the journal changes until one transaction swaps in a database
+ * that is marked as having photos to move in. A start that finds the mark finishes the move.
+ */
+async function restore(lend: Lender, signal: AbortSignal): Promise<void> {
+  await settleIncoming();
+  await withSpareDatabase(async (sql, install) => {
+    const onProgress = (part: number): void => show({ stage: 'checking', part }, signal);
+    let offer: Offer;
+    try {
+      offer = await lend((source) => prepareOffer(source, sql, onProgress), signal);
+      await confirmation(offer, signal);
+    } catch (error) {
+      await removeFolder('incoming').catch(logError);
+      throw error;
+    }
+    await replaceJournal(install, copy.restore.failed);
+    if (offer.lockLost) elaborate(copy.restore.done, copy.restore.lockLost);
+  });
+}
+
+export function abandonRestore(): void {
+  latest.abort();
+}
+
+function begin(lend: Lender): void {
+  abandonRestore();
+  const { signal } = (latest = new AbortController());
+  show(BEGINNING, signal);
+  inTurn(() => restore(lend, signal)).catch((error) => {
+    if (!signal.aborted) show({ stage: 'refused', cause: causeOf(error) }, signal);
+  });
 }
 
 /** Asks for a file and begins to check it. False if none was chosen. */
 export async function chooseBackup(): Promise<boolean> {
   const origin = (await confirmOwner()) && (await chooseOrigin());
   if (!origin) return false;
-  checking.abort();
-  const { signal } = (checking = new AbortController());
-  useRestore.setState({ now: { stage: 'checking', part: 0 } });
-  void inTurn(() => check(origin, signal));
+  begin((check, signal) =>
+    origin(async (file) => {
+      const backup = await readBackup(file, paceUntil(signal));
+      return check({ ...backup, photos: photosIn(backup) });
+    }),
+  );
   return true;
 }
 
-export function abandonRestore(): void {
-  checking.abort();
-  // Once a backup is installed, its photos are the journal's.
-  inTurn(() => incoming && discard()).catch(logError);
-}
-
-/**
- * One transaction swaps the database, and marks the photos as still to move in. A start that finds
- * the mark finishes the move, so a kill leaves one journal or the other.
- */
-export async function installBackup(): Promise<void> {
-  const { now } = useRestore.getState();
-  if (now.stage !== 'ready') return;
-  // Reminders that cannot be scheduled are switched off once Today is on screen.
-  if (now.holdings.reminders > 0) await mayRemind();
-  await inTurn(async () => {
-    const database = incoming;
-    if (!database) return;
-    const { lockEnabled } = useSettings.getState();
-    const settings = { lockEnabled, backupSavedOn: now.savedOn };
-    await replaceJournal(() => database.install(settings), copy.restore.failed);
-    await closeIncoming().catch(logError);
+/** Begins to check the journal's own file. */
+export async function beginRepair(): Promise<boolean> {
+  if (!(await confirmOwner())) return false;
+  begin(async (check) => {
+    const database = await readRawDatabase(DATABASE_NAME);
+    return check({ savedOn: null, database, photos: await photosOnPhone() });
   });
+  return true;
 }

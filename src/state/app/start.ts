@@ -39,15 +39,15 @@ async function refuseIfLost(): Promise<void> {
 async function load(): Promise<void> {
   const { today } = syncClock();
   await openDatabase((sql) => migrate(sql, today, refuseIfLost));
-  const [[settings, reminders, routines]] = await Promise.all([
+  const [[{ restorePending, ...settings }, reminders, routines]] = await Promise.all([
     read((sql) => Promise.all([readSettings(sql), readReminders(sql), readRoutines(sql)])),
     queryClient.fetchQuery(monthRead(monthOf(today))),
   ]);
   useSettings.setState(settings);
   useReminders.setState(reminders);
   useRoutines.setState(routines);
-  if (settings.restorePending) await finishRestore();
-  else if (!settings.onboardedOn) await finishErase();
+  if (restorePending) await finishRestore();
+  if (!settings.onboardedOn) await finishErase();
 }
 
 async function diagnose(error: unknown): Promise<Trouble> {
@@ -58,6 +58,12 @@ async function diagnose(error: unknown): Promise<Trouble> {
   const lockEnabled = await read(readLockEnabled).catch(() => hasPasscode().catch(() => true));
   useSettings.setState({ lockEnabled });
   return isDamage(error) ? 'damaged' : 'broken';
+}
+
+/** A lock that is only presumed does not count. */
+export async function isLockKnownToBeOn(): Promise<boolean> {
+  if (useStart.getState().phase === 'ready') return useSettings.getState().lockEnabled;
+  return read(readLockEnabled).catch(() => false);
 }
 
 /** Opens the database and reads what the first screen needs. A failure never resets anything. */

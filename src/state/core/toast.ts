@@ -38,6 +38,12 @@ export function tellNextScreen(text: string): void {
   notify({ text }, true);
 }
 
+/** Adds a line to the message with this text, if it is up. */
+export function elaborate(text: string, detail: string): void {
+  const { message } = useToast.getState();
+  if (message?.text === text) useToast.setState({ message: { ...message, detail } });
+}
+
 /** Takes the message down if it is about this. */
 export function withdraw(cause: string): void {
   const { message } = useToast.getState();

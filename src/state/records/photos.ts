@@ -5,10 +5,11 @@ import { readPhotoFileNames, removePhoto, writePhoto } from '@/db/photos';
 import { timestamp } from '@/device/clock';
 import { PhotoFailure } from '@/device/errors';
 import { listFiles, removeFile, removeFolder, writeFile } from '@/device/files';
+import type { Folder } from '@/device/folders';
 import { newId } from '@/device/ids';
 import { logError } from '@/device/log';
 import { encodePhoto } from '@/device/photoEncoder';
-import { clearPhotoCache } from '@/device/photoFiles';
+import { clearPhotoCache, openPhotoFile } from '@/device/photoFiles';
 import {
   dayTaken,
   filesOf,
@@ -63,6 +64,19 @@ export async function preparePhoto(
     if (reason === 'libraryDenied') onDenied?.();
     else notify({ text: failed, detail: causes[reason] });
     return undefined;
+  } finally {
+    await inTurn(clearPhotoCache).catch(leaveToSweep);
+  }
+}
+
+/** Encodes a file afresh, taking it for a large one. Null if it is no picture. */
+export async function encodeFile(folder: Folder, name: string): Promise<PreparedPhoto | null> {
+  const uri = await openPhotoFile(folder, name);
+  try {
+    return uri ? await inTurn(() => encodePhoto({ uri, width: Infinity, height: Infinity })) : null;
+  } catch (error) {
+    if (error instanceof PhotoFailure) return null;
+    throw error;
   } finally {
     await inTurn(clearPhotoCache).catch(leaveToSweep);
   }

@@ -9,7 +9,6 @@ export const useSettings = createStore<Settings>(() => ({
   lockEnabled: false,
   theme: 'system',
   backupSavedOn: null,
-  restorePending: false,
 }));
 
 export function chooseTheme(theme: ThemeChoice): Promise<Outcome> {
