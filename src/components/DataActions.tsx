@@ -10,12 +10,12 @@ import { Icon } from './Icon';
 import { Card, common, Divider } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { useRunOnce } from './useRunOnce';
+import { useRunAsOwner } from './useRunAsOwner';
 
 /** Begins a restore, once however often it is tapped, and then shows its check. */
 export function useStartRestore(from: Routes['Restore']['from'] = 'backup'): () => void {
   const { navigate } = useNavigation();
-  const { run } = useRunOnce();
+  const { run } = useRunAsOwner();
   return async () => {
     if (await run(from === 'backup' ? chooseBackup : beginRepair)) navigate('Restore', { from });
   };

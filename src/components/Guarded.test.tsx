@@ -1,8 +1,10 @@
+import { pickBackup } from '@test/backups';
 import {
   appState,
   awayFor,
   choose,
   entries,
+  eraseFromHere,
   field,
   find,
   get,
@@ -23,9 +25,17 @@ import {
 } from '@test/screens';
 import { auth } from '@test/standIns/authentication';
 import { sqlite } from '@test/standIns/sqlite';
+import { copy } from '@/copy';
 import * as addButtons from './journal/AddButtons';
 
 const locked = () => find('button', 'Unlock') !== null;
+
+/** Leaves the next prompt open. Returns a function that answers it. */
+function answerLater() {
+  let answer;
+  auth.succeeds = new Promise((resolve) => (answer = resolve));
+  return (success) => run(() => answer(success));
+}
 
 /** Looks at every mounted screen, those out of view too. */
 function expectNothingRendered() {
@@ -129,6 +139,55 @@ describe('with the lock on', () => {
     expect(entries()).toHaveLength(2);
   });
 
+  test('a prompt that was lost on a trip away does not block the next', async () => {
+    auth.succeeds = new Promise(() => {});
+    await awayFor(61_000);
+    await awayFor(1_000);
+    auth.succeeds = true;
+    await press('Unlock');
+    expect(entries()).toHaveLength(2);
+  });
+
+  test.each([
+    ['Save the file', () => press('Save a copy', 'Save the file'), 'Copy saved'],
+    ['Restore from a copy', () => pickBackup(Buffer.from('words')), /isn't a copy/],
+    ['Erase everything', eraseFromHere, 'Get started'],
+  ])('after a lost prompt, "%s" asks once more and works', async (button, begin, result) => {
+    await tab('Settings');
+    auth.succeeds = new Promise(() => {});
+    await begin();
+    await awayFor(1_000);
+    const answer = answerLater();
+    await press(button, button);
+    expect([auth.prompts, shows(copy.lock.notConfirmed), shows(result)]).toEqual([2, false, false]);
+    await answer(true);
+    expect(shows(result)).toBe(true);
+  });
+
+  test.each(['before', 'after'])(
+    'a slow answer on the passcode screen counts when it arrives %s the return',
+    async (order) => {
+      const answer = answerLater();
+      await awayFor(61_000);
+      await appState('background');
+      jest.setSystemTime(Date.now() + 90_000);
+      if (order === 'before') await answer(true);
+      await appState('active');
+      await answer(true);
+      expect([entries().length, auth.prompts]).toEqual([2, 1]);
+    },
+  );
+
+  test('staying away after the passcode screen locks it again', async () => {
+    const answer = answerLater();
+    await awayFor(61_000);
+    await appState('background');
+    await answer(true);
+    auth.succeeds = false;
+    await awayFor(61_000);
+    expect(locked()).toBe(true);
+  });
+
   test('an hour away from the crash screen locks it', async () => {
     jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.spyOn(addButtons, 'AddButtons').mockImplementation(() => {
@@ -146,10 +205,9 @@ describe('with the lock on', () => {
     await awayFor(61_000);
     await awayFor(1_000);
     expect([locked(), auth.prompts]).toEqual([true, 1]);
-    let answer;
-    auth.succeeds = new Promise((resolve) => (answer = resolve));
+    const answer = answerLater();
     await press('Unlock', 'Unlock');
-    await run(() => answer(true));
+    await answer(true);
     expect([entries().length, auth.prompts]).toEqual([2, 2]);
   });
 

@@ -1,4 +1,9 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
+import {
+  authenticateAsync,
+  cancelAuthenticate,
+  getEnrolledLevelAsync,
+  SecurityLevel,
+} from 'expo-local-authentication';
 import {
   allowScreenCaptureAsync,
   disableAppSwitcherProtectionAsync,
@@ -18,6 +23,8 @@ export async function hasPasscode(): Promise<boolean> {
 /** Asks for biometrics or the passcode. */
 export async function askForProof(): Promise<Proof> {
   if (!(await hasPasscode())) return 'noPasscode';
+  // Android's module still waits for a prompt that was lost, and until then refuses every other.
+  if (Platform.OS === 'android') await cancelAuthenticate();
   const { success } = await authenticateAsync({ promptMessage: copy.lock.prompt });
   return success ? 'confirmed' : 'refused';
 }

@@ -3,7 +3,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useRunOnce } from '@/components/useRunOnce';
+import { useRunAsOwner } from '@/components/useRunAsOwner';
 import { whenInFront } from '@/components/whenInFront';
 import { copy } from '@/copy';
 import type { ScreenProps } from '@/navigation/routes';
@@ -13,7 +13,7 @@ import { useUnsavedWork } from '@/state/view/unsavedWork';
 import { STEPS, toStep, Working } from './Working';
 
 export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElement {
-  const { stage, run } = useRunOnce();
+  const { stage, run } = useRunAsOwner();
   const [stopper, setStopper] = useState<AbortController>();
   const [step, setStep] = useState(0);
   const [shortfall, setShortfall] = useState<string>();

@@ -3,14 +3,14 @@ import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { BackButton, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useRunOnce } from '@/components/useRunOnce';
+import { useRunAsOwner } from '@/components/useRunAsOwner';
 import { copy } from '@/copy';
 import { nameKey } from '@/domain/text';
 import { eraseEverything } from '@/state/app/erase';
 
 export function EraseScreen(): ReactElement {
   const [typed, setTyped] = useState('');
-  const { run } = useRunOnce();
+  const { run } = useRunAsOwner();
   const word = nameKey(copy.erase.word);
 
   return (

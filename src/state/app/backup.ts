@@ -15,7 +15,6 @@ import { attempt } from '@/state/core/attempt';
 import { syncClock } from '@/state/core/clock';
 import { notify } from '@/state/core/toast';
 import { useSettings } from '@/state/records/settings';
-import { confirmOwner } from './lock';
 
 export interface Saved {
   /** `rescued`: SQLite cannot read it, so the backup holds its raw file. `lost`: not even that. */
@@ -86,7 +85,6 @@ export async function saveBackup(
   signal: AbortSignal,
   onProgress: (part: number) => void,
 ): Promise<Saved | undefined> {
-  if (!(await confirmOwner())) return undefined;
   const failure = { text: copy.backup.failed };
   const outcome = await attempt(
     () =>

@@ -2,7 +2,6 @@ import { copy } from '@/copy';
 import { removeDatabase } from '@/db/connection';
 import { removeFolder, writeFile } from '@/device/files';
 import { logError } from '@/device/log';
-import { confirmOwner } from './lock';
 import { replaceJournal } from './start';
 
 /**
@@ -10,7 +9,6 @@ import { replaceJournal } from './start';
  * is gone when the database is. Opening a journal that has not begun clears whatever else is left.
  */
 export async function eraseEverything(): Promise<void> {
-  if (!(await confirmOwner())) return;
   await replaceJournal(async () => {
     await writeFile('erasing', 'mark', '').catch(logError);
     await removeDatabase();

@@ -1,6 +1,6 @@
 import { AppState, type AppStateStatus } from 'react-native';
 import { everyMinute, instant } from '@/device/clock';
-import { isFreshVisit, shouldLock, type Instant } from '@/domain/absence';
+import { isFreshVisit, type Instant } from '@/domain/absence';
 import { syncClock, useClock } from '@/state/core/clock';
 import { remindersOnResume, rescheduleReminders } from '@/state/records/reminders';
 import { leaveEditableDays, leaveUnattendedDays, shownDay } from '@/state/view/pickedDay';
@@ -10,7 +10,7 @@ import { returnToApp, useLock } from './lock';
 
 function comeBack(left: Instant): void {
   const back = instant();
-  returnToApp(shouldLock(left, back));
+  returnToApp(left, back);
   leaveUnattendedDays();
   useVisit.setState({ on: useClock.getState().today });
   if (!isFreshVisit(left, back)) return;

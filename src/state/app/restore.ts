@@ -14,7 +14,6 @@ import { createStore } from '@/state/core/store';
 import { elaborate } from '@/state/core/toast';
 import { mayRemind } from '@/state/records/reminders';
 import { settleIncoming } from './leftovers';
-import { confirmOwner } from './lock';
 import { prepareOffer, type Offer, type RestoreSource } from './restoreOffer';
 import { photosIn, photosOnPhone } from './restorePhotos';
 import { replaceJournal } from './start';
@@ -96,7 +95,7 @@ function begin(lend: Lender): void {
 
 /** Asks for a file and begins to check it. False if none was chosen. */
 export async function chooseBackup(): Promise<boolean> {
-  const origin = (await confirmOwner()) && (await chooseOrigin());
+  const origin = await chooseOrigin();
   if (!origin) return false;
   begin((check, signal) =>
     origin(async (file) => {
@@ -109,7 +108,6 @@ export async function chooseBackup(): Promise<boolean> {
 
 /** Begins to check the journal's own file. */
 export async function beginRepair(): Promise<boolean> {
-  if (!(await confirmOwner())) return false;
   begin(async (check) => {
     const database = await readRawDatabase(DATABASE_NAME);
     return check({ savedOn: null, database, photos: await photosOnPhone() });
