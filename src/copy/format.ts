@@ -4,13 +4,22 @@ import type { Day, Month, Time } from '@/domain/records';
 /** Whatever the locale prefers, the calendar and the digits are those of the grid. */
 const LIKE_THE_GRID = { timeZone: 'UTC', calendar: 'gregory', numberingSystem: 'latn' };
 
+let locales: string[] | undefined;
+
+/** Hermes ignores `calendar`. Where that gives a known date another year, the grid wins. */
+function localesLikeTheGrid(): string[] {
+  const year = new Intl.DateTimeFormat([], { year: 'numeric', ...LIKE_THE_GRID });
+  return year.format(asUtc('2001-07-01')).includes('2001') ? [] : ['en-GB'];
+}
+
 function formatter<T>(
   options: Intl.DateTimeFormatOptions,
   toDate: (value: T) => Date,
 ): (value: T) => string {
   let built: Intl.DateTimeFormat | undefined;
   return (value) => {
-    built ??= new Intl.DateTimeFormat(undefined, { ...options, ...LIKE_THE_GRID });
+    locales ??= localesLikeTheGrid();
+    built ??= new Intl.DateTimeFormat(locales, { ...options, ...LIKE_THE_GRID });
     return built.format(toDate(value));
   };
 }
