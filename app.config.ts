@@ -4,6 +4,8 @@ import palettes from './src/theme/palettes.json';
 
 const { light, dark } = palettes;
 const APP_ID = 'app.skincareroutinejournal';
+/** 1.2.3 is 1002003: each part of the version has three digits. */
+const build = version.split('.').reduce((sum, part) => sum * 1000 + Number(part), 0);
 const cameraPermission = 'The camera takes progress photos, which stay inside this app.';
 
 const config: ExpoConfig = {
@@ -15,9 +17,14 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   experiments: { reactCompiler: true },
   updates: { enabled: false },
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: String(build),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APP_ID,
+    versionCode: build,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark-white.png',
@@ -38,6 +45,7 @@ const config: ExpoConfig = {
   plugins: [
     // First in the list runs last, so it can undo what the others add.
     './plugins/withDeviceOnlyData',
+    './plugins/withReleaseKey',
     // Built with Xcode 27, an app without a scene manifest stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [

@@ -30,6 +30,8 @@ beforeAll(() => {
     fs.cpSync(name, path.join(copy, name), { recursive: true });
   }
   fs.symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'));
+  const manifest = { ...JSON.parse(file('package.json')), version: '2.10.3' };
+  fs.writeFileSync(path.join(copy, 'package.json'), JSON.stringify(manifest));
   const template = ['--template', path.resolve('node_modules/expo/template.tgz')];
   execFileSync('node', ['scripts/expo.js', 'prebuild', '--no-install', ...template], {
     cwd: copy,
@@ -74,6 +76,27 @@ test('Android backs up nothing to the cloud, and leaves a phone-to-phone transfe
     expect(rules.split('cloud-backup')[1]).toContain(`<exclude domain="${domain}" path="." />`);
   }
   expect(rules).not.toContain('device-transfer');
+});
+
+test("an Android release takes the owner's key or stops, and a debug build keeps its own", () => {
+  const gradle = file('android/app/build.gradle');
+  const [keys, builds] = gradle.split('signingConfigs {')[1].split('buildTypes {');
+  expect(keys).toMatch(/release \{[^}]*storeFile file\(JOURNAL_STORE_FILE\)/);
+  expect(keys).toMatch(/debug \{\s*storeFile file\('debug.keystore'\)/);
+  const signed = [...builds.matchAll(/(\w+) \{[^{}]*signingConfig signingConfigs\.(\w+)/g)];
+  expect(signed.map(([, build, key]) => [build, key])).toEqual([
+    ['debug', 'debug'],
+    ['release', 'release'],
+  ]);
+  expect(builds).toMatch(/preReleaseBuild.*\s*throw new GradleException\('A release build needs/);
+  for (const name of gradle.match(/JOURNAL_\w+/g)) {
+    expect(fs.readFileSync('docs/release.md', 'utf8')).toContain(`${name}=`);
+  }
+});
+
+test('the build numbers follow the version', () => {
+  expect(file('android/app/build.gradle')).toMatch(/versionCode 2010003\s+versionName "2.10.3"/);
+  expect(ios('Info.plist')).toMatch(/CFBundleVersion<\/key>\s*<string>2010003</);
 });
 
 test("Android leaves the navigation bar's style to the app", () => {
