@@ -116,8 +116,9 @@ export async function type(name, text) {
 /** What the system's picker reports when the user sets it. */
 export async function setPicker(name, iso) {
   let picker;
-  if (Platform.OS === 'ios') picker = screen.UNSAFE_getAllByProps({ 'aria-label': name })[0].props;
-  else {
+  if (Platform.OS === 'ios') {
+    picker = screen.UNSAFE_getAllByProps({ accessibilityLabel: name, display: 'compact' })[0].props;
+  } else {
     await press(new RegExp(`^${name}, `));
     [picker] = DateTimePickerAndroid.open.mock.lastCall;
   }

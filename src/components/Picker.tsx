@@ -27,7 +27,7 @@ export function Picker(props: PickerProps): ReactElement {
     return (
       <DateTimePicker
         {...options}
-        aria-label={label}
+        accessibilityLabel={label}
         display="compact"
         accentColor={colors.accent}
       />

@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from '@/device/speech';
 import { webOnly } from './webOnly';
 
 /**
@@ -14,9 +14,7 @@ export function useAnnouncement(text: string | undefined, onArrival = false): ob
   useEffect(() => {
     const isNews = text !== said.current;
     said.current = text;
-    if (text && isNews && navigation?.isFocused() !== false) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
+    if (text && isNews && navigation?.isFocused() !== false) announce(text);
   }, [text, navigation]);
   return webOnly({ 'aria-live': 'polite' });
 }

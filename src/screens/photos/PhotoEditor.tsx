@@ -114,7 +114,13 @@ export function PhotoEditor({ route }: ScreenProps<'PhotoEditor'>): ReactElement
           </Row>
         </>
       )}
-      {busy && <ActivityIndicator aria-label={copy.photo.preparing} color={colors.accent} />}
+      {busy && (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={copy.photo.preparing}
+          color={colors.accent}
+        />
+      )}
       {denied && <PermissionNotice text={copy.photo[denied]} />}
       <ProblemLine problem={problems.image} />
       {picked && camera !== 'open' && (

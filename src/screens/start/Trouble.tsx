@@ -37,7 +37,11 @@ export function Replacing(): ReactElement {
   useAwake();
   return (
     <Page title={copy.replacing}>
-      <ActivityIndicator aria-label={copy.replacing} color={useColors().accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={copy.replacing}
+        color={useColors().accent}
+      />
     </Page>
   );
 }
