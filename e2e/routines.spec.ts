@@ -57,7 +57,10 @@ async function drag(page, pointer, name, onto?) {
     await send(1, { x: from.x, y: from.y + way * moved });
     await page.waitForTimeout(16);
   }
-  if (!onto) await expect(page.getByRole('button', { name: 'Change starter' })).toBeInViewport();
+  if (!onto) {
+    await expect(page.getByRole('button', { name: 'Change starter' })).toBeInViewport({ ratio: 1 });
+    await atRest(page);
+  }
   await send(2, to);
 }
 
