@@ -70,44 +70,47 @@ export function RepeatField({ draft, change, problems, saved }: Props): ReactEle
     const fewDays = lastRhythm ?? { days: RHYTHM_DAYS.fewest, from: today };
     change({ rhythm: mode === 'rhythm' ? fewDays : null });
   };
-  return (
-    <Labelled label={copy.step.repeats} problem={problems.repeat}>
-      <Segmented
-        setting={copy.step.repeats}
-        options={MODES}
-        names={copy.step.modes}
-        value={rhythm ? 'rhythm' : 'weekdays'}
-        onChange={chooseMode}
-      />
-      {!rhythm && (
-        <Weekdays
-          days={activeDays}
-          onChange={(days) => change({ activeDays: days, rhythm: null })}
+  const card = (
+    <Card gap="sm" style={styles.card}>
+      {rhythm && (
+        <FewDays
+          rhythm={rhythm}
+          untouched={rhythm === saved}
+          onChange={(changed) => change({ rhythm: changed })}
         />
       )}
-      <Card gap="sm" style={styles.card}>
-        {rhythm && (
-          <FewDays
-            rhythm={rhythm}
-            untouched={rhythm === saved}
-            onChange={(changed) => change({ rhythm: changed })}
+      <Row>
+        <Stack gap="hair" style={common.fill}>
+          <Text>{copy.step.paused}</Text>
+          <Text variant="small" tone="secondary">
+            {copy.step.pausedHint}
+          </Text>
+        </Stack>
+        <Toggle label={copy.step.paused} value={paused} onChange={(on) => change({ paused: on })} />
+      </Row>
+    </Card>
+  );
+  return (
+    <>
+      <Labelled label={copy.step.repeats} problem={problems.repeat}>
+        <Segmented
+          setting={copy.step.repeats}
+          options={MODES}
+          names={copy.step.modes}
+          value={rhythm ? 'rhythm' : 'weekdays'}
+          onChange={chooseMode}
+        />
+        {!rhythm && (
+          <Weekdays
+            days={activeDays}
+            onChange={(days) => change({ activeDays: days, rhythm: null })}
           />
         )}
-        <Row>
-          <Stack gap="hair" style={common.fill}>
-            <Text>{copy.step.paused}</Text>
-            <Text variant="small" tone="secondary">
-              {copy.step.pausedHint}
-            </Text>
-          </Stack>
-          <Toggle
-            label={copy.step.paused}
-            value={paused}
-            onChange={(on) => change({ paused: on })}
-          />
-        </Row>
-      </Card>
-    </Labelled>
+        {rhythm && card}
+      </Labelled>
+      {/* Outside, so that a problem stands right under the weekdays. */}
+      {!rhythm && card}
+    </>
   );
 }
 
