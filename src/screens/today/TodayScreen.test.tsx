@@ -10,7 +10,6 @@ import {
   press,
   routine,
   run,
-  screen,
   settle,
   shows,
   tab,
