@@ -13,7 +13,7 @@ import { useRoutines } from '@/state/records/routines';
 import { chooseTheme, useSettings } from '@/state/records/settings';
 import { changeStarter } from '@/state/records/starters';
 import { moveStep } from '@/state/records/steps';
-import { useTickOverlay } from '@/state/records/tickOverlay';
+import { tickOverlay } from '@/state/records/tickOverlay';
 import { tickAll } from '@/state/view/taps';
 import {
   addStep,
@@ -38,7 +38,7 @@ const noteDraft = (body) => ({ date: jan(4), body, mood: null });
 /** The database, the files, the scheduled reminders, and all that the screens draw from. */
 async function everything() {
   const shown = useSettings.getState().onboardedOn && (await items(jan(5)));
-  const view = [useRoutines.getState(), useTickOverlay.getState().waiting, shown];
+  const view = [useRoutines.getState(), tickOverlay.getState().waiting, shown];
   const stores = [useSettings.getState(), useReminders.getState()];
   return [sqlite.dump(), [...media.files.keys()], { ...reminders.scheduled }, view, stores];
 }

@@ -1,5 +1,5 @@
 import { isEditable } from './dates';
-import { itemsOn, routineOn, tally, type DayItem, type History, type Tally } from './history';
+import { itemsOn, routineOn, tally, type DayFacts, type DayItem, type Tally } from './history';
 import type { Day, Slot } from './records';
 
 /** The screen that shows a list. Day detail has every tick, under its saved name. */
@@ -28,7 +28,7 @@ export interface Checklist {
 }
 
 export function checklistOn(
-  history: History,
+  history: DayFacts,
   day: Day,
   slot: Slot,
   view: ChecklistView,

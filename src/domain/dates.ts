@@ -52,7 +52,7 @@ export function weeksOf(month: Month): (Day | null)[][] {
 }
 
 export function isEditable(day: Day, today: Day): boolean {
-  return day === today || (day < today && day > shiftDay(today, -EDIT_WINDOW_DAYS));
+  return day === today || (day < today && daysApart(day, today) < EDIT_WINDOW_DAYS);
 }
 
 /**

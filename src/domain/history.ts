@@ -2,7 +2,7 @@
 // ticked or edited is tied to the version that it showed. No clock reading can reach another date.
 import { isEditable } from './dates';
 import type { Day, ProductLabel, Step, Tick } from './records';
-import { isDue } from './repeats';
+import { dueOn } from './repeats';
 import { blankStep } from './steps';
 import { nameKey } from './text';
 
@@ -24,12 +24,15 @@ export interface MonthRecords {
   productsFromVersion: number;
 }
 
-export interface History extends MonthRecords {
+/** All that a day's list depends on. */
+export interface DayFacts extends Pick<MonthRecords, 'days' | 'versions' | 'ticks'> {
   today: Day;
   onboardedOn: Day;
   /** The routines as they stand now, without archived steps. */
   steps: readonly Step[];
 }
+
+export type History = MonthRecords & DayFacts;
 
 export interface DayItem extends Pick<Step, 'slot' | 'name' | 'paused'> {
   stepId: string;
@@ -49,7 +52,7 @@ export interface Tally {
 }
 
 /** The version that an earlier day shows. Today and later days show the current routines. */
-export function versionOn({ days, today, onboardedOn }: History, day: Day): number | undefined {
+export function versionOn({ days, today, onboardedOn }: DayFacts, day: Day): number | undefined {
   if (day >= today) return undefined;
   // While the onboarding date still lies ahead, the days before it are the ones being lived.
   const beforeOnboarding = day < onboardedOn && onboardedOn <= today;
@@ -58,7 +61,7 @@ export function versionOn({ days, today, onboardedOn }: History, day: Day): numb
 }
 
 /** The routines as they stood at the end of a day. */
-export function routineOn(history: History, day: Day): readonly Step[] {
+export function routineOn(history: DayFacts, day: Day): readonly Step[] {
   const version = versionOn(history, day);
   return version === undefined ? history.steps : (history.versions[version] ?? []);
 }
@@ -73,7 +76,7 @@ const withId = (steps: readonly Step[], id: string): Step | undefined =>
  * The steps that a day did not schedule: those that were ticked, and while it can be changed, all
  * the current ones. They are as they stood on that day. One that it lacked has no products.
  */
-function otherSteps(history: History, day: Day, due: Step[], ticks: readonly Tick[]): Step[] {
+function otherSteps(history: DayFacts, day: Day, due: Step[], ticks: readonly Tick[]): Step[] {
   const routine = routineOn(history, day);
   const current = isEditable(day, history.today) ? history.steps : [];
   const place = ({ stepId }: Tick): number => withId(routine, stepId)?.position ?? Number.MAX_VALUE;
@@ -93,9 +96,9 @@ function otherSteps(history: History, day: Day, due: Step[], ticks: readonly Tic
 }
 
 /** The one answer to "which steps belong to this day?" The scheduled ones come first. */
-export function itemsOn(history: History, day: Day): DayItem[] {
+export function itemsOn(history: DayFacts, day: Day): DayItem[] {
   const ticks = day > history.today ? [] : (history.ticks[day] ?? []);
-  const due = routineOn(history, day).filter((step) => isDue(step, day));
+  const due = dueOn(day, routineOn(history, day));
   return [...due, ...otherSteps(history, day, due, ticks)].map((step, index) => {
     const { id: stepId, slot, name, paused, products } = step;
     const tick = ticks.find((other) => other.stepId === stepId);

@@ -9,13 +9,17 @@ export interface TickChange {
   done: boolean;
 }
 
+const without = (ticks: readonly Tick[], others: readonly Tick[]): Tick[] =>
+  ticks.filter(({ stepId }) => !others.some((other) => other.stepId === stepId));
+
+/** The ticks of the change's own day. */
+export function ticksAfter(before: readonly Tick[], { ticks, done }: TickChange): readonly Tick[] {
+  return done ? [...before, ...without(ticks, before)] : without(before, ticks);
+}
+
 export function withChange<T extends MonthRecords>(records: T, change: TickChange): T {
   const { [change.date]: before = [], ...otherDays } = records.ticks;
-  const without = (ticks: readonly Tick[], others: readonly Tick[]): Tick[] =>
-    ticks.filter(({ stepId }) => !others.some((other) => other.stepId === stepId));
-  const after = change.done
-    ? [...before, ...without(change.ticks, before)]
-    : without(before, change.ticks);
+  const after = ticksAfter(before, change);
   if (after.length > 0) otherDays[change.date] = after;
   return { ...records, ticks: otherDays };
 }

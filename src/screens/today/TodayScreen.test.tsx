@@ -21,6 +21,7 @@ import { impactAsync, notificationAsync } from 'expo-haptics';
 import * as line from '@/components/checklist/StepLine';
 import * as text from '@/components/Text';
 import { logError } from '@/device/log';
+import * as lists from '@/domain/checklist';
 import * as month from '@/domain/month';
 
 const ticks = () =>
@@ -129,6 +130,14 @@ test("a tick redraws only its row and its section's count", async () => {
   await tick('Serum, AM');
   expect(rows.mock.calls.map(([props]) => props.name)).toEqual(['Serum']);
   expect(texts.mock.calls.map(([props]) => props.children)).toEqual(['2 of 4 done', 2, 'Serum']);
+});
+
+test('a tick works out its own routine once, and the other not at all', async () => {
+  await onboard('Basic', 'Basic');
+  await tick('Cleanse, AM');
+  const workedOut = jest.spyOn(lists, 'checklistOn');
+  await tick('Moisturize, AM');
+  expect(workedOut.mock.calls.map(([, , slot]) => slot)).toEqual(['AM']);
 });
 
 test('a tick reads nothing, builds no formatter, and leaves the hidden calendar alone', async () => {

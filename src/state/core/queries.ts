@@ -3,11 +3,14 @@ import {
   notifyManager,
   QueryCache,
   QueryClient,
+  QueryObserver,
   queryOptions,
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import { useId } from 'react';
+import { useCallback, useId, useMemo, useSyncExternalStore } from 'react';
+import type { StoreApi } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { read, write } from '@/db/connection';
 import { isDamage } from '@/db/damage';
 import type { Sql } from '@/db/sql';
@@ -48,6 +51,30 @@ export function useRead<T>(options: Read<T>): Answer<T> {
     queryClient,
   );
   return { data, error, retry: () => void refetch() };
+}
+
+/**
+ * What `select` makes of an answer and a store together. It redraws only when that changes, and like
+ * `useRead`, only in view. `options` must stay the same object for the same read.
+ */
+export function useSelection<T, State, Selected>(
+  options: Read<T>,
+  store: StoreApi<State>,
+  select: (answer: T | undefined, state: State) => Selected,
+): Selected {
+  const focused = useIsFocused();
+  const observer = useMemo(() => new QueryObserver(queryClient, options), [options]);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stops = [observer, store].map((source) => source.subscribe(() => focused && redraw()));
+      return () => stops.forEach((stop) => stop());
+    },
+    [observer, store, focused],
+  );
+  const selection = useShallow<void, Selected>(() =>
+    select(observer.getCurrentResult().data, store.getState()),
+  );
+  return useSyncExternalStore(subscribe, selection);
 }
 
 /** Read when its component mounts, and never kept. No write needs to outdate it. */

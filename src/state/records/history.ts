@@ -1,23 +1,24 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import { wasEverTicked } from '@/db/completions';
 import { readMonth } from '@/db/history';
 import { checklistOn, type Checklist, type ChecklistView } from '@/domain/checklist';
 import { monthOf } from '@/domain/dates';
 import type { History, MonthRecords } from '@/domain/history';
 import type { Day, Month, Slot } from '@/domain/records';
-import { withChange, type TickChange } from '@/domain/ticks';
+import { ticksAfter, withChange } from '@/domain/ticks';
 import { useClock, useToday } from '@/state/core/clock';
 import {
   keyedRead,
   reviseAnswers,
   useFreshRead,
   useRead,
+  useSelection,
   type Answer,
   type Read,
 } from '@/state/core/queries';
 import { useRoutines } from './routines';
 import { useSettings } from './settings';
-import { useTickOverlay } from './tickOverlay';
+import { tickOverlay } from './tickOverlay';
 
 export function monthRead(month: Month): Read<MonthRecords> {
   return keyedRead(['history', month], (sql) => readMonth(sql, month));
@@ -28,13 +29,18 @@ export function reviseMonths(revise: (records: MonthRecords, month: Month) => Mo
   reviseAnswers('history', revise);
 }
 
-/** A month as it is saved. */
-export function useHistory(month: Month): Answer<History> {
-  const { data, error, retry } = useRead(monthRead(month));
+function usePresent(): Omit<History, keyof MonthRecords> {
   const today = useToday();
   const steps = useRoutines((state) => state.steps);
   const onboardedOn = useSettings((state) => state.onboardedOn) ?? today;
-  return { data: data && { ...data, today, steps, onboardedOn }, error, retry };
+  return { today, steps, onboardedOn };
+}
+
+/** A month as it is saved. */
+export function useHistory(month: Month): Answer<History> {
+  const { data, error, retry } = useRead(monthRead(month));
+  const present = usePresent();
+  return { data: data && { ...data, ...present }, error, retry };
 }
 
 /** For a screen whose parts read the month themselves: it redraws only if the read fails. */
@@ -53,15 +59,29 @@ export function historyShown(records: MonthRecords): History {
   const { steps } = useRoutines.getState();
   const onboardedOn = useSettings.getState().onboardedOn ?? today;
   const history: History = { ...records, today, steps, onboardedOn };
-  return useTickOverlay.getState().waiting.reduce(withChange, history);
+  return tickOverlay.getState().waiting.reduce(withChange, history);
 }
 
-/** One routine on one day, with the ticks that still wait. Undefined until its month is read. */
+/**
+ * One routine on one day, with the ticks that still wait. Undefined until its month is read. Saving a
+ * tick moves it from the overlay to the month, which leaves the selection as it was.
+ */
 export function useChecklist(day: Day, slot: Slot, view: ChecklistView): Checklist | undefined {
-  const { data: history } = useHistory(monthOf(day));
-  const here = ({ date, ticks }: TickChange): boolean => date === day && ticks[0]?.slot === slot;
-  const waiting = useTickOverlay(useShallow((state) => state.waiting.filter(here)));
-  return history && checklistOn(waiting.reduce(withChange, history), day, slot, view);
+  const present = usePresent();
+  const month = monthOf(day);
+  const options = useMemo(() => monthRead(month), [month]);
+  const selection = useSelection(options, tickOverlay, (records, { waiting }) => {
+    if (!records) return undefined;
+    const ticks = waiting
+      .filter(({ date }) => date === day)
+      .reduce(ticksAfter, records.ticks[day] ?? [])
+      // "Before you began" depends on the other routine too.
+      .filter((tick) => tick.slot === slot || day < present.onboardedOn);
+    return [records.days, records.versions, ...ticks] as const;
+  });
+  if (!selection) return undefined;
+  const [days, versions, ...ticks] = selection;
+  return checklistOn({ ...present, days, versions, ticks: { [day]: ticks } }, day, slot, view);
 }
 
 export function useWasEverTicked(stepId: string): boolean | undefined {

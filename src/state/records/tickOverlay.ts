@@ -2,6 +2,6 @@ import type { TickChange } from '@/domain/ticks';
 import { createStore } from '@/state/core/store';
 
 /** Changes that show on screen while their writes wait, oldest first. */
-export const useTickOverlay = createStore<{ waiting: readonly TickChange[] }>(() => ({
+export const tickOverlay = createStore<{ waiting: readonly TickChange[] }>(() => ({
   waiting: [],
 }));

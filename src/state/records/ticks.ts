@@ -13,7 +13,7 @@ import { attempt } from '@/state/core/attempt';
 import { outdate, queryClient } from '@/state/core/queries';
 import { notify } from '@/state/core/toast';
 import { historyShown, monthRead, reviseMonths } from './history';
-import { useTickOverlay } from './tickOverlay';
+import { tickOverlay } from './tickOverlay';
 
 /** Saves the change, and writes it into every month in memory, so that none is read again. */
 async function saveChange(history: History, change: TickChange): Promise<void> {
@@ -56,12 +56,12 @@ export async function setTicks(
 ): Promise<boolean> {
   const ticks = items.map(({ stepId, slot, name }) => ({ stepId, date, slot, name }));
   const change = { date, ticks, done };
-  useTickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, change] }));
+  tickOverlay.setState(({ waiting }) => ({ waiting: [...waiting, change] }));
   const { ok } = await attempt(() => saveChange(history, change), {
     text: copy.checklist.tickFailed,
     cause: [date, ...ticks.map((tick) => tick.stepId)].join(),
   });
-  useTickOverlay.setState(({ waiting }) => ({
+  tickOverlay.setState(({ waiting }) => ({
     waiting: waiting.filter((other) => other !== change),
   }));
   // It may have been saved all the same. The read waits behind the ticks that are still queued.
