@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
 import {
   Platform,
   Pressable,
@@ -12,14 +12,26 @@ import { useLessMotion } from './motion';
 import { useMeantPress } from './useMeantPress';
 import { webOnly } from './webOnly';
 
-interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
+}
+
+/** React would walk the whole tree to find that a repeated value changes nothing. */
+function usePressed(): [boolean, (pressed: boolean) => void] {
+  const [pressed, setPressed] = useState(false);
+  const latest = useRef(false);
+  const show = (now: boolean): void => {
+    if (now !== latest.current) setPressed(now);
+    latest.current = now;
+  };
+  return [pressed, show];
 }
 
 /** The base of every control: large enough for a thumb, and it shows the press. */
 export function Tappable({ role = 'button', onPress, style, ...rest }: Props): ReactElement {
   const lessMotion = useLessMotion();
+  const [pressed, showPressed] = usePressed();
   // A button that changes its name is another control. A checkbox only says how it stands.
   const press = useMeantPress(onPress, role === 'checkbox' ? '' : rest['aria-label']);
 
@@ -34,10 +46,16 @@ export function Tappable({ role = 'button', onPress, style, ...rest }: Props): R
     <Pressable
       // VoiceOver has no trait for a tab.
       role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
-      onPress={press}
+      onPressIn={() => showPressed(true)}
+      onPressOut={() => showPressed(false)}
+      onPress={(event) => {
+        // Its tick takes over from the pressed look, in the same frame.
+        if (role === 'checkbox') showPressed(false);
+        press(event);
+      }}
       // Without this, VoiceOver's press would arrive as a touch.
       onAccessibilityTap={rest.disabled ? undefined : () => press()}
-      style={({ pressed }) => [
+      style={[
         styles.target,
         style,
         pressed && styles.dimmed,
