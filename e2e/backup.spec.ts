@@ -115,10 +115,14 @@ test('a database that is cut short can be saved, replaced, repaired and erased',
   expect(await filesIn(page, 'photos')).toEqual({});
 });
 
-const rowsOf = async (bytes, query) => new (await initSqlJs()).Database(bytes).exec(query)[0].values;
+const rowsOf = async (bytes, query) =>
+  new (await initSqlJs()).Database(bytes).exec(query)[0].values;
 const TICKS = 'SELECT id, stepId, stepNameSnapshot, date FROM completions';
 
-test('the databases and the copy of earlier releases open with every tick', async ({ app, page }) => {
+test('the databases and the copy of earlier releases open with every tick', async ({
+  app,
+  page,
+}) => {
   await app.openOn(20);
   await restore(app, 'test/fixtures/copy-1.zip');
   await expect(app.step('Moisturize, AM, Crème Riche')).toBeVisible();
@@ -135,13 +139,19 @@ test('the databases and the copy of earlier releases open with every tick', asyn
   }
 });
 
-test('a journal with a zeroed index is repaired whole, and a rotated photo restores', async ({ app, page }, info) => {
+test('a journal with a zeroed index is repaired whole, and a rotated photo restores', async ({
+  app,
+  page,
+}, info) => {
   await app.openOn(20);
   await fill(app, 1);
   await savedBackup(app, info.outputPath('good.zip'));
   const before = await journal(app);
   const file = await readDatabase(page);
-  const [[root]] = await rowsOf(file, "SELECT rootpage FROM sqlite_master WHERE name = 'completions_date'");
+  const [[root]] = await rowsOf(
+    file,
+    "SELECT rootpage FROM sqlite_master WHERE name = 'completions_date'",
+  );
   await writeDatabase(page, file.fill(0, (root - 1) * 4096, root * 4096));
   await app.openOn(20);
   await app.press('Repair the journal');
@@ -151,7 +161,9 @@ test('a journal with a zeroed index is repaired whole, and a rotated photo resto
 
   const files = unzipSync(fs.readFileSync(info.outputPath('good.zip')));
   const [turned, broken] = Object.keys(before.photos).filter((name) => !name.startsWith('thumb'));
-  files[`photos/${turned}`] = await sharp(before.photos[turned]).withMetadata({ orientation: 6 }).toBuffer();
+  files[`photos/${turned}`] = await sharp(before.photos[turned])
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
   files[`photos/${broken}`].fill(0);
   fs.writeFileSync(info.outputPath('changed.zip'), zipSync(files));
   await app.openOn(20);

@@ -13,7 +13,7 @@ const REPEATS =
 const kindOf = (name: string) =>
   name
     .replace(
-      /^(Edit(?! photo)|Add your|Add another|Start with|Use(?! this)|How to|Tick all|Photo,|Note,).*/,
+      /^(Edit(?! photo)|Add your|Add another|Start with|Use(?! this)|How to|Tick all|Other steps|Photo,|Note,).*/,
       '$1',
     )
     .replace(/^\w+day,? \d+ \w+ \d{4}.*/, 'A day');

@@ -19,7 +19,10 @@ async function onboarding(app: App, stop: Stop) {
   await app.pickBackup('test/fixtures/copy-1.zip');
   await expect(app.button('Restore')).toBeVisible();
   await stop('restore-new-phone');
-  await app.press('Cancel');
+  await app.press('Restore');
+  await expect(app.text('Your journal is restored')).toBeVisible();
+  await app.erase();
+  await app.page.clock.fastForward(6000);
   await app.press('Get started');
   await app.starter('Hydrating');
   await stop('starter');
