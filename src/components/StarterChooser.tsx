@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
+import { copy } from '@/copy';
 import { starterNames, starterSteps, starterSummaries } from '@/copy/starters';
 import { haptics } from '@/device/haptics';
 import { STARTER_KEYS, type Slot, type StarterKey, type StepKind } from '@/domain/records';
@@ -18,8 +19,8 @@ interface Props {
   slot: Slot;
   value: StarterKey;
   onChange: (starter: StarterKey) => void;
-  /** What happens next with Blank. */
-  blankNote: string;
+  /** The selected card opens to show its steps. */
+  opens?: boolean;
 }
 
 /** "Cleanse, moisturize, sunscreen" */
@@ -28,14 +29,14 @@ function contents(kinds: readonly StepKind[]): string {
   return list.charAt(0) + list.slice(1).toLowerCase();
 }
 
-function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactElement {
+function Opened({ slot, value }: Pick<Props, 'slot' | 'value'>): ReactElement {
   const styles = useStyles();
   const cramped = useCramped();
   const translateY = useSpring(0, -space.md);
   const kinds = STARTERS[value][slot];
   return (
     <Animated.View style={{ transform: [{ translateY }] }}>
-      {kinds.length === 0 && <Text tone="onWash">{blankNote}</Text>}
+      {kinds.length === 0 && <Text tone="onWash">{copy.starter.blankNext}</Text>}
       {kinds.map((kind, index) => (
         <Row key={kind} gap="md">
           <StepRail index={index} last={index === kinds.length - 1} />
@@ -52,24 +53,27 @@ function Opened({ slot, value, blankNote }: Omit<Props, 'onChange'>): ReactEleme
   );
 }
 
-/** The three starters as cards. The selected one opens to show its steps. */
-export function StarterChooser({ slot, value, onChange, blankNote }: Props): ReactElement {
+/** The three starters as cards. */
+export function StarterChooser({ slot, value, onChange, opens }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Stack gap="md" role="radiogroup" aria-label={slot}>
       {STARTER_KEYS.map((starter) => {
         const on = starter === value;
+        const open = on && opens;
         const kinds = STARTERS[starter][slot];
-        const summary = on || kinds.length === 0 ? starterSummaries[starter] : contents(kinds);
+        const summary = open || kinds.length === 0 ? starterSummaries[starter] : contents(kinds);
         const inside = kinds.length
           ? kinds.map((kind) => `${STEP_NAMES[kind]}: ${starterSteps[kind][slot].purpose}`)
-          : [blankNote];
+          : [copy.starter.blankNext];
         return (
           <Tappable
             key={starter}
             role="radio"
             aria-checked={on}
-            aria-label={[`${starterNames[starter]}. ${summary}.`, ...(on ? inside : [])].join(' ')}
+            aria-label={[`${starterNames[starter]}. ${summary}.`, ...(open ? inside : [])].join(
+              ' ',
+            )}
             style={[styles.card, on && styles.selected]}
             onPress={() => {
               haptics.chose();
@@ -85,7 +89,7 @@ export function StarterChooser({ slot, value, onChange, blankNote }: Props): Rea
               </View>
               <TickCircle on={on} />
             </Row>
-            {on && <Opened slot={slot} value={starter} blankNote={blankNote} />}
+            {open && <Opened slot={slot} value={starter} />}
           </Tappable>
         );
       })}

@@ -48,7 +48,6 @@ export const copy = {
 
   starter: {
     blankNext: 'You begin with no steps. Add yours in Routines, or pick a starter there any time.',
-    blankChange: 'The starter steps go, and the steps that you added stay.',
     change: 'Change starter',
     changeHint: (slot: string): string =>
       `For your ${slot} routine, from today. Earlier days stay as they are.`,

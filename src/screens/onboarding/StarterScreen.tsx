@@ -27,7 +27,7 @@ export function StarterScreen({
       <StarterChooser
         slot={slot}
         value={starter}
-        blankNote={copy.starter.blankNext}
+        opens
         onChange={(chosen) => chooseStarter(slot, chosen)}
       />
     </QuestionPage>

@@ -45,6 +45,8 @@ test.each([
   expect(screen.queryByText(/^Removed/)?.props.children ?? '').toBe(
     removed && `Removed: ${removed}. History is kept.`,
   );
+  // The selected card does not list the steps a second time.
+  expect(shows('Cleanse')).toBe(false);
   await press('Use this starter');
   expect(shows(new RegExp(`Began from the ${to} starter`, 'i'))).toBe(true);
   await tab('Today');

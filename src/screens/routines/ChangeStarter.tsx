@@ -34,12 +34,7 @@ export function ChangeStarter({ route, navigation }: ScreenProps<'ChangeStarter'
         </Text>
         <Text tone="secondary">{copy.starter.changeHint(slot)}</Text>
       </Stack>
-      <StarterChooser
-        slot={slot}
-        value={starter}
-        blankNote={copy.starter.blankChange}
-        onChange={setStarter}
-      />
+      <StarterChooser slot={slot} value={starter} onChange={setStarter} />
       <LoadFailed error={error} retry={retry} />
       {plan && (
         <>
