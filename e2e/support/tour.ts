@@ -70,8 +70,7 @@ async function routines(app: App, stop: Stop) {
   await app.type('Step name', 'Retinoid');
   await app.press('Clear days');
   await app.tap(app.role('radio', 'Every few days'));
-  for (const name of ['More days', 'Fewer days', 'Move up', 'Move down', 'Move up'])
-    await app.press(name);
+  for (const name of ['More days', 'Fewer days', 'Move up', 'Move down']) await app.press(name);
   await stop('step-rhythm');
   await app.press('Cancel');
   await stop('discard');
