@@ -13,7 +13,7 @@ import { monthOf, shiftMonth } from '@/domain/dates';
 import { countFullDays, markersOf } from '@/domain/month';
 import { useToday } from '@/state/core/clock';
 import { useHistory, useReadAhead } from '@/state/records/history';
-import { useEntryDays } from '@/state/records/journal';
+import { useEntryDays, useEntryDaysAhead } from '@/state/records/journal';
 import { showMonth, useProgress } from '@/state/view/progress';
 import { space } from '@/theme/measures';
 import { Legend } from './Legend';
@@ -29,7 +29,7 @@ export function Calendar(): ReactElement {
   const entries = useEntryDays(month);
   const previous = shiftMonth(month, -1);
   useReadAhead(previous);
-  useEntryDays(previous);
+  useEntryDaysAhead(previous);
 
   const title = format.month(month);
   const markers = history && markersOf(history, month);
