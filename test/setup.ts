@@ -4,6 +4,9 @@ import { media } from './standIns/media';
 import { reminders } from './standIns/scheduler';
 import { sqlite } from './standIns/sqlite';
 
+// React takes a stack for each element in development, and Jest makes each 100 frames deep.
+Error.stackTraceLimit = 10;
+
 jest.mock(
   '../node_modules/expo-sqlite/build/ExpoSQLite',
   () => jest.requireActual('./standIns/sqlite').nativeModule,
