@@ -19,11 +19,27 @@ import {
 } from '@test/screens';
 import { sqlite } from '@test/standIns/sqlite';
 import { fireEvent } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 const MINUTE = 60_000;
 const ticks = () => sqlite.rows('SELECT date FROM completions').map((row) => row.date);
 const finger = (node, timeStamp, pageY = 500) =>
   run(() => fireEvent.press(node, { timeStamp, nativeEvent: { pageX: 100, pageY } }));
+
+test.each([
+  ['checkbox', 'Cleanse, AM', false],
+  ['button', 'Previous day', true],
+])('a %s, "%s", dims under a finger, and stays so as it lifts: %s', async (role, name, stays) => {
+  await onboard();
+  const dimmed = () => StyleSheet.flatten(get(role, name).props.style).opacity < 1;
+  const event = { persist() {}, nativeEvent: {}, currentTarget: { measure() {} } };
+  fireEvent(get(role, name), 'responderGrant', event);
+  expect(dimmed()).toBe(true);
+  fireEvent(get(role, name), 'responderRelease', event);
+  expect(dimmed()).toBe(stays);
+  await settle(500);
+  expect(dimmed()).toBe(false);
+});
 
 describe('after a tap on "Get started"', () => {
   let start = 0;
