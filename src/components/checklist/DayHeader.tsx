@@ -5,7 +5,8 @@ import { format } from '@/copy/format';
 import type { ChecklistView } from '@/domain/checklist';
 import { daysApart, monthOf, shiftDay, weekdayOf } from '@/domain/dates';
 import { useToday } from '@/state/core/clock';
-import { useReadAhead } from '@/state/records/history';
+import { useReadAhead } from '@/state/core/queries';
+import { monthRead } from '@/state/records/history';
 import { pickDay, useShownDay } from '@/state/view/pickedDay';
 import { space } from '@/theme/measures';
 import { useCramped } from '@/theme/type';
@@ -20,7 +21,7 @@ export function DayHeader({ view }: { view: ChecklistView }): ReactElement {
   const today = useToday();
   const day = useShownDay(view);
   const previous = shiftDay(day, -1);
-  useReadAhead(monthOf(previous));
+  useReadAhead(monthRead(monthOf(previous)));
 
   const named = [copy.today.title, copy.today.yesterday][daysApart(day, today)];
   const title = named ?? format.weekday(weekdayOf(day));

@@ -12,8 +12,9 @@ import { format } from '@/copy/format';
 import { monthOf, shiftMonth } from '@/domain/dates';
 import { countFullDays, markersOf } from '@/domain/month';
 import { useToday } from '@/state/core/clock';
-import { useHistory, useReadAhead } from '@/state/records/history';
-import { useEntryDays, useEntryDaysAhead } from '@/state/records/journal';
+import { useReadAhead } from '@/state/core/queries';
+import { monthRead, useHistory } from '@/state/records/history';
+import { entryDaysRead, useEntryDays } from '@/state/records/journal';
 import { showMonth, useProgress } from '@/state/view/progress';
 import { space } from '@/theme/measures';
 import { Legend } from './Legend';
@@ -28,8 +29,8 @@ export function Calendar(): ReactElement {
   const { data: history, error, retry } = useHistory(month);
   const entries = useEntryDays(month);
   const previous = shiftMonth(month, -1);
-  useReadAhead(previous);
-  useEntryDaysAhead(previous);
+  useReadAhead(monthRead(previous));
+  useReadAhead(entryDaysRead(previous));
 
   const title = format.month(month);
   const markers = history && markersOf(history, month);

@@ -53,6 +53,11 @@ export function useRead<T>(options: Read<T>): Answer<T> {
   return { data, error, retry: () => void refetch() };
 }
 
+/** Keeps an answer in memory, so that moving to it does not wait. Its arrival redraws nothing. */
+export function useReadAhead<T>(options: Read<T>): void {
+  useRead({ ...options, notifyOnChangeProps: [] });
+}
+
 /**
  * What `select` makes of an answer and a store together. It redraws only when that changes, and like
  * `useRead`, only in view. `options` must stay the same object for the same read.

@@ -48,11 +48,6 @@ export function useMonthError(month: Month): Omit<Answer<unknown>, 'data'> {
   return useRead({ ...monthRead(month), notifyOnChangeProps: ['error'] });
 }
 
-/** Keeps a month in memory, so that moving to it does not wait. */
-export function useReadAhead(month: Month): void {
-  useRead({ ...monthRead(month), notifyOnChangeProps: [] });
-}
-
 /** For actions: a month as the screens show it at this moment, with the ticks that still wait. */
 export function historyShown(records: MonthRecords): History {
   const { today } = useClock.getState();

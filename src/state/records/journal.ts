@@ -79,17 +79,12 @@ export function useDayEntries(day: Day): Answer<JournalEntry[]> {
   return useRead(keyedRead(['journal', 'day', day], (sql) => readJournalDay(sql, day)));
 }
 
-function entryDaysRead(month: Month): Read<Day[]> {
+export function entryDaysRead(month: Month): Read<Day[]> {
   return keyedRead(['journal', 'days', month], (sql) => readEntryDays(sql, month));
 }
 
 export function useEntryDays(month: Month): Answer<Day[]> {
   return useRead(entryDaysRead(month));
-}
-
-/** Keeps them in memory, and redraws nothing when they arrive. */
-export function useEntryDaysAhead(month: Month): void {
-  useRead({ ...entryDaysRead(month), notifyOnChangeProps: [] });
 }
 
 /** Null once it is deleted. */
