@@ -43,6 +43,14 @@ async function savedBackup(app, path) {
   return download.suggestedFilename();
 }
 
+/** Returns the journal that the backup holds. */
+async function fillAndBackUp(app, path) {
+  await app.openOn(20);
+  await fill(app, 1);
+  await savedBackup(app, path);
+  return journal(app);
+}
+
 async function restore(app, file) {
   await app.pickBackup(file);
   await app.press(/^(Replace everything|Restore)$/);
@@ -80,10 +88,7 @@ test('a database that is cut short can be saved, replaced, repaired and erased',
   app,
   page,
 }, info) => {
-  await app.openOn(20);
-  await fill(app, 1);
-  await savedBackup(app, info.outputPath('good.zip'));
-  const before = await journal(app);
+  const before = await fillAndBackUp(app, info.outputPath('good.zip'));
   const cut = (await readDatabase(page)).subarray(0, 50_000);
   const damage = async () => {
     await writeDatabase(page, cut);
@@ -143,10 +148,7 @@ test('a journal with a zeroed index is repaired whole, and a rotated photo resto
   app,
   page,
 }, info) => {
-  await app.openOn(20);
-  await fill(app, 1);
-  await savedBackup(app, info.outputPath('good.zip'));
-  const before = await journal(app);
+  const before = await fillAndBackUp(app, info.outputPath('good.zip'));
   const file = await readDatabase(page);
   const [[root]] = await rowsOf(
     file,

@@ -28,11 +28,9 @@ export async function pickBackup(bytes) {
   await press('Restore from a copy');
 }
 
-export const CONFIRM = /^(Replace everything|Restore)$/;
-
 export async function restore(bytes) {
   await pickBackup(bytes);
-  await press(CONFIRM);
+  await press(/^(Replace everything|Restore)$/);
 }
 
 /** The app's first start, on a phone with nothing on it. */
