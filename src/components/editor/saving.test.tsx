@@ -82,10 +82,10 @@ test.each(
     const release = sqlite.hold(/COMMIT/);
     await press(steps.at(-1));
     const look = () =>
-      screen
-        .queryAllByText(/./)
-        .map((text) => text.props.children)
-        .join();
+      [
+        ...screen.queryAllByText(/./).map((text) => text.props.children),
+        ...screen.queryAllByDisplayValue(/./).map((input) => input.props.value),
+      ].join();
     const before = look();
     await useEveryControl();
     expect(look()).toBe(before);
