@@ -137,7 +137,7 @@ test('"serum" that the user adds has its directions, under any starter', async (
   await begin();
   await addStep('serum');
   for (const starter of ['basic', 'hydrating']) {
-    await changeStarter('AM', starter);
+    await run(() => changeStarter('AM', starter));
     await launch();
     await press('How to, AM');
     expect(shows(/^Smooth it onto damp skin/)).toBe(true);
